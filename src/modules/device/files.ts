@@ -1,0 +1,23 @@
+export interface TextFile {
+  name: string;
+  mimeType: string;
+  text: string;
+}
+
+export interface PickedFile {
+  /** Known before reading, so that an oversized file is refused at once. */
+  sizeBytes: number;
+  readText(): Promise<string>;
+}
+
+export type SaveOutcome = 'saved' | 'cancelled';
+export type ShareOutcome = 'shared' | 'copied' | 'cancelled';
+
+export interface Files {
+  /** Through the system's save or share sheet, or as a download in the browser. */
+  save(file: TextFile): Promise<SaveOutcome>;
+  /** Resolves to `null` when the user picks nothing. */
+  pick(): Promise<PickedFile | null>;
+  /** Through the share sheet, or the clipboard in a browser that has none. */
+  shareText(text: string): Promise<ShareOutcome>;
+}

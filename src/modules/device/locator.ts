@@ -1,0 +1,21 @@
+import type { Coordinates } from '../weather/weather';
+
+export interface Position extends Coordinates {
+  altitudeM: number | null;
+}
+
+export type LocationFailure = 'permissionDenied' | 'noPosition';
+
+export class LocationError extends Error {
+  readonly failure: LocationFailure;
+
+  constructor(failure: LocationFailure) {
+    super(`No location: ${failure}`);
+    this.failure = failure;
+  }
+}
+
+export interface Locator {
+  /** Asks for permission where needed. Rejects with a `LocationError`. */
+  locate(): Promise<Position>;
+}

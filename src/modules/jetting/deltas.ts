@@ -1,0 +1,34 @@
+import { changePct, roundTo } from '../../utils/numbers';
+import type { Jetting } from './carb';
+import { richness } from './richness';
+
+export const DELTA_THROTTLES_PCT = [10, 25, 50, 75, 100] as const;
+
+/** A difference within this many % either way counts as none. */
+export const NEUTRAL_PCT = 2;
+
+export type Mixture = 'lean' | 'neutral' | 'rich';
+
+export interface Delta {
+  throttlePct: number;
+  /** Positive is richer than the reference. */
+  pct: number;
+}
+
+export function deltaPct(jetting: Jetting, reference: Jetting, throttlePct: number): number {
+  return changePct(richness(jetting, throttlePct), richness(reference, throttlePct));
+}
+
+export function deltas(jetting: Jetting, reference: Jetting): Delta[] {
+  return DELTA_THROTTLES_PCT.map((throttlePct) => ({
+    throttlePct,
+    pct: deltaPct(jetting, reference, throttlePct),
+  }));
+}
+
+/** Judged on the figure as it is shown, so that ±2.0 is always neutral. */
+export function mixtureOf(pct: number): Mixture {
+  const shown = roundTo(pct, 1);
+  if (Math.abs(shown) <= NEUTRAL_PCT) return 'neutral';
+  return shown > 0 ? 'rich' : 'lean';
+}

@@ -1,0 +1,80 @@
+import { STANDARD_DENSITY } from '../weather/air';
+import { bandWeights } from './bands';
+import { type Carb, type Jetting, needleOf, STANDARD_CARB, STANDARD_FUEL } from './carb';
+import { inSeries, jetMm2, ringMm2 } from './metering';
+import type { Needle } from './needle';
+import { AIR_SCREW_STEP, UNSIMULATED_DIFFUSER } from './parts';
+
+export const FLOW_PER_GROOVE = 1.04;
+export const FLOW_PER_QUARTER_TURN = 0.98;
+/** An estimate: only its direction is known. So is the diffuser's linear term. */
+const FLOW_PER_SLIDE_SIZE = 0.97;
+
+const STANDARD_DIFFUSER = 48;
+const STANDARD_SLIDE = 50;
+const STANDARD_NEEDLE = needleOf(STANDARD_CARB);
+const STANDARD_JET_MM2 = jetMm2(STANDARD_CARB.mainJet);
+
+function standardRingMm2(throttlePct: number): number {
+  return ringMm2(STANDARD_NEEDLE, STANDARD_CARB.atomiser, throttlePct);
+}
+
+// Each flow below is relative to the standard carburettor's.
+
+export function idleFlow({ idleJet, airScrewTurns, idleDiffuser, slideCutaway }: Carb): number {
+  const quarterTurns = (airScrewTurns - STANDARD_CARB.airScrewTurns) / AIR_SCREW_STEP;
+  const isSimulated = idleDiffuser && idleDiffuser !== UNSIMULATED_DIFFUSER;
+  const diffuser = isSimulated ? Number(idleDiffuser.slice(1)) : STANDARD_DIFFUSER;
+  const slide = slideCutaway ? Number(slideCutaway) : STANDARD_SLIDE;
+  return (
+    (idleJet / STANDARD_CARB.idleJet) ** 2 *
+    FLOW_PER_QUARTER_TURN ** quarterTurns *
+    (diffuser / STANDARD_DIFFUSER) *
+    FLOW_PER_SLIDE_SIZE ** ((slide - STANDARD_SLIDE) / 5)
+  );
+}
+
+export function clipFlow({ clipPos, clipShim }: Pick<Carb, 'clipPos' | 'clipShim'>): number {
+  return FLOW_PER_GROOVE ** (clipPos + (clipShim ? 0.5 : 0) - STANDARD_CARB.clipPos);
+}
+
+export function mainJetFlow(mainJet: number): number {
+  return (mainJet / STANDARD_CARB.mainJet) ** 2;
+}
+
+/** The needle band's gap. The clip stays out of it, which keeps 4 % a groove with any needle. */
+export function ringFlow(needle: Needle, atomiser: string, throttlePct: number): number {
+  return ringMm2(needle, atomiser, throttlePct) / standardRingMm2(throttlePct);
+}
+
+/**
+ * How far the gap holds back the main jet. It meets the standard jet, which keeps flow exactly
+ * proportional to jet², and counts as DP: DP against DQ at full throttle is not modelled.
+ */
+export function mainRingFlow(needle: Needle, atomiser: string, throttlePct: number): number {
+  return (
+    inSeries(ringMm2(needle, atomiser, throttlePct, 'DP'), STANDARD_JET_MM2) /
+    inSeries(standardRingMm2(throttlePct), STANDARD_JET_MM2)
+  );
+}
+
+/** What air and fuel do to the mixture, the same at every throttle opening. */
+export function airAndFuelFactor({ airDensity, fuel }: Omit<Jetting, 'carb'>): number {
+  return (
+    (STANDARD_DENSITY / airDensity) *
+    (fuel.fuelDensity / STANDARD_FUEL.fuelDensity) *
+    (1 - fuel.oilMixPct / 100)
+  );
+}
+
+/** Compares setups with each other. It is no air/fuel ratio, and 1.0 does not mean "correct". */
+export function richness(jetting: Jetting, throttlePct: number): number {
+  const { carb } = jetting;
+  const needle = needleOf(carb);
+  const weight = bandWeights(throttlePct);
+  const flow =
+    weight.idle * idleFlow(carb) +
+    weight.needle * clipFlow(carb) * ringFlow(needle, carb.atomiser, throttlePct) +
+    weight.main * mainJetFlow(carb.mainJet) * mainRingFlow(needle, carb.atomiser, throttlePct);
+  return flow * airAndFuelFactor(jetting);
+}

@@ -1,0 +1,18 @@
+import type { Connectivity } from './device/connectivity';
+import type { Files } from './device/files';
+import type { Locator } from './device/locator';
+import type { KeyValueStorage } from './store/keyValueStorage';
+import type { WeatherSources } from './weather/weatherSource';
+
+/** Everything that the app needs from outside itself. Each entry point hands in its own. */
+export interface Services {
+  storage: KeyValueStorage;
+  weatherSources: WeatherSources;
+  locator: Locator;
+  connectivity: Connectivity;
+  files: Files;
+  /** The device's language tags, most wanted first. */
+  deviceLocales: () => readonly string[];
+  now: () => Date;
+  newId: () => string;
+}

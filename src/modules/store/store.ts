@@ -1,0 +1,54 @@
+import {
+  combineSlices,
+  configureStore,
+  createAction,
+  type Middleware,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { lastBackupSlice } from '../backup/lastBackupSlice';
+import { logbookSlice } from '../logbook/logbookSlice';
+import { preferencesSlice } from '../preferences/preferencesSlice';
+import type { Services } from '../services';
+import { forecastSlice } from '../weather/forecastSlice';
+import { storageSlice } from './storageSlice';
+
+const slices = combineSlices(
+  logbookSlice,
+  preferencesSlice,
+  forecastSlice,
+  lastBackupSlice,
+  storageSlice,
+);
+
+export type RootState = ReturnType<typeof slices>;
+export type ThunkServices = Pick<Services, 'now' | 'newId'>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
+export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+export const allDataDeleted = createAction('allDataDeleted');
+
+function reducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
+  return slices(allDataDeleted.match(action) ? undefined : state, action);
+}
+
+export function createStore(
+  services: ThunkServices,
+  preloadedState: Partial<RootState> = {},
+  middleware: readonly Middleware<object, RootState>[] = [],
+): AppStore {
+  return configureStore({
+    reducer,
+    preloadedState,
+    middleware: (defaults) =>
+      // Both development checks walk the whole log on every action.
+      defaults({
+        thunk: { extraArgument: services },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(middleware),
+  });
+}

@@ -1,0 +1,53 @@
+import fc from 'fast-check';
+import { canBeAssembled } from '../../src/modules/jetting/carb';
+import { CATALOGUE_NEEDLES } from '../../src/modules/jetting/needle';
+import {
+  AIR_SCREW_TURNS,
+  ATOMISERS,
+  IDLE_DIFFUSERS,
+  IDLE_JETS,
+  MAIN_JETS,
+  SLIDES,
+} from '../../src/modules/jetting/parts';
+
+/** Evenly spread over the range, in steps of 0.001. */
+export function anyBetween(min: number, max: number) {
+  return fc
+    .integer({ min: Math.round(min * 1000), max: Math.round(max * 1000) })
+    .map((n) => n / 1000);
+}
+
+export const anyCarb = fc
+  .record({
+    mainJet: fc.constantFrom(...MAIN_JETS),
+    idleJet: fc.constantFrom(...IDLE_JETS),
+    idleDiffuser: fc.option(fc.constantFrom(...IDLE_DIFFUSERS)),
+    needle: fc.constantFrom(...CATALOGUE_NEEDLES.map((needle) => needle.name)),
+    clipPos: fc.integer({ min: 1, max: 5 }),
+    clipShim: fc.boolean(),
+    atomiser: fc.constantFrom(...ATOMISERS),
+    airScrewTurns: fc.constantFrom(...AIR_SCREW_TURNS),
+    slideCutaway: fc.option(fc.constantFrom(...SLIDES)),
+    floatLevelMm: fc.option(anyBetween(0, 30)),
+    highScrewTurns: fc.option(anyBetween(0, 4)),
+    lowScrewTurns: fc.option(anyBetween(0, 4)),
+  })
+  .filter(canBeAssembled);
+
+export const anyFuel = fc.record({
+  fuelDensity: anyBetween(0.68, 0.8),
+  oilMixPct: anyBetween(0, 10),
+});
+
+export const anyConditions = fc.record({
+  tempC: anyBetween(-20, 50),
+  humidityPct: anyBetween(0, 100),
+  pressureHpa: anyBetween(700, 1100),
+  altitudeM: anyBetween(-100, 4000),
+});
+
+export const anyJetting = fc.record({
+  carb: anyCarb,
+  fuel: anyFuel,
+  airDensity: anyBetween(0.9, 1.35),
+});
