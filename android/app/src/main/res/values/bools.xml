@@ -1,0 +1,3 @@
+<resources>
+    <bool name="spillo_light_theme">true</bool>
+</resources>
