@@ -30,7 +30,7 @@ const rules = [
   {
     name: 'modules-are-plain-typescript',
     from: { path: '^src/(modules|utils)/', pathNot: ['/live/', TESTS] },
-    to: { path: 'node_modules/(@[^/]+/)?@?react' },
+    to: { path: 'node_modules/.*react' },
   },
   {
     name: 'no-cycles',

@@ -7,6 +7,8 @@ import type { WeatherSources } from './weather/weatherSource';
 /** Everything that the app needs from outside itself. Each entry point hands in its own. */
 export interface Services {
   storage: KeyValueStorage;
+  /** Where two copies of the app can run at once: resolves when this one alone has the storage. */
+  claimStorage?: (onWait: () => void) => Promise<void>;
   weatherSources: WeatherSources;
   locator: Locator;
   connectivity: Connectivity;

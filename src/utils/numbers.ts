@@ -26,3 +26,12 @@ export function sequence({ min, max }: Range, step = 1): number[] {
 export function changePct(value: number, base: number): number {
   return (value / base - 1) * 100;
 }
+
+export function interpolate(from: number, to: number, share: number): number {
+  return from + share * (to - from);
+}
+
+/** Drops floating-point noise, so that values which are equal on paper compare as equal. */
+export function withoutNoise(value: number): number {
+  return Math.round(value * 1e11) / 1e11;
+}

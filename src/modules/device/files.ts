@@ -10,14 +10,15 @@ export interface PickedFile {
   readText(): Promise<string>;
 }
 
-export type SaveOutcome = 'saved' | 'cancelled';
-export type ShareOutcome = 'shared' | 'copied' | 'cancelled';
+export type Outcome = 'saved' | 'shared' | 'copied' | 'cancelled';
 
 export interface Files {
-  /** Through the system's save or share sheet, or as a download in the browser. */
-  save(file: TextFile): Promise<SaveOutcome>;
+  /** Through the system's save sheet, or as a download in the browser. */
+  save(file: TextFile): Promise<Outcome>;
   /** Resolves to `null` when the user picks nothing. */
   pick(): Promise<PickedFile | null>;
+  /** Through the share sheet, or as a download in the browser. */
+  shareFile(file: TextFile): Promise<Outcome>;
   /** Through the share sheet, or the clipboard in a browser that has none. */
-  shareText(text: string): Promise<ShareOutcome>;
+  shareText(text: string): Promise<Outcome>;
 }

@@ -71,7 +71,7 @@ export const STANDARD_CARB: Carb = {
 
 export const STANDARD_FUEL: Fuel = { fuelDensity: 0.74, oilMixPct: 4 };
 
-type FittedNeedle = Pick<Carb, 'needle' | 'ownNeedle'>;
+export type FittedNeedle = Pick<Carb, 'needle' | 'ownNeedle'>;
 
 function findFitted({ needle, ownNeedle }: FittedNeedle): Needle | undefined {
   return findNeedle(needle, ownNeedle && [ownNeedle]);
@@ -84,8 +84,8 @@ export function needleOf(carb: FittedNeedle): Needle {
 }
 
 /** The one way to change a needle, which keeps `ownNeedle` in step with the name. */
-export function withNeedle(carb: Carb, needle: Needle): Carb {
-  const fitted: Carb = { ...carb, needle: needle.name };
+export function withNeedle<T extends FittedNeedle>(carb: T, needle: Needle): T {
+  const fitted = { ...carb, needle: needle.name };
   if (findNeedle(needle.name)) delete fitted.ownNeedle;
   else fitted.ownNeedle = needleSchema.parse(needle);
   return fitted;
@@ -95,7 +95,7 @@ export function fitsAtomiser(needle: Needle, atomiser: string): boolean {
   return needle.shankMm < boreMm(atomiser);
 }
 
-export function canBeAssembled(carb: Carb): boolean {
+export function canBeAssembled(carb: FittedNeedle & Pick<Carb, 'clipPos' | 'atomiser'>): boolean {
   const needle = findFitted(carb);
   return (
     needle !== undefined && carb.clipPos <= needle.grooves && fitsAtomiser(needle, carb.atomiser)
@@ -103,3 +103,11 @@ export function canBeAssembled(carb: Carb): boolean {
 }
 
 export const carbSchema = z.object(carbFields).refine(canBeAssembled);
+
+/** A carburettor being entered. A new setup has no main jet until the user chooses one. */
+export type CarbDraft = Omit<Carb, 'mainJet'> & { mainJet: number | null };
+
+/** The draft as a carburettor, once it has a main jet and its parts go together. */
+export function assembled({ mainJet, ...parts }: CarbDraft): Carb | null {
+  return mainJet !== null && canBeAssembled(parts) ? { ...parts, mainJet } : null;
+}

@@ -1,8 +1,11 @@
-import { changePct, roundTo } from '../../utils/numbers';
+import { changePct, roundTo, sequence } from '../../utils/numbers';
 import type { Jetting } from './carb';
 import { richness } from './richness';
 
 export const DELTA_THROTTLES_PCT = [10, 25, 50, 75, 100] as const;
+
+/** Where a build is checked against its target and the lean limits. */
+export const CHECKED_THROTTLES_PCT: readonly number[] = sequence({ min: 0, max: 100 }, 5);
 
 /** A difference within this many % either way counts as none. */
 export const NEUTRAL_PCT = 2;

@@ -21,6 +21,11 @@ export function meteringDepthMm(
   return CLOSED_DEPTH_MM + EXTRA_LENGTH_MM[series] - raiseMm - TRAVEL_MM_PER_PCT * throttlePct;
 }
 
+/** The needle's diameter where it meters, squared. */
+export function needleMm2(needle: Needle, series: AtomiserSeries, throttlePct: number): number {
+  return diameterAtMm(needle, meteringDepthMm(needle, series, throttlePct)) ** 2;
+}
+
 /** The gap around the needle, as bore² − diameter². */
 export function ringMm2(
   needle: Needle,
@@ -28,8 +33,7 @@ export function ringMm2(
   throttlePct: number,
   series: AtomiserSeries = seriesOf(atomiser),
 ): number {
-  const diameterMm = diameterAtMm(needle, meteringDepthMm(needle, series, throttlePct));
-  return boreMm(atomiser) ** 2 - diameterMm ** 2;
+  return boreMm(atomiser) ** 2 - needleMm2(needle, series, throttlePct);
 }
 
 /** A jet's number is its bore in 1/100 mm; this is that bore squared. */

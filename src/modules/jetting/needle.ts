@@ -1,9 +1,13 @@
 import { z } from 'zod';
+import { keysOf } from '../../utils/collections';
+import { interpolate } from '../../utils/numbers';
 import catalogue from './needles.json';
+
+export const MAX_NEEDLE_NAME_LENGTH = 12;
 
 /** The ranges are wider than any K needle's, and narrow enough to catch a slipped decimal. */
 export const needleFields = {
-  name: z.string().min(1).max(16),
+  name: z.string().min(1).max(MAX_NEEDLE_NAME_LENGTH),
   shankMm: z.number().min(2).max(2.75),
   tipMm: z.number().min(0.3).max(2.5),
   taperLengthMm: z.number().min(20).max(55),
@@ -28,31 +32,28 @@ export function findNeedle(name: string, ownNeedles: readonly Needle[] = []): Ne
   return CATALOGUE_BY_NAME.get(name) ?? ownNeedles.find((needle) => needle.name === name);
 }
 
-export interface ProfilePoint {
-  fromTipMm: number;
-  diameterMm: number;
-}
-
-/** The corners of the needle's outline, from the tip up. */
-export function profileOf(needle: Needle): ProfilePoint[] {
-  const { breakFromTipMm, breakDiameterMm } = needle;
-  const tip = { fromTipMm: needle.parallelTipMm ?? 0, diameterMm: needle.tipMm };
-  const shank = { fromTipMm: needle.taperLengthMm, diameterMm: needle.shankMm };
-  return breakFromTipMm === null || breakDiameterMm === null
-    ? [tip, shank]
-    : [tip, { fromTipMm: breakFromTipMm, diameterMm: breakDiameterMm }, shank];
-}
-
-/** Straight lines between the corners of the profile, and constant beyond both ends. */
+/** Straight from the tip to the break and on to the shank, and constant beyond both ends. */
 export function diameterAtMm(needle: Needle, fromTipMm: number): number {
-  const profile = profileOf(needle);
-  const index = profile.findIndex((point) => point.fromTipMm > fromTipMm);
-  const above = profile[index];
-  const below = profile[index - 1];
-  if (!above) return needle.shankMm;
-  if (!below) return needle.tipMm;
-  const share = (fromTipMm - below.fromTipMm) / (above.fromTipMm - below.fromTipMm);
-  return below.diameterMm + share * (above.diameterMm - below.diameterMm);
+  const { tipMm, shankMm, taperLengthMm: endMm } = needle;
+  const startMm = needle.parallelTipMm ?? 0;
+  if (fromTipMm <= startMm) return tipMm;
+  if (fromTipMm >= endMm) return shankMm;
+
+  const breakMm = needle.breakFromTipMm ?? startMm;
+  const breakDiameterMm = needle.breakDiameterMm ?? tipMm;
+  return fromTipMm < breakMm
+    ? interpolate(tipMm, breakDiameterMm, (fromTipMm - startMm) / (breakMm - startMm))
+    : interpolate(breakDiameterMm, shankMm, (fromTipMm - breakMm) / (endMm - breakMm));
+}
+
+export const NEEDLE_DIMENSIONS = keysOf(needleFields).filter((field) => field !== 'name');
+
+export function hasSameShape(a: Needle, b: Needle): boolean {
+  return NEEDLE_DIMENSIONS.every((dimension) => a[dimension] === b[dimension]);
+}
+
+export function taperCount(needle: Needle): number {
+  return needle.breakFromTipMm === null ? 1 : 2;
 }
 
 export type NeedleFault =

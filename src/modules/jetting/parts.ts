@@ -1,5 +1,5 @@
 import { sequence } from '../../utils/numbers';
-import type { Needle } from './needle';
+import { CATALOGUE_NEEDLES, type Needle } from './needle';
 
 export const MAIN_JET_RANGE = { min: 100, max: 200 };
 export const IDLE_JET_RANGE = { min: 30, max: 80 };
@@ -47,4 +47,29 @@ export interface Parts {
   atomisers: readonly string[];
   /** The dimensions of any of `needles` that the catalogue lacks. */
   ownNeedles?: readonly Needle[];
+}
+
+export const CATALOGUE: Parts = {
+  mainJets: MAIN_JETS,
+  idleJets: IDLE_JETS,
+  needles: CATALOGUE_NEEDLES.map((needle) => needle.name),
+  atomisers: ATOMISERS,
+};
+
+/** The parts of a carburettor that come out of the jet box. */
+export const BOXED_PARTS = ['mainJet', 'idleJet', 'needle', 'atomiser'] as const;
+export type BoxedPart = (typeof BOXED_PARTS)[number];
+
+export const LIST_OF = {
+  mainJet: 'mainJets',
+  idleJet: 'idleJets',
+  needle: 'needles',
+  atomiser: 'atomisers',
+} as const satisfies Record<BoxedPart, keyof Parts>;
+
+/** A jet's number, or a needle's or an atomiser's name. */
+export type Size = number | string;
+
+export function isInBox(parts: Parts, part: BoxedPart, size: Size): boolean {
+  return parts[LIST_OF[part]].some((each) => each === size);
 }

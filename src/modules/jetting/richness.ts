@@ -15,7 +15,7 @@ const STANDARD_SLIDE = 50;
 const STANDARD_NEEDLE = needleOf(STANDARD_CARB);
 const STANDARD_JET_MM2 = jetMm2(STANDARD_CARB.mainJet);
 
-function standardRingMm2(throttlePct: number): number {
+export function standardRingMm2(throttlePct: number): number {
   return ringMm2(STANDARD_NEEDLE, STANDARD_CARB.atomiser, throttlePct);
 }
 

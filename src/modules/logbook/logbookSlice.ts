@@ -10,17 +10,17 @@ export interface DeletedSetup extends SetupRecords {
 }
 
 function putSetup(logbook: Logbook, { setup, weather, track }: SetupRecords): void {
-  const formerTrackId = logbook.setups[setup.id]?.trackId;
-  if (formerTrackId && formerTrackId !== track?.id) delete logbook.tracks[formerTrackId];
   logbook.setups[setup.id] = setup;
-  if (weather) logbook.weather[weather.id] = weather;
-  if (track) logbook.tracks[track.id] = track;
+  if (weather) logbook.weather[setup.id] = weather;
+  else delete logbook.weather[setup.id];
+  if (track) logbook.tracks[setup.id] = track;
+  else delete logbook.tracks[setup.id];
 }
 
 function makeReference(logbook: Logbook, id: string | null): void {
   logbook.referenceId = id;
   const setup = id === null ? undefined : logbook.setups[id];
-  if (setup && !setup.visible) logbook.setups[setup.id] = { ...setup, visible: true };
+  if (setup) setup.visible = true;
 }
 
 export const logbookSlice = createSlice({
@@ -48,14 +48,9 @@ export const logbookSlice = createSlice({
     referenceChosen(logbook, { payload: id }: PayloadAction<string>) {
       if (id in logbook.setups) makeReference(logbook, id);
     },
-    visibilityChanged(
-      logbook,
-      { payload }: PayloadAction<{ ids: readonly string[]; visible: boolean }>,
-    ) {
-      for (const id of payload.ids) {
-        const setup = logbook.setups[id];
-        if (setup) setup.visible = payload.visible;
-      }
+    visibilityToggled(logbook, { payload: id }: PayloadAction<string>) {
+      const setup = logbook.setups[id];
+      if (setup) setup.visible = !setup.visible;
     },
     noteSaved(logbook, { payload: note }: PayloadAction<Note>) {
       if (note.setupId in logbook.setups) logbook.notes[note.id] = note;
@@ -66,8 +61,8 @@ export const logbookSlice = createSlice({
     needleAdded(logbook, { payload: needle }: PayloadAction<OwnNeedle>) {
       logbook.needles[needle.id] = needle;
     },
-    needleDeleted(logbook, { payload: needle }: PayloadAction<OwnNeedle>) {
-      delete logbook.needles[needle.id];
+    needleDeleted(logbook, { payload: id }: PayloadAction<string>) {
+      delete logbook.needles[id];
     },
   },
 });
@@ -77,7 +72,7 @@ export const {
   setupDeleted,
   setupDeletionUndone,
   referenceChosen,
-  visibilityChanged,
+  visibilityToggled,
   noteSaved,
   noteDeleted,
   needleAdded,

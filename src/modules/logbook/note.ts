@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../utils/schema';
 import { carbSchema, fuelSchema } from '../jetting/carb';
-import { airDensitySchema, conditionsSchema } from '../weather/weather';
-import { engineSchema } from './setup';
+import { airDensitySchema, conditionsSchema, createWeather } from '../weather/weather';
+import { engineSchema, fullWeatherOf, jettingOf, type SetupDraft } from './setup';
 import { lapTimeSchema } from './track';
 
 export const MAX_NOTE_LENGTH = 2000;
 export const MAX_SESSION_LENGTH = 40;
+
+export const RATINGS = [1, 2, 3, 4, 5];
 
 export const VERDICTS = ['lean', 'good', 'rich'] as const;
 export type Verdict = (typeof VERDICTS)[number];
@@ -48,3 +50,22 @@ export const noteSchema = z.object({
 export type Note = z.infer<typeof noteSchema>;
 
 export type NoteDraft = Omit<Note, 'id' | 'createdAt' | 'updatedAt'>;
+
+export function runOf(draft: SetupDraft): Run {
+  const { engineBrand, engineModel, track } = draft;
+  return {
+    engineBrand,
+    engineModel,
+    ...jettingOf(draft),
+    conditions: fullWeatherOf(draft),
+    trackName: track?.name ?? null,
+  };
+}
+
+/** The setup as it was on this run. */
+export function asOnRun(draft: SetupDraft, run: Run): SetupDraft {
+  const { engineBrand, engineModel, carb, fuel, airDensity, conditions } = run;
+  const runWeather = conditions ? createWeather(conditions) : { airDensity };
+  const weather = airDensity === draft.weather.airDensity ? draft.weather : runWeather;
+  return { ...draft, engineBrand, engineModel, carb, fuel, weather };
+}

@@ -1,8 +1,9 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { sortBy } from '../../utils/collections';
-import { type Logbook, recordsOf } from './logbook';
+import { groupBy, sortBy } from '../../utils/collections';
+import { matcherFor } from '../../utils/text';
+import { type Logbook, recordsOf, type Table } from './logbook';
 import type { Note } from './note';
-import type { Setup, SetupDraft, WeatherRecord } from './setup';
+import { engineName, type Setup, type SetupDraft, type WeatherRecord } from './setup';
 import type { TrackRecord } from './track';
 
 interface State {
@@ -20,8 +21,13 @@ const KEEP_EQUAL_LIST = {
   },
 };
 
+/** An id may come from a browser's address bar, so only the table's own keys count. */
+function recordIn<T>(table: Table<T>, id: string | null | undefined): T | undefined {
+  return id != null && Object.hasOwn(table, id) ? table[id] : undefined;
+}
+
 export function selectSetup({ logbook }: State, id: string | null | undefined): Setup | undefined {
-  return id != null && Object.hasOwn(logbook.setups, id) ? logbook.setups[id] : undefined;
+  return recordIn(logbook.setups, id);
 }
 
 export function selectReference(state: State): Setup | undefined {
@@ -58,18 +64,13 @@ export const selectVisibleSetups = createSelector(
   KEEP_EQUAL_LIST,
 );
 
-/** Every note, the newest first. */
-export const selectNotes = createSelector([(state: State) => state.logbook.notes], (notes) =>
-  sortBy(Object.values(notes), (note) => note.createdAt).reverse(),
-);
+export function selectNote({ logbook }: State, id: string | undefined): Note | undefined {
+  return recordIn(logbook.notes, id);
+}
 
-const selectNotesBySetup = createSelector([selectNotes], (notes) => {
-  const bySetup = new Map<string, Note[]>();
-  for (const note of notes) {
-    const group = bySetup.get(note.setupId);
-    if (group) group.push(note);
-    else bySetup.set(note.setupId, [note]);
-  }
+const selectNotesBySetup = createSelector([(state: State) => state.logbook.notes], (notes) => {
+  const bySetup = groupBy(Object.values(notes), (note) => note.setupId);
+  bySetup.forEach((group) => group.sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)));
   return bySetup;
 });
 
@@ -91,4 +92,20 @@ export const selectKnownTracks = createSelector(
 export const selectOwnNeedles = createSelector(
   [(state: State) => state.logbook.needles],
   (needles) => sortBy(Object.values(needles), (needle) => needle.name),
+);
+
+export function selectSetupNames(state: State): string[] {
+  return selectSetups(state).map((setup) => setup.name);
+}
+
+/** The setups whose name, engine or track holds every word of the query. */
+export const selectSetupsMatching = createSelector(
+  [selectSetups, (state: State) => state.logbook.tracks, (_state: State, query: string) => query],
+  (setups, tracks, query) => {
+    if (query.trim() === '') return setups;
+    const matches = matcherFor(query);
+    return setups.filter((setup) =>
+      matches(`${setup.name} ${engineName(setup)} ${tracks[setup.id]?.name ?? ''}`),
+    );
+  },
 );

@@ -1,9 +1,17 @@
 import { minBy } from '../../utils/collections';
 import { sequence } from '../../utils/numbers';
+import type { Needle } from '../jetting/needle';
 import type { AppThunk } from '../store/store';
 import { recordsOf } from './logbook';
-import { type DeletedSetup, noteSaved, setupDeleted, setupSaved } from './logbookSlice';
+import {
+  type DeletedSetup,
+  needleAdded,
+  noteSaved,
+  setupDeleted,
+  setupSaved,
+} from './logbookSlice';
 import { type Note, type NoteDraft, noteSchema } from './note';
+import { ownNeedleSchema } from './ownNeedle';
 import { selectNotesOf, selectVisibleSetups } from './selectors';
 import {
   LINE_COLOR_COUNT,
@@ -34,8 +42,8 @@ export function saveSetup(
       ...draft,
       id,
       airDensity: weather.airDensity,
-      weatherId: existing?.weatherId ?? id,
-      trackId: track && (existing?.trackId ?? id),
+      weatherId: id,
+      trackId: track && id,
       visible: existing?.visible ?? true,
       lineColor: existing?.lineColor ?? leastUsedLineColor(selectVisibleSetups(getState())),
       createdAt: existing?.createdAt ?? updatedAt,
@@ -80,5 +88,15 @@ export function saveNote(draft: NoteDraft, existing?: Note): AppThunk<Note> {
     } satisfies Note);
     dispatch(noteSaved(note));
     return note;
+  };
+}
+
+export function addNeedle(needle: Needle): AppThunk {
+  return (dispatch, _getState, { now, newId }) => {
+    dispatch(
+      needleAdded(
+        ownNeedleSchema.parse({ ...needle, id: newId(), updatedAt: now().toISOString() }),
+      ),
+    );
   };
 }

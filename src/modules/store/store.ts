@@ -10,6 +10,7 @@ import {
 } from '@reduxjs/toolkit';
 import { lastBackupSlice } from '../backup/lastBackupSlice';
 import { logbookSlice } from '../logbook/logbookSlice';
+import { partsListSlice } from '../preferences/partsListSlice';
 import { preferencesSlice } from '../preferences/preferencesSlice';
 import type { Services } from '../services';
 import { forecastSlice } from '../weather/forecastSlice';
@@ -18,6 +19,7 @@ import { storageSlice } from './storageSlice';
 const slices = combineSlices(
   logbookSlice,
   preferencesSlice,
+  partsListSlice,
   forecastSlice,
   lastBackupSlice,
   storageSlice,
@@ -29,9 +31,14 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServic
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
+/** What a backup holds. */
+export type UserData = Pick<RootState, 'logbook' | 'preferences' | 'partsList'>;
+
 export const allDataDeleted = createAction('allDataDeleted');
+export const dataRestored = createAction<UserData>('dataRestored');
 
 function reducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
+  if (dataRestored.match(action)) return slices({ ...state, ...action.payload }, action);
   return slices(allDataDeleted.match(action) ? undefined : state, action);
 }
 

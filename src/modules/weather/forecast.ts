@@ -13,7 +13,8 @@ export const forecastSchema = z.object({
   hours: z.array(forecastHourSchema),
   /** The height that the pressures are for. */
   altitudeM: z.number(),
-  /** The place's local time minus UTC. */
+  /** The place's IANA time zone, and its offset from UTC when the forecast was made. */
+  timeZone: z.string(),
   utcOffsetS: z.number(),
   fetchedAt: timestampSchema,
 });

@@ -1,0 +1,39 @@
+import { dotted } from '../../utils/text';
+import { describeValue } from '../i18n/describeJetting';
+import { describeAir } from '../i18n/describeWeather';
+import type { Locale } from '../i18n/locale';
+import { CARB_SETTINGS } from '../jetting/differences';
+import type { SetupRecords } from '../logbook/logbook';
+import { engineName } from '../logbook/setup';
+
+/** A setup as plain text, for a message to an engine builder. */
+export function setupCard({ setup, weather, track }: SetupRecords, locale: Locale): string {
+  const { t, format } = locale;
+  const { carb, fuel } = setup;
+  const line = (label: string, value: string): string => t('common.labelled', { label, value });
+
+  const carbLines = CARB_SETTINGS.filter(
+    (setting) => carb[setting] !== null && carb[setting] !== false,
+  ).map((setting) => {
+    const value = describeValue(setting, carb[setting], locale);
+    const label = t(`factors.${setting}`);
+    if (setting === 'clipPos') return line(label, t('carb.grooveFromTop', { groove: value }));
+    if (setting === 'airScrewTurns')
+      return line(label, t('carb.turns', { count: carb.airScrewTurns, turns: value }));
+    return line(label, value);
+  });
+
+  const paragraphs = [
+    [setup.name, dotted(engineName(setup), track?.name, format.date(setup.updatedAt))],
+    ['Dell’Orto VHSH 30', ...carbLines],
+    [
+      line(t('factors.fuelDensity'), format.measure('fuelDensity', fuel.fuelDensity)),
+      line(t('factors.oilMixPct'), format.measure('percent', fuel.oilMixPct)),
+      line(t('factors.airDensity'), format.measure('airDensity', setup.airDensity)),
+      ...(weather
+        ? [dotted(describeAir(weather, locale), format.measure('length', weather.altitudeM))]
+        : []),
+    ],
+  ];
+  return paragraphs.map((lines) => lines.join('\n')).join('\n\n');
+}

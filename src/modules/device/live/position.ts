@@ -1,0 +1,29 @@
+import { LocationError, type Position } from '../locator';
+
+/** The W3C call, which the browser and the native library share. */
+type GetPosition = (
+  onFound: (fix: {
+    coords: { latitude: number; longitude: number; altitude: number | null };
+  }) => void,
+  onFailed: (error: { code: number }) => void,
+  options: { enableHighAccuracy: boolean; timeout: number; maximumAge: number },
+) => void;
+
+const PERMISSION_DENIED = 1;
+
+export function askForPosition(getPosition: GetPosition): Promise<Position> {
+  return new Promise((resolve, reject) => {
+    getPosition(
+      // A fix without a height reports exactly 0 on both phone platforms.
+      ({ coords }) =>
+        resolve({
+          lat: coords.latitude,
+          lon: coords.longitude,
+          altitudeM: coords.altitude || null,
+        }),
+      ({ code }) =>
+        reject(new LocationError(code === PERMISSION_DENIED ? 'permissionDenied' : 'noPosition')),
+      { enableHighAccuracy: true, timeout: 15_000, maximumAge: 5 * 60_000 },
+    );
+  });
+}

@@ -1,0 +1,11 @@
+import type { Language } from './language';
+import en from './locales/en.json';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+/** Each has the type of the English one, so a missing key fails the type check. */
+export const TRANSLATIONS: Record<Language, typeof en> = { en, it: en, es: en, fr: en };

@@ -1,0 +1,59 @@
+import type { Middleware } from '@reduxjs/toolkit';
+import type { Services } from '../services';
+import type { Damage } from './decodeEntries';
+import { changedEntries, KEPT, TOMBSTONE } from './records';
+import {
+  saveFailed,
+  type SaveFailure,
+  saveSucceeded,
+  unreadableAcknowledged,
+} from './storageSlice';
+import { allDataDeleted, type RootState } from './store';
+import { createWriteQueue } from './writeQueue';
+
+/** AsyncStorage passes on only the message of SQLite's or IndexedDB's error. */
+function failureOf(error: unknown): SaveFailure {
+  return /quota|disk is full|SQLITE_FULL|no space/i.test(String(error))
+    ? 'diskFull'
+    : 'writeFailed';
+}
+
+/** After each action, writes the records that it changed, and only those, in one batch. */
+export function createPersistence(
+  { storage, newId }: Pick<Services, 'storage' | 'newId'>,
+  { unreadable, uncopied, copyKeys }: Damage,
+): Middleware<object, RootState> {
+  return (store) => {
+    const queue = createWriteQueue(storage, {
+      onFailed: (error) => store.dispatch(saveFailed(failureOf(error))),
+      onSaved: () => {
+        if (store.getState().storage.saveFailure) store.dispatch(saveSucceeded());
+      },
+    });
+
+    function keepCopy(key: string): void {
+      const text = unreadable.get(key);
+      if (text === undefined || !uncopied.delete(key)) return;
+      const copyKey = `${KEPT}/${newId()}/${key}`;
+      copyKeys.push(copyKey);
+      queue.put(copyKey, text);
+    }
+
+    return (next) => (action) => {
+      const before = store.getState();
+      const result = next(action);
+
+      if (unreadableAcknowledged.match(action)) [...uncopied].forEach(keepCopy);
+      if (allDataDeleted.match(action)) {
+        uncopied.clear();
+        for (const key of [...unreadable.keys(), ...copyKeys]) queue.put(key, TOMBSTONE);
+      }
+      for (const [key, text] of changedEntries(before, store.getState())) {
+        keepCopy(key);
+        queue.put(key, text);
+      }
+      void queue.flush();
+      return result;
+    };
+  };
+}

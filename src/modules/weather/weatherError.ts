@@ -1,0 +1,10 @@
+export type WeatherFailure = 'timeout' | 'unreachable' | 'refused' | 'noStation' | 'malformed';
+
+export class WeatherError extends Error {
+  readonly failure: WeatherFailure;
+
+  constructor(failure: WeatherFailure) {
+    super(`No weather: ${failure}`);
+    this.failure = failure;
+  }
+}

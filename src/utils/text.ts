@@ -1,0 +1,29 @@
+/** At most `maxLength` long, with an ellipsis where it was cut. No character is cut in half. */
+export function shorten(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  return `${text
+    .slice(0, maxLength - 1)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd()}…`;
+}
+
+function withoutCaseOrAccents(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+/** A test for text that holds every word of the query, whatever its case and accents. */
+export function matcherFor(query: string): (text: string) => boolean {
+  const words = withoutCaseOrAccents(query).split(/\s+/);
+  return (text) => {
+    const searched = withoutCaseOrAccents(text);
+    return words.every((word) => searched.includes(word));
+  };
+}
+
+/** The parts that are there, with a dot between them. */
+export function dotted(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
