@@ -1,0 +1,63 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLocale } from '../../context/locale';
+import { SPACE } from '../../context/theme';
+import { Caption, Divider, Sheet, Text } from '../ui';
+import { SearchField } from './SearchField';
+
+interface Props<T> {
+  label: string;
+  hint?: string;
+  header?: ReactElement | false;
+  query: string;
+  onQuery: (query: string) => void;
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  renderItem: (item: T) => ReactElement;
+  onClose: () => void;
+}
+
+/** A long list to choose from, with a search field above it. */
+export function SearchSheet<T>({
+  label,
+  hint,
+  header,
+  query,
+  onQuery,
+  items,
+  keyOf,
+  renderItem,
+  onClose,
+}: Props<T>): ReactNode {
+  const { t } = useLocale();
+  const insets = useSafeAreaInsets();
+  return (
+    <Sheet label={label} onClose={onClose} holdsList>
+      <View style={styles.search}>
+        <SearchField label={t('common.search')} query={query} onQuery={onQuery} />
+        {hint !== undefined && <Caption>{hint}</Caption>}
+      </View>
+      <BottomSheetFlatList
+        data={items}
+        keyExtractor={keyOf}
+        renderItem={({ item }: ListRenderItemInfo<T>) => renderItem(item)}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={header || null}
+        ListEmptyComponent={
+          <Text tone="muted" centred>
+            {t('common.noMatch')}
+          </Text>
+        }
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+});

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useLocale } from '../../context/locale';
+import { SPACE, type Tone } from '../../context/theme';
+import { Caption, Row, Text } from '../ui';
+import type { GraphLine } from './plot';
+import { Swatch } from './Swatch';
+
+export interface LineReading {
+  line: GraphLine;
+  text: string;
+  tone: Tone;
+}
+
+interface Props {
+  throttlePct: number;
+  readings: readonly LineReading[];
+}
+
+/** Every line's value at one throttle opening. It is also the graph's key. */
+export function Readout({ throttlePct, readings }: Props): ReactNode {
+  const { t } = useLocale();
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label={t('graph.readout')}
+      tabIndex={0}
+      style={styles.strip}
+      contentContainerStyle={styles.cells}
+    >
+      <View>
+        <Caption>{t('graph.throttle')}</Caption>
+        <Text variant="heading">{throttlePct} %</Text>
+      </View>
+      {readings.map(({ line, text, tone }) => (
+        <View key={line.key} style={styles.cell}>
+          <Row gap="xs">
+            <Swatch color={line.color} stroke={line.stroke} />
+            <Caption numberOfLines={1}>{line.label}</Caption>
+          </Row>
+          <Text variant="heading" tone={tone}>
+            {text}
+          </Text>
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0 },
+  cells: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.md },
+  cell: { maxWidth: 150 },
+});

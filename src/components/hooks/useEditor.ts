@@ -1,0 +1,57 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { Platform } from 'react-native';
+import { useFeedback } from '../../context/feedback';
+import { useLocale } from '../../context/locale';
+
+/** Resolves to whether it saved. */
+type Save = () => boolean | Promise<boolean>;
+
+function useAskBeforeUnload(isDirty: boolean): void {
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !isDirty) return undefined;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [isDirty]);
+}
+
+/**
+ * What every editing screen does: leaving with changes asks first, and the function returned
+ * saves once, however often it is tapped, and then leaves.
+ */
+export function useEditor(isDirty: boolean, leave: () => void): (save: Save) => void {
+  const navigation = useNavigation();
+  const { ask } = useFeedback();
+  const { t } = useLocale();
+  const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
+
+  async function mayLeave(): Promise<boolean | null> {
+    if (phase.current === 'saved') return true;
+    return ask({
+      title: t('discard.title'),
+      message: t('discard.message'),
+      answers: [{ label: t('discard.confirm'), value: true }],
+      cancelLabel: t('discard.cancel'),
+    });
+  }
+
+  useAskBeforeUnload(isDirty);
+  usePreventRemove(isDirty, ({ data }) => {
+    void mayLeave().then((may) => may && navigation.dispatch(data.action));
+  });
+
+  async function finish(save: Save): Promise<void> {
+    if (phase.current !== 'editing') return;
+    phase.current = 'saving';
+    let isSaved = false;
+    try {
+      isSaved = await save();
+    } finally {
+      phase.current = isSaved ? 'saved' : 'editing';
+    }
+    if (isSaved) leave();
+  }
+
+  return (save) => void finish(save);
+}

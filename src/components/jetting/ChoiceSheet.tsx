@@ -1,0 +1,100 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../context/locale';
+import { SPACE } from '../../context/theme';
+import { describeNeedle } from '../../modules/i18n/describeJetting';
+import { type Carb, needleOf, STANDARD_FUEL } from '../../modules/jetting/carb';
+import { type Choice, choicesFor, type ComparedPart } from '../../modules/jetting/choices';
+import { caveatOf } from '../../modules/jetting/differences';
+import type { Parts } from '../../modules/jetting/parts';
+import { STANDARD_DENSITY } from '../../modules/weather/air';
+import { dotted, matcherFor } from '../../utils/text';
+import { SearchSheet } from '../fields/SearchSheet';
+import { Badge, Button, Caption, Row, Text, Touchable } from '../ui';
+import { DeltaRow } from './DeltaRow';
+
+/** The list opens this many places leaner than what is fitted, where the useful choices are. */
+const LEANER_SHOWN = 3;
+
+interface Props {
+  part: ComparedPart;
+  carb: Carb;
+  parts: Parts;
+  onChoose: (carb: Carb) => void;
+  onClose: () => void;
+}
+
+/** Every needle or atomiser at hand, lean to rich, with what each would do. */
+export function ChoiceSheet({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const [query, setQuery] = useState('');
+  // Air and fuel are the same on both sides of each comparison, so any will do.
+  const [choices] = useState(() =>
+    choicesFor(part, { carb, fuel: STANDARD_FUEL, airDensity: STANDARD_DENSITY }, parts),
+  );
+  const isFitted = (choice: Choice): boolean => choice.carb[part] === carb[part];
+  const [foldedCount, setFoldedCount] = useState(
+    Math.max(0, choices.findIndex(isFitted) - LEANER_SHOWN),
+  );
+
+  const matches = matcherFor(query);
+  const shown = query
+    ? choices.filter((choice) => matches(choice.carb[part]))
+    : choices.slice(foldedCount);
+
+  function detailOf({ carb: next }: Choice): string {
+    if (part === 'atomiser') return caveatOf(part, carb, next) ? t('caveats.atomiserSeries') : '';
+    return dotted(
+      next.clipPos !== carb.clipPos && t('choices.clipMoves', { groove: next.clipPos }),
+      describeNeedle(needleOf(next), locale),
+    );
+  }
+
+  return (
+    <SearchSheet
+      label={t(`choices.${part}`)}
+      onClose={onClose}
+      query={query}
+      onQuery={setQuery}
+      hint={t('choices.hint')}
+      header={
+        !query &&
+        foldedCount > 0 && (
+          <Button
+            kind="quiet"
+            icon="chevron-up"
+            label={t('choices.showLeaner', { count: foldedCount })}
+            onPress={() => setFoldedCount(0)}
+          />
+        )
+      }
+      items={shown}
+      keyOf={(choice) => choice.carb[part]}
+      renderItem={(choice) => (
+        <Touchable
+          style={styles.choice}
+          onPress={() => {
+            onChoose(choice.carb);
+            onClose();
+          }}
+        >
+          <Row>
+            <Text variant="figure" style={styles.name}>
+              {choice.carb[part]}
+            </Text>
+            {isFitted(choice) && <Badge label={t('choices.fitted')} />}
+            <Caption style={styles.detail}>{detailOf(choice)}</Caption>
+          </Row>
+          {!isFitted(choice) && <DeltaRow deltas={choice.effect} />}
+        </Touchable>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: { gap: SPACE.xs, padding: SPACE.md },
+  name: { flexShrink: 0 },
+  detail: { flex: 1, textAlign: 'right' },
+});

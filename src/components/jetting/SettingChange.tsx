@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useLocale } from '../../context/locale';
+import { describeHandwork, describeValue } from '../../modules/i18n/describeJetting';
+import type { Carb } from '../../modules/jetting/carb';
+import { type CarbSetting, caveatOf } from '../../modules/jetting/differences';
+import { dotted } from '../../utils/text';
+import { Caption, Column, Divider, Row, Text } from '../ui';
+import { FromTo } from './FromTo';
+
+interface Props {
+  setting: CarbSetting;
+  from: Carb;
+  to: Carb;
+  remark?: string | false;
+}
+
+/** One job at the kart, in a mechanic's words. */
+export function SettingChange({ setting, from, to, remark }: Props): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const caveat = caveatOf(setting, from, to);
+  const instruction = dotted(
+    describeHandwork(setting, from, to, locale),
+    remark,
+    caveat && t(`caveats.${caveat}`),
+  );
+  return (
+    <>
+      <Divider />
+      <Row spread wrap>
+        <Column gap="none" style={styles.words}>
+          <Text variant="strong">{t(`factors.${setting}`)}</Text>
+          {instruction !== '' && <Caption>{instruction}</Caption>}
+        </Column>
+        <FromTo
+          variant="title"
+          from={describeValue(setting, from[setting], locale)}
+          to={describeValue(setting, to[setting], locale)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 112 } });

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePalette } from '../../context/theme';
+
+/** Dims the screen behind an overlay. It takes no focus: the overlay has a button that closes it. */
+export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={onPress}
+      style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
+    />
+  );
+}

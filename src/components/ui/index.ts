@@ -1,0 +1,17 @@
+export { Badge } from './Badge';
+export { Button } from './Button';
+export { Card, Divider } from './Card';
+export { Chip } from './Chip';
+export { EmptyState } from './EmptyState';
+export { Column, Row } from './Flex';
+export { Grid } from './Grid';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { CheckRow, ListRow, RadioRow } from './ListRow';
+export { type MenuItem, MenuSheet } from './MenuSheet';
+export { Notice } from './Notice';
+export { type Segment, Segmented } from './Segmented';
+export { Sheet } from './Sheet';
+export { Stat } from './Stat';
+export { Caption, Heading, Paragraphs, Text } from './Text';
+export { Touchable } from './Touchable';

@@ -1,0 +1,24 @@
+import { createRequiredContext } from './createRequiredContext';
+
+export interface Question<Answer> {
+  title: string;
+  message: string;
+  /** The first is the main one. */
+  answers: { label: string; value: Answer }[];
+  /** Names the way out, where "Cancel" would be unclear. */
+  cancelLabel?: string;
+}
+
+export interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export interface Feedback {
+  /** Resolves to `null` when the user backs out. */
+  ask: <Answer>(question: Question<Answer>) => Promise<Answer | null>;
+  /** `null` takes down the toast that is showing. */
+  notify: (toast: Toast | null) => void;
+}
+
+export const [FeedbackContext, useFeedback] = createRequiredContext<Feedback>('Feedback');

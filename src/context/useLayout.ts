@@ -1,0 +1,22 @@
+import { useWindowDimensions } from 'react-native';
+
+export interface Layout {
+  /** There is room for two columns of text at the user's text size. */
+  isWide: boolean;
+  /** Wide and lying down: the graph stands beside the rest. */
+  isSplit: boolean;
+  /** There is height enough to keep a full graph in view above the rest. */
+  isTall: boolean;
+  /** A small phone, or any phone lying down. */
+  isShort: boolean;
+}
+
+export function useLayout(): Layout {
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isWide: width / fontScale >= 700,
+    isSplit: width >= 640 && width > height,
+    isTall: height / fontScale >= 1000,
+    isShort: height / fontScale < 700,
+  };
+}
