@@ -1,0 +1,33 @@
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { keysOf } from '../src/utils/collections';
+import { type StandIns, SWITCH_POSITIONS } from './standIns/standIns';
+
+interface Props {
+  standIns: StandIns;
+  onLoadSeason: () => void;
+  onEmpty: () => void;
+}
+
+export function Toolbar({ standIns, onLoadSeason, onEmpty }: Props): ReactNode {
+  const switches = useSyncExternalStore(standIns.subscribe, standIns.switches);
+  return (
+    <aside aria-label="Stand-ins">
+      <button onClick={onLoadSeason}>Load sample season</button>
+      <button onClick={onEmpty}>Empty the dev store</button>
+      {keysOf(SWITCH_POSITIONS).map((name) => (
+        <label key={name}>
+          {name}{' '}
+          <select
+            aria-label={`${name} stand-in`}
+            value={switches[name]}
+            onChange={({ target }) => standIns.flip({ [name]: target.value })}
+          >
+            {SWITCH_POSITIONS[name].map((position) => (
+              <option key={position}>{position}</option>
+            ))}
+          </select>
+        </label>
+      ))}
+    </aside>
+  );
+}

@@ -1,0 +1,64 @@
+import { type LinkingOptions, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { usePalette } from '../context/theme';
+import { navigationTheme } from '../context/theme/libraryThemes';
+import { AboutScreen } from './about/AboutScreen';
+import { AdaptScreen } from './adapt/AdaptScreen';
+import { BackupScreen } from './backup/BackupScreen';
+import { CrashScreen } from './crash/CrashScreen';
+import { DayPlanScreen } from './dayPlan/DayPlanScreen';
+import { NeedleScreen } from './needle/NeedleScreen';
+import { NoteScreen } from './note/NoteScreen';
+import { NotesScreen } from './notes/NotesScreen';
+import { PartsScreen } from './parts/PartsScreen';
+import { PreferencesScreen } from './preferences/PreferencesScreen';
+import { RecommendationsScreen } from './recommendations/RecommendationsScreen';
+import { PATHS, type Routes } from './routes';
+import { SetupScreen } from './setup/SetupScreen';
+import { SimulationScreen } from './simulation/SimulationScreen';
+import { TuneScreen } from './tune/TuneScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+function guarded({ children }: PropsWithChildren): ReactElement {
+  return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
+}
+
+function linkingUnder(path: string): LinkingOptions<Routes> {
+  return { prefixes: [], config: { path, initialRouteName: 'Simulation', screens: PATHS } };
+}
+
+export function Navigator({ basePath }: { basePath?: string }): ReactNode {
+  const palette = usePalette();
+  const theme = useMemo(() => navigationTheme(palette), [palette]);
+  const linking = useMemo(
+    () => (basePath === undefined ? undefined : linkingUnder(basePath)),
+    [basePath],
+  );
+
+  return (
+    <NavigationContainer theme={theme} linking={linking}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, title: 'Spillo' }}
+        screenLayout={guarded}
+      >
+        <Stack.Screen name="Simulation" component={SimulationScreen} />
+        {/* A swipe turns the wizard's pages, so it must not also close the screen. */}
+        <Stack.Screen name="Setup" component={SetupScreen} options={{ gestureEnabled: false }} />
+        <Stack.Screen name="Adapt" component={AdaptScreen} />
+        <Stack.Screen name="Tune" component={TuneScreen} />
+        <Stack.Screen name="Notes" component={NotesScreen} />
+        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
+        <Stack.Screen name="DayPlan" component={DayPlanScreen} />
+        <Stack.Screen name="Preferences" component={PreferencesScreen} />
+        <Stack.Screen name="Parts" component={PartsScreen} />
+        <Stack.Screen name="Needle" component={NeedleScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

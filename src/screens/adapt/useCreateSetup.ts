@@ -1,0 +1,65 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useWatch } from 'react-hook-form';
+import { validated } from '../../components/fields/useValidatedForm';
+import { useEditor } from '../../components/hooks/useEditor';
+import { useFeedback } from '../../context/feedback';
+import { useLocale } from '../../context/locale';
+import { useServices } from '../../context/services';
+import { useAppStore } from '../../context/store';
+import { hasTypedNumber } from '../../modules/forms/numberField';
+import { TRACK_SPECS } from '../../modules/forms/trackForm';
+import { WEATHER_SPECS } from '../../modules/forms/weatherForm';
+import { isLean } from '../../modules/jetting/adaptation';
+import { adaptedName } from '../../modules/logbook/names';
+import { selectSetupNames } from '../../modules/logbook/selectors';
+import type { Setup } from '../../modules/logbook/setup';
+import { saveSetup } from '../../modules/logbook/thunks';
+import { describeLeanness } from './describeLeanness';
+import { useTargetForm } from './targetForm';
+import type { ChosenAdaptation } from './useAdaptation';
+
+/** Saves the chosen option as a new setup. A lean one needs confirming. */
+export function useCreateSetup(base: Setup, adaptation: ChosenAdaptation | null): () => void {
+  const locale = useLocale();
+  const { t } = locale;
+  const { now } = useServices();
+  const { ask } = useFeedback();
+  const navigation = useNavigation();
+  const store = useAppStore();
+  const form = useTargetForm();
+
+  // Fetching is one tap to do again, so only typed values are worth a question on leaving.
+  const [weather, track] = useWatch({ control: form.control, name: ['weather', 'track'] });
+  const hasTyping = hasTypedNumber(weather, WEATHER_SPECS) || hasTypedNumber(track, TRACK_SPECS);
+  const finish = useEditor(hasTyping, () => navigation.dispatch(StackActions.popToTop()));
+
+  async function create(): Promise<boolean> {
+    const target = await validated(form);
+    if (!target || !adaptation) return false;
+    const { chosen, plan } = adaptation;
+    if (isLean(chosen)) {
+      const answers = [{ label: t('adapt.createLean.confirm'), value: true }];
+      if (
+        !(await ask({
+          title: t('adapt.createLean.title'),
+          message: describeLeanness(chosen, plan, locale),
+          answers,
+        }))
+      )
+        return false;
+    }
+    const { engineBrand, engineModel, fuel } = base;
+    const name = adaptedName(
+      base.name,
+      now().toISOString(),
+      selectSetupNames(store.getState()),
+      locale,
+    );
+    store.dispatch(
+      saveSetup({ name, engineBrand, engineModel, fuel, carb: chosen.carb, ...target }),
+    );
+    return true;
+  }
+
+  return () => finish(create);
+}

@@ -1,0 +1,105 @@
+import { type ReactNode, useMemo } from 'react';
+import { Controller, FormProvider } from 'react-hook-form';
+import { NumberField } from '../../components/fields/NumberField';
+import { TextField } from '../../components/fields/TextField';
+import { useValidatedForm, validated } from '../../components/fields/useValidatedForm';
+import { useEditor } from '../../components/hooks/useEditor';
+import { Page } from '../../components/layout/Page';
+import { Screen } from '../../components/layout/Screen';
+import { Button, Caption, Grid, Heading, Segmented } from '../../components/ui';
+import { useLocale } from '../../context/locale';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import {
+  blankNeedleForm,
+  EXTRA_SPECS,
+  needleFormSchema,
+  TAPER_SPECS,
+} from '../../modules/forms/needleForm';
+import { selectOwnNeedles } from '../../modules/logbook/selectors';
+import { addNeedle } from '../../modules/logbook/thunks';
+import { keysOf } from '../../utils/collections';
+import type { ScreenProps } from '../routes';
+
+const GROOVE_COUNTS = [3, 4, 5].map((value) => ({ value, label: String(value) }));
+
+/** Adds a needle that the catalogue lacks, by its dimensions. */
+export function NeedleScreen({ navigation }: ScreenProps<'Needle'>): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const dispatch = useAppDispatch();
+  const ownNeedles = useAppSelector(selectOwnNeedles);
+  const schema = useMemo(() => needleFormSchema(ownNeedles, locale), [ownNeedles, locale]);
+  const form = useValidatedForm(schema, () => blankNeedleForm(locale));
+  const { isDirty, isValid } = form.formState;
+  const finish = useEditor(isDirty, () => navigation.goBack());
+
+  async function save(): Promise<boolean> {
+    const needle = await validated(form);
+    if (needle) dispatch(addNeedle(needle));
+    return needle !== null;
+  }
+
+  return (
+    <Screen
+      title={t('needle.title')}
+      leading="close"
+      help="needle"
+      footnote={isDirty && !isValid ? t('fields.unfinished') : null}
+      footer={
+        <Button
+          grow
+          kind="primary"
+          icon="check"
+          label={t('common.save')}
+          disabled={!isValid}
+          onPress={() => finish(save)}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <Page>
+          <Grid>
+            <TextField
+              name="name"
+              label={t('needle.name')}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            {keysOf(TAPER_SPECS).map((field) => (
+              <NumberField
+                key={field}
+                name={field}
+                label={t(`needle.fields.${field}`)}
+                spec={TAPER_SPECS[field]}
+              />
+            ))}
+          </Grid>
+          <Controller
+            control={form.control}
+            name="grooves"
+            render={({ field }) => (
+              <Segmented
+                label={t('needle.grooves')}
+                segments={GROOVE_COUNTS}
+                value={field.value}
+                onChange={field.onChange}
+              />
+            )}
+          />
+          <Heading>{t('needle.extras')}</Heading>
+          <Caption>{t('needle.extrasHint')}</Caption>
+          <Grid>
+            {keysOf(EXTRA_SPECS).map((field) => (
+              <NumberField
+                key={field}
+                name={field}
+                label={t(`needle.fields.${field}`)}
+                spec={EXTRA_SPECS[field]}
+              />
+            ))}
+          </Grid>
+        </Page>
+      </FormProvider>
+    </Screen>
+  );
+}

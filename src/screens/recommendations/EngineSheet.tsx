@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { JettingStats } from '../../components/jetting/JettingStats';
+import { RunSummary } from '../../components/logbook/RunSummary';
+import { Button, Caption, Card, Column, Row, Sheet, Stat } from '../../components/ui';
+import { useLocale } from '../../context/locale';
+import { useAppSelector } from '../../context/store';
+import { SPACE } from '../../context/theme';
+import { describeValue } from '../../modules/i18n/describeJetting';
+import type { Recommendation } from '../../modules/jetting/recommendations';
+import { selectBaselineOf } from '../../modules/logbook/recall';
+import { engineName } from '../../modules/logbook/setup';
+import type { Routes } from '../routes';
+
+const OTHER_PARTS = ['atomiser', 'idleJet', 'idleDiffuser', 'slideCutaway'] as const;
+
+interface Props {
+  row: Recommendation;
+  onCreate: (from: Routes['Setup']) => void;
+  onClose: () => void;
+}
+
+/** An engine's starting points: the user's own best run first, then the table's. */
+export function EngineSheet({ row, onCreate, onClose }: Props): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const baseline = useAppSelector((state) => selectBaselineOf(state, row));
+  const { engineBrand, engineModel, source } = row;
+
+  return (
+    <Sheet label={engineName(row)} onClose={onClose}>
+      <Column style={styles.content}>
+        {baseline && (
+          <Card isHighlighted title={t('recommendations.yourBaseline')}>
+            <RunSummary note={baseline} />
+            <Button
+              kind="primary"
+              label={t('recommendations.createFromBaseline')}
+              onPress={() => onCreate({ noteId: baseline.id })}
+            />
+          </Card>
+        )}
+        <Card title={t(`recommendations.sources.${source}.title`)}>
+          <JettingStats jetting={row} />
+          <Row spread wrap>
+            {OTHER_PARTS.map((part) => (
+              <Stat
+                key={part}
+                label={t(`factors.${part}`)}
+                value={describeValue(part, row.carb[part], locale)}
+              />
+            ))}
+          </Row>
+          <Caption>{t(`recommendations.sources.${source}.text`)}</Caption>
+          <Button
+            kind={baseline ? 'secondary' : 'primary'}
+            label={t('recommendations.create')}
+            onPress={() => onCreate({ engineBrand, engineModel })}
+          />
+        </Card>
+      </Column>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACE.sm } });

@@ -1,0 +1,40 @@
+import { memo, type ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { NumberField } from '../../components/fields/NumberField';
+import { CarbControls } from '../../components/jetting/CarbControls';
+import { Grid, Heading } from '../../components/ui';
+import { useLocale } from '../../context/locale';
+import { RECORDED_SPECS } from '../../modules/forms/setupForm';
+import type { Carb } from '../../modules/jetting/carb';
+import { keysOf } from '../../utils/collections';
+import { useSetupForm } from './useSetupForm';
+
+interface Props {
+  saved: Carb | undefined;
+}
+
+function Controls({ saved }: Props): ReactNode {
+  const { field } = useController({ control: useSetupForm().control, name: 'carb.parts' });
+  return <CarbControls carb={field.value} saved={saved} onChange={field.onChange} />;
+}
+
+export const CarbPage = memo(function CarbPage({ saved }: Props): ReactNode {
+  const { t } = useLocale();
+  return (
+    <>
+      <Controls saved={saved} />
+      <Heading>{t('carb.notSimulated')}</Heading>
+      <Grid>
+        {keysOf(RECORDED_SPECS).map((field) => (
+          <NumberField
+            key={field}
+            name={`carb.${field}`}
+            label={t(`factors.${field}`)}
+            spec={RECORDED_SPECS[field]}
+            hint={field === 'floatLevelMm' ? undefined : t('carb.hints.screw')}
+          />
+        ))}
+      </Grid>
+    </>
+  );
+});

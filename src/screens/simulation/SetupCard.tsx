@@ -1,0 +1,122 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Swatch } from '../../components/graph/Swatch';
+import { DeltaRow } from '../../components/jetting/DeltaRow';
+import { JettingStats } from '../../components/jetting/JettingStats';
+import {
+  Badge,
+  Button,
+  Caption,
+  Card,
+  Column,
+  Divider,
+  IconButton,
+  Row,
+  Text,
+  Touchable,
+} from '../../components/ui';
+import { useLocale } from '../../context/locale';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import { RADIUS, SPACE, TOUCH_SIZE, usePalette } from '../../context/theme';
+import { describePart } from '../../modules/i18n/describeJetting';
+import { deltas } from '../../modules/jetting/deltas';
+import { caveatOf } from '../../modules/jetting/differences';
+import { BOXED_PARTS, isInBox } from '../../modules/jetting/parts';
+import { visibilityToggled } from '../../modules/logbook/logbookSlice';
+import { selectReference, selectSetup, selectTrackOf } from '../../modules/logbook/selectors';
+import { engineName } from '../../modules/logbook/setup';
+import { selectParts } from '../../modules/preferences/partsListSlice';
+import { dotted } from '../../utils/text';
+import { lineStyleOf } from './lineStyleOf';
+import { NotesButton } from './NotesButton';
+import { SetupMenu } from './SetupMenu';
+
+export const SetupCard = memo(function SetupCard({ id }: { id: string }): ReactNode {
+  const locale = useLocale();
+  const { t } = locale;
+  const palette = usePalette();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const setup = useAppSelector((state) => selectSetup(state, id));
+  const reference = useAppSelector(selectReference);
+  const track = useAppSelector((state) => setup && selectTrackOf(state, setup));
+  const parts = useAppSelector(selectParts);
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  if (!setup || !reference) return null;
+
+  const { name, carb, visible } = setup;
+  const isReference = setup === reference;
+  const unlisted = BOXED_PARTS.filter((part) => !isInBox(parts, part, carb[part])).map((part) =>
+    describePart({ part, size: String(carb[part]) }, locale),
+  );
+
+  return (
+    <Card role="group" aria-label={name} isFlush isHighlighted={isReference}>
+      <Touchable
+        accessibilityHint={t('common.edit')}
+        onPress={() => navigation.navigate('Setup', { setupId: id })}
+        style={styles.body}
+      >
+        <Row align="flex-start" style={styles.heading}>
+          <Row style={[styles.swatch, !visible && styles.hidden]}>
+            <Swatch {...lineStyleOf(setup, isReference, palette)} />
+          </Row>
+          <Column fill gap="none">
+            <Row wrap style={styles.name}>
+              <Text variant="heading">{name}</Text>
+              {isReference && <Badge label={t('common.reference')} />}
+            </Row>
+            <Caption>{dotted(engineName(setup), track?.name)}</Caption>
+          </Column>
+        </Row>
+        <JettingStats jetting={setup} />
+        {!isReference && <DeltaRow deltas={deltas(setup, reference)} />}
+        {caveatOf('atomiser', reference.carb, carb) && (
+          <Caption>{t('caveats.atomiserSeries')}</Caption>
+        )}
+        {unlisted.length > 0 && (
+          <Caption tone="caution">
+            {t('common.labelled', { label: unlisted.join(', '), value: t('carb.notInList') })}
+          </Caption>
+        )}
+      </Touchable>
+      <Row gap="none" style={styles.corner}>
+        <IconButton
+          icon={visible ? 'eye-outline' : 'eye-off-outline'}
+          label={t(visible ? 'simulation.hide' : 'simulation.show', { name })}
+          onPress={() => dispatch(visibilityToggled(id))}
+        />
+        <IconButton
+          icon="dots-vertical"
+          label={t('simulation.actions', { name })}
+          onPress={() => setMenuOpen(true)}
+        />
+      </Row>
+      <Divider />
+      <Row gap="none">
+        <Button
+          kind="quiet"
+          icon="tune-variant"
+          label={t('tune.title')}
+          onPress={() => navigation.navigate('Tune', { setupId: id })}
+          style={styles.action}
+        />
+        <NotesButton setupId={id} style={styles.action} />
+      </Row>
+      {isMenuOpen && (
+        <SetupMenu setup={setup} isReference={isReference} onClose={() => setMenuOpen(false)} />
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  body: { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.lg },
+  heading: { marginRight: 2 * TOUCH_SIZE - SPACE.md },
+  name: { rowGap: 0 },
+  swatch: { height: 22 },
+  hidden: { opacity: 0.25 },
+  corner: { position: 'absolute', top: SPACE.xs, right: 0 },
+  action: { flex: 1 },
+});
