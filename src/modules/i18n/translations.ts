@@ -1,5 +1,6 @@
 import type { Language } from './language';
 import en from './locales/en.json';
+import it from './locales/it.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -8,4 +9,4 @@ declare module 'i18next' {
 }
 
 /** Each has the type of the English one, so a missing key fails the type check. */
-export const TRANSLATIONS: Record<Language, typeof en> = { en, it: en, es: en, fr: en };
+export const TRANSLATIONS: Record<Language, typeof en> = { en, it, es: en, fr: en };
