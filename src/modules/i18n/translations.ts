@@ -1,5 +1,6 @@
 import type { Language } from './language';
 import en from './locales/en.json';
+import es from './locales/es.json';
 import it from './locales/it.json';
 
 declare module 'i18next' {
@@ -9,4 +10,4 @@ declare module 'i18next' {
 }
 
 /** Each has the type of the English one, so a missing key fails the type check. */
-export const TRANSLATIONS: Record<Language, typeof en> = { en, it, es: en, fr: en };
+export const TRANSLATIONS: Record<Language, typeof en> = { en, it, es, fr: en };
