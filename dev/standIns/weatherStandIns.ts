@@ -19,7 +19,7 @@ type Position = (typeof WEATHER_POSITIONS)[number];
 const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 const UTC_OFFSET_MS = 2 * HOUR_MS;
-const SLOW_MS = 3000;
+const SLOW_MS = 8000;
 
 function untilAborted(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) =>

@@ -1,14 +1,17 @@
 import fc from 'fast-check';
-import { canBeAssembled } from '../../src/modules/jetting/carb';
+import { canBeAssembled, withNeedle } from '../../src/modules/jetting/carb';
 import { CATALOGUE_NEEDLES } from '../../src/modules/jetting/needle';
 import {
   AIR_SCREW_TURNS,
   ATOMISERS,
+  CATALOGUE,
   IDLE_DIFFUSERS,
   IDLE_JETS,
   MAIN_JETS,
   SLIDES,
 } from '../../src/modules/jetting/parts';
+import { createWeather } from '../../src/modules/weather/weather';
+import { aTrack, OWN_NEEDLE } from './builders';
 
 /** Evenly spread over the range, in steps of 0.001. */
 export function anyBetween(min: number, max: number) {
@@ -50,4 +53,47 @@ export const anyJetting = fc.record({
   carb: anyCarb,
   fuel: anyFuel,
   airDensity: anyBetween(0.9, 1.35),
+});
+
+/** A handful of the sizes, or any number of them. */
+const anyOf = (sizes) =>
+  fc.oneof(fc.subarray([...sizes], { maxLength: 6 }), fc.subarray([...sizes]));
+
+export const anyParts = fc.record({
+  mainJets: anyOf(MAIN_JETS),
+  idleJets: anyOf(IDLE_JETS),
+  needles: anyOf(CATALOGUE.needles),
+  atomisers: anyOf(ATOMISERS),
+});
+
+export const anyWish = fc.record({
+  idle: fc.constantFrom(0, 0, -4, -2, 2, 4, 8),
+  needle: fc.constantFrom(0, 0, -4, -2, 2, 4, 8),
+  main: fc.constantFrom(0, 0, -2, 2, 4, 8),
+});
+
+export const anyName = fc
+  .string({ unit: 'grapheme', maxLength: 40, size: 'max' })
+  .map((name) => name.trim())
+  .filter((name) => name.length >= 1 && name.length <= 40);
+
+export const anyDraft = fc.record({
+  name: anyName,
+  engineBrand: fc.constantFrom('TM', 'Pavesi'),
+  engineModel: fc.constantFrom('KZ10C', 'K9'),
+  fuel: anyFuel,
+  carb: fc.oneof(
+    anyCarb,
+    anyCarb.map((carb) => withNeedle(carb, OWN_NEEDLE)),
+  ),
+  weather: anyConditions.map((conditions) => createWeather(conditions)),
+  track: fc.option(
+    fc
+      .record({
+        name: anyName,
+        lengthM: anyBetween(200, 3000),
+        maxSpeedKmh: fc.option(anyBetween(80, 170)),
+      })
+      .map(aTrack),
+  ),
 });

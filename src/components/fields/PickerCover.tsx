@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { makeStyles } from '../../context/theme';
 import { OptionPicker, type OptionPickerProps } from './OptionPicker';
 
@@ -15,7 +16,7 @@ const useStyles = makeStyles((palette) => ({
     width: '100%',
     height: '100%',
     // TalkBack skips a view that is wholly transparent.
-    opacity: 0.004,
+    opacity: Platform.OS === 'android' ? 0.004 : 0,
     // Safari zooms in on a smaller one.
     fontSize: 16,
     color: palette.text,

@@ -29,7 +29,7 @@ export function Readout({ throttlePct, readings }: Props): ReactNode {
       style={styles.strip}
       contentContainerStyle={styles.cells}
     >
-      <View>
+      <View style={styles.throttle}>
         <Caption>{t('graph.throttle')}</Caption>
         <Text variant="heading">{throttlePct} %</Text>
       </View>
@@ -50,6 +50,7 @@ export function Readout({ throttlePct, readings }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
-  cells: { flexGrow: 1, justifyContent: 'space-between', gap: SPACE.md },
-  cell: { maxWidth: 150 },
+  cells: { flexGrow: 1, gap: SPACE.sm },
+  throttle: { flexGrow: 0.5 },
+  cell: { width: 64, flexGrow: 1 },
 });

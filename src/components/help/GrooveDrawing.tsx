@@ -49,7 +49,7 @@ const useStyles = makeStyles((palette) => ({
   taper: {
     width: SHANK,
     marginLeft: (CLIP - SHANK) / 2,
-    borderTopWidth: 84,
+    borderTopWidth: 56,
     borderLeftWidth: 8,
     borderRightWidth: 8,
     borderTopColor: palette.brass,

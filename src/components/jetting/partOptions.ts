@@ -1,5 +1,7 @@
+import { BAND_PROBES_PCT } from '../../modules/jetting/bands';
 import { type CarbDraft, needleOf, withNeedle } from '../../modules/jetting/carb';
 import { needlesAtHand } from '../../modules/jetting/choices';
+import { needleMm2 } from '../../modules/jetting/metering';
 import {
   AIR_SCREW_TURNS,
   CATALOGUE,
@@ -7,8 +9,10 @@ import {
   isInBox,
   LIST_OF,
   type Parts,
+  seriesOf,
   SLIDES,
 } from '../../modules/jetting/parts';
+import { sortBy } from '../../utils/collections';
 import { sequence } from '../../utils/numbers';
 
 export type SteppedPart =
@@ -36,7 +40,11 @@ export function valuesOf(part: SteppedPart, carb: CarbDraft, parts: Parts): read
         (size) => size === carb[part] || isInBox(parts, part, size),
       );
     case 'needle':
-      return needlesAtHand(parts, carb).map((needle) => needle.name);
+      // A needle's number says nothing of its shape, so they step from lean to rich.
+      return sortBy(
+        needlesAtHand(parts, carb),
+        (needle) => -needleMm2(needle, seriesOf(carb.atomiser), BAND_PROBES_PCT.needle),
+      ).map((needle) => needle.name);
     case 'clipPos':
       return sequence({ min: 1, max: 5 }).filter(
         (groove) => groove <= needleOf(carb).grooves || groove === carb.clipPos,

@@ -99,20 +99,23 @@ function search(request: AdviceRequest): Candidate[] {
       const best = idles.length > 0 && bestAround(middle, idles, mainsFor(middle), target);
       if (best) found.push(best);
     }
-    const unbeatable = found.filter(({ error }) => error <= limit);
-    if (found.some(({ isMatch }) => isMatch) || unbeatable.length >= MAX_BUILDS) break;
+    // Nothing further out can beat a build whose error is within what has been searched.
+    if (found.some(({ error }) => error <= limit)) break;
     searched = limit;
   }
   return found.sort(byRank);
 }
 
-/** After a match, more work is worth offering only for a closer match. */
+/** After a match, more work must buy a closer match. After a miss, a wider one must save work. */
+function addsTo(last: Candidate, next: Candidate): boolean {
+  return last.isMatch ? next.isMatch && next.error < last.error : next.work < last.work;
+}
+
 function worthOffering(ranked: Candidate[]): Candidate[] {
   const offered: Candidate[] = [];
   for (const candidate of ranked) {
     const last = offered.at(-1);
-    if (!last?.isMatch || (candidate.isMatch && candidate.error < last.error))
-      offered.push(candidate);
+    if (!last || addsTo(last, candidate)) offered.push(candidate);
     if (offered.length === MAX_BUILDS) break;
   }
   return offered;

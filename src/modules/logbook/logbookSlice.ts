@@ -20,7 +20,7 @@ function putSetup(logbook: Logbook, { setup, weather, track }: SetupRecords): vo
 function makeReference(logbook: Logbook, id: string | null): void {
   logbook.referenceId = id;
   const setup = id === null ? undefined : logbook.setups[id];
-  if (setup) setup.visible = true;
+  if (setup && !setup.visible) logbook.setups[setup.id] = { ...setup, visible: true };
 }
 
 export const logbookSlice = createSlice({

@@ -19,7 +19,6 @@ export interface Damage {
   unreadable: Map<string, string>;
   /** Those of them of which no copy is kept yet. */
   uncopied: Set<string>;
-  copyKeys: string[];
 }
 
 export interface Decoded {
@@ -34,7 +33,6 @@ function damageOf(entries: Map<string, string>, unreadable: Map<string, string>)
   return {
     unreadable,
     uncopied: new Set([...unreadable.keys()].filter((key) => !hasCopy(key))),
-    copyKeys: copies.map(([key]) => key),
   };
 }
 

@@ -36,5 +36,5 @@ export async function openStore(
     chunk(deletedKeys, KEYS_PER_QUERY).map((keys) => storage.removeMany(keys)),
   );
 
-  return createStore(services, state, [createPersistence(services, damage)]);
+  return createStore(services, state, [createPersistence(services, entries.keys(), damage)]);
 }

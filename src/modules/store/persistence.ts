@@ -21,8 +21,12 @@ function failureOf(error: unknown): SaveFailure {
 /** After each action, writes the records that it changed, and only those, in one batch. */
 export function createPersistence(
   { storage, newId }: Pick<Services, 'storage' | 'newId'>,
-  { unreadable, uncopied, copyKeys }: Damage,
+  keysAtLaunch: Iterable<string>,
+  { unreadable, uncopied }: Damage,
 ): Middleware<object, RootState> {
+  // Damaged records and their copies are no part of the state, yet "Delete all data" means them too.
+  const storedKeys = [...keysAtLaunch];
+
   return (store) => {
     const queue = createWriteQueue(storage, {
       onFailed: (error) => store.dispatch(saveFailed(failureOf(error))),
@@ -35,7 +39,7 @@ export function createPersistence(
       const text = unreadable.get(key);
       if (text === undefined || !uncopied.delete(key)) return;
       const copyKey = `${KEPT}/${newId()}/${key}`;
-      copyKeys.push(copyKey);
+      storedKeys.push(copyKey);
       queue.put(copyKey, text);
     }
 
@@ -46,7 +50,7 @@ export function createPersistence(
       if (unreadableAcknowledged.match(action)) [...uncopied].forEach(keepCopy);
       if (allDataDeleted.match(action)) {
         uncopied.clear();
-        for (const key of [...unreadable.keys(), ...copyKeys]) queue.put(key, TOMBSTONE);
+        for (const key of storedKeys) queue.put(key, TOMBSTONE);
       }
       for (const [key, text] of changedEntries(before, store.getState())) {
         keepCopy(key);

@@ -49,7 +49,7 @@ export function TargetFields({ base, onChooseBase, onFilled, onEdited }: Props):
 
   return (
     <>
-      <Grid>
+      <Grid minWidth={200}>
         <SetupSelect label={t('adapt.base')} value={base} onChange={onChooseBase} />
         {hasTracks && <KnownTrackField />}
       </Grid>

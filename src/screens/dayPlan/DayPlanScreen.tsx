@@ -68,7 +68,7 @@ export function DayPlanScreen({ navigation }: ScreenProps<'DayPlan'>): ReactNode
     >
       <Page>
         <FailureNotice failure={request.failure} onRetry={refresh} />
-        <Grid>
+        <Grid minWidth={200}>
           <SetupSelect label={t('adapt.base')} value={base} onChange={({ id }) => setBaseId(id)} />
           <TrackSelect
             tracks={tracks.filter(hasCoordinates)}

@@ -30,7 +30,7 @@ export function RangePicker({ sizes, onReplace, onAdd }: Props): ReactNode {
         <Select label={t('parts.to')} options={options} value={to} onChange={setTo} />
       </Grid>
       <Segmented label={t('parts.every')} segments={STEPS} value={step} onChange={setStep} />
-      <Caption numberOfLines={2}>{picked.join(', ')}</Caption>
+      <Caption>{picked.join(', ')}</Caption>
       <Row align="stretch">
         <Button grow label={t('parts.addRange')} onPress={() => onAdd(picked)} />
         <Button

@@ -1,37 +1,40 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { Button, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { describeBands, describeSwaps } from '../../modules/i18n/describeJetting';
 import { isLean } from '../../modules/jetting/adaptation';
 import type { RecommendationState } from './useRecommendation';
 
+interface Props extends RecommendationState {
+  /** Also speaks up when the table's values stand unchanged. */
+  showsSource?: boolean;
+}
+
 /** Says what the recommendation has done to the carburettor. */
-export function RecommendationNotice({
-  applied,
-  undoScaling,
-  showsSource,
-}: RecommendationState & { showsSource?: boolean }): ReactNode {
+export function RecommendationNotice({ applied, undoScaling, showsSource }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  if (!applied) return null;
 
-  const { row, scaled } = applied;
+  // It outstays the first touch of a part, or the controls would jump under the user's finger.
+  const [shown, setShown] = useState(applied);
+  if (applied && applied !== shown) setShown(applied);
+  if (!shown) return null;
+
+  function undo(): void {
+    undoScaling();
+    setShown(null);
+  }
+
+  const { row, scaled } = shown;
   const changes = scaled && describeSwaps(row.carb, scaled.carb, locale);
   if (!scaled || !changes) {
-    return (
-      showsSource && (
-        <Notice
-          message={t('recommendations.filled', {
-            density: format.measure('airDensity', row.airDensity),
-          })}
-        />
-      )
-    );
+    const density = format.measure('airDensity', row.airDensity);
+    return showsSource && <Notice message={t('recommendations.filled', { density })} />;
   }
   return (
     <>
       <Notice message={t('recommendations.scaled', { changes })}>
-        <Button grow icon="undo" label={t('common.undo')} onPress={undoScaling} />
+        <Button grow icon="undo" label={t('common.undo')} disabled={!applied} onPress={undo} />
       </Notice>
       {isLean(scaled) && (
         <Notice

@@ -4,6 +4,13 @@ import { useLocale } from '../../context/locale';
 import { COLUMN_WIDTH, makeStyles, SPACE, TOUCH_SIZE } from '../../context/theme';
 import { type Step, STEPS } from './useSetupForm';
 
+const LOOKS = {
+  current: { icon: 'record-circle-outline', tone: 'primary' },
+  done: { icon: 'check', tone: 'text' },
+  atFault: { icon: 'alert', tone: 'caution' },
+  ahead: { icon: 'circle-outline', tone: 'muted' },
+} as const;
+
 interface Props {
   current: Step;
   unfinished: readonly Step[];
@@ -17,31 +24,33 @@ export function Steps({ current, unfinished, onChoose }: Props): ReactNode {
   const [furthest, setFurthest] = useState(0);
   if (STEPS.indexOf(current) > furthest) setFurthest(STEPS.indexOf(current));
 
+  function stateOf(step: Step, index: number): keyof typeof LOOKS {
+    if (step === current) return 'current';
+    if (index > furthest) return 'ahead';
+    return unfinished.includes(step) ? 'atFault' : 'done';
+  }
+
   return (
     <Row role="tablist" gap="xs" align="stretch" wrap style={styles.steps}>
       {STEPS.map((step, index) => {
         const label = t(`setup.steps.${step}`);
-        const isCurrent = step === current;
-        const isPassed = index <= furthest && !isCurrent;
-        const isAtFault = isPassed && unfinished.includes(step);
-        const tone = index <= furthest ? 'text' : 'muted';
+        const state = stateOf(step, index);
+        const { icon, tone } = LOOKS[state];
         return (
           <Touchable
             key={step}
             role="tab"
-            aria-selected={isCurrent}
-            aria-label={isAtFault ? t('setup.needsAttention', { step: label }) : label}
+            aria-selected={state === 'current'}
+            aria-label={state === 'atFault' ? t('setup.needsAttention', { step: label }) : label}
             onPress={() => onChoose(step)}
-            style={[styles.step, isPassed && styles.passed, isCurrent && styles.current]}
+            style={[
+              styles.step,
+              state !== 'ahead' && styles.passed,
+              state === 'current' && styles.current,
+            ]}
           >
-            {isPassed && (
-              <Icon
-                name={isAtFault ? 'alert' : 'check'}
-                size={15}
-                tone={isAtFault ? 'caution' : 'text'}
-              />
-            )}
-            <Text variant={isCurrent ? 'label' : 'caption'} tone={isCurrent ? 'primary' : tone}>
+            <Icon name={icon} size={14} tone={tone} />
+            <Text variant="label" tone={tone}>
               {label}
             </Text>
           </Touchable>

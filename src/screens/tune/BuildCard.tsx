@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { DeltaRow } from '../../components/jetting/DeltaRow';
 import { SettingChange } from '../../components/jetting/SettingChange';
 import { Button, Caption, Card, Column, Heading, Row } from '../../components/ui';
@@ -42,6 +43,7 @@ export function BuildCard({
           icon={isTried ? 'check' : undefined}
           label={t(isTried ? 'advisor.tried' : 'advisor.try')}
           onPress={onTry}
+          style={styles.try}
         />
       </Row>
       {changedSettings(base.carb, carb).map((setting) => (
@@ -51,3 +53,5 @@ export function BuildCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ try: { minWidth: 96, maxWidth: '45%' } });

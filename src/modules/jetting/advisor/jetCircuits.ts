@@ -34,7 +34,7 @@ const USEFUL_TURNS = { min: 0.5, max: 3 };
 
 /**
  * Every share grows with the flow, so the settings worth trying are one run of the sorted list:
- * from the first that is not lean to the first that is too rich.
+ * from the first that is not lean to the first that is both too rich and past the target.
  */
 function fitsAmong(
   settings: readonly Setting[],
@@ -55,13 +55,9 @@ function fitsAmong(
     for (const { perFlow, fromNeedle } of responses) {
       error = Math.max(error, Math.abs(perFlow * setting.flow + fromNeedle - 1));
     }
-    fits.push({
-      change: setting.change,
-      work: setting.work,
-      error,
-      share: probePerFlow * setting.flow,
-    });
-    if (error > TOLERANCE) break;
+    const share = probePerFlow * setting.flow;
+    fits.push({ change: setting.change, work: setting.work, error, share });
+    if (error > TOLERANCE && share >= 1) break;
   }
   return fits;
 }

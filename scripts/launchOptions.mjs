@@ -1,0 +1,15 @@
+import { findChromium } from './findChromium.mjs';
+
+/** How tests, benchmarks and screenshots start Chromium. */
+export function launchOptions() {
+  return {
+    executablePath: findChromium(),
+    args: [
+      // Gives Skia WebGL on a machine with no GPU.
+      '--enable-unsafe-swiftshader',
+      // No name resolves, so nothing can reach a real service by mistake.
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+      '--no-proxy-server',
+    ],
+  };
+}

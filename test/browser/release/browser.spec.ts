@@ -1,0 +1,106 @@
+import { readdir, readFile } from 'node:fs/promises';
+import { aLog } from '../../support/builders';
+import { expect, test } from '../support/test';
+import { User } from '../support/User';
+
+test('a second tab waits, then takes over with the first one’s work', async ({
+  launch,
+  page,
+  context,
+}) => {
+  const first = await launch(aLog([{}]));
+  const second = new User(await context.newPage());
+  await second.page.goto('/');
+  await expect(second.text('Spillo is open in another tab')).toBeVisible();
+
+  await page.bringToFront();
+  await first.setupAction('Baseline', 'Duplicate');
+  await expect(first.group('Baseline copy')).toBeVisible();
+  await page.close();
+  await expect(second.group('Baseline copy')).toBeVisible();
+});
+
+test('back, forward and reload keep to the screen', async ({ launch, page }) => {
+  const user = await launch(aLog([{}]));
+  await user.tap('Notes');
+  await page.goBack();
+  await expect(user.group('Baseline')).toBeVisible();
+  await page.goForward();
+  await page.reload();
+  await expect(page).toHaveTitle('Notes');
+  await user.tap('Back');
+  await expect(user.group('Baseline')).toBeVisible();
+
+  await page.goto('/tune/constructor');
+  await expect(user.text('This is no longer in your log')).toBeVisible();
+});
+
+test.describe('installed', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('it starts with no network, and asks for persistent storage', async ({
+    launch,
+    page,
+    context,
+  }) => {
+    await page.addInitScript(() => {
+      navigator.storage.persist = async () => Boolean(sessionStorage.setItem('asked', 'yes'));
+    });
+    const user = await launch(aLog([{}]));
+    expect(await (await page.request.get('/manifest.webmanifest')).json()).toMatchObject({
+      name: 'Spillo',
+      display: 'standalone',
+    });
+    expect(await page.evaluate(() => sessionStorage.getItem('asked'))).toBe('yes');
+    await expect
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).active.state))
+      .toBe('activated');
+
+    await context.setOffline(true);
+    expect((await page.goto('/adapt')).fromServiceWorker()).toBe(true);
+    await user.typeWeather('6', '80', '1020');
+    await expect(user.find('img', 'from 180 to 185')).toBeVisible();
+  });
+});
+
+test('the browser going offline disables Fetch', async ({ launch, context }) => {
+  const user = await launch(aLog([{}]), 'adapt');
+  await user.page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await expect(user.button('Offline – enter values manually')).toBeDisabled();
+  await context.setOffline(false);
+  await expect(user.button('Fetch from nearest station')).toBeEnabled();
+});
+
+test.describe('where Skia cannot start', () => {
+  test.use({ expectedErrors: /./ });
+
+  const faults = {
+    'no WebGL': (page) =>
+      page.addInitScript(() =>
+        Object.assign(HTMLCanvasElement.prototype, { getContext: () => null }),
+      ),
+    'no WebAssembly file': (page) => page.route('**/*.wasm', (route) => route.abort()),
+  };
+  for (const [fault, cause] of Object.entries(faults)) {
+    test(`${fault} costs only the graph`, async ({ launch, page }) => {
+      await cause(page);
+      const user = await launch(aLog([{}]));
+      await expect(user.text('This device cannot draw the graph')).toBeVisible();
+      await user.tap('Tune');
+      await user.tap('Increase Needle clip');
+      await user.expectDeltas(user.find('main'), ['0.0', '+4.0', '+4.0', '+2.0', '0.0']);
+    });
+  }
+});
+
+test('the build holds no stand-in and no sample data', async () => {
+  const scripts = (await readdir('dist', { recursive: true })).filter((file) =>
+    /\.(js|html)$/.test(file),
+  );
+  const texts = await Promise.all(scripts.map((file) => readFile(`dist/${file}`, 'utf8')));
+  expect(texts.some((text) => text.includes('Adapt reference'))).toBe(true);
+  expect(
+    scripts.filter((_, index) => /Lonato baseline|Montichiari|spillo-dev/.test(texts[index])),
+  ).toEqual([]);
+});

@@ -1,0 +1,47 @@
+import { canBeAssembled } from '../../src/modules/jetting/carb';
+import { unique } from '../../src/utils/collections';
+import { sequence } from '../../src/utils/numbers';
+import { byRank, createJudge } from './judge';
+
+function* middlesOf({ reference: { carb }, parts }) {
+  for (const needle of unique([carb.needle, ...parts.needles])) {
+    for (const atomiser of unique([carb.atomiser, ...parts.atomisers])) {
+      for (const clipPos of [1, 2, 3, 4, 5]) {
+        const middle = { ...carb, needle, atomiser, clipPos };
+        if (atomiser[1] === carb.atomiser[1] && canBeAssembled(middle)) yield middle;
+      }
+    }
+  }
+}
+
+/**
+ * The best build, found by trying every one. Only what no needle can mend is skipped: the idle
+ * settings that are lean up to 15 % of throttle, where the idle circuit works alone.
+ * `keepsIdle` narrows the search to needle × atomiser × clip × main jet.
+ */
+export function exhaustiveSearch(request, keepsIdle = () => true) {
+  const { reference, parts } = request;
+  const { carb } = reference;
+  const { errorsOf, judge } = createJudge(request);
+  const idles = unique([carb.idleJet, ...parts.idleJets])
+    .flatMap((idleJet) =>
+      unique([carb.airScrewTurns, ...sequence({ min: 0.5, max: 3 }, 0.25)]).map(
+        (airScrewTurns) => ({ idleJet, airScrewTurns }),
+      ),
+    )
+    .filter((idle) => {
+      const [errorPct] = errorsOf({ ...carb, ...idle }, 0);
+      return errorPct > -2.001 && keepsIdle(idle, errorPct);
+    });
+
+  let best = null;
+  for (const middle of middlesOf(request)) {
+    for (const idle of idles) {
+      for (const mainJet of unique([carb.mainJet, ...parts.mainJets])) {
+        const build = judge({ ...middle, ...idle, mainJet });
+        if (build?.isAnswer && (!best || byRank(build, best) < 0)) best = build;
+      }
+    }
+  }
+  return best;
+}

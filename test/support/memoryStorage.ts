@@ -1,0 +1,32 @@
+export function createMemoryStorage(initial = {}) {
+  const entries = new Map(Object.entries(initial));
+  const batches = [];
+  return {
+    /** The keys of each write so far. */
+    batches,
+    contents: () => Object.fromEntries(entries),
+    getAllKeys: async () => [...entries.keys()],
+    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
+    removeMany: async (keys) => keys.forEach((key) => entries.delete(key)),
+    async setMany(batch) {
+      batches.push(Object.keys(batch));
+      Object.entries(batch).forEach(([key, text]) => entries.set(key, text));
+    },
+  };
+}
+
+/** Fails one call, counted from 1, either before or after it has taken effect. */
+export function failingAt(storage, failingCall, moment = 'before') {
+  let calls = 0;
+  const faulty = (method) => async (argument) => {
+    const fails = ++calls === failingCall;
+    const result = fails && moment === 'before' ? undefined : await storage[method](argument);
+    if (fails) throw new Error('disk I/O error');
+    return result;
+  };
+  const methods = ['getAllKeys', 'getMany', 'setMany', 'removeMany'].map((method) => [
+    method,
+    faulty(method),
+  ]);
+  return { ...Object.fromEntries(methods), hasFailed: () => calls >= failingCall };
+}
