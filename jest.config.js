@@ -10,7 +10,19 @@ const logic = {
   transform: { '\\.[jt]s$': ['babel-jest', { plugins: ['@babel/plugin-transform-strict-mode'] }] },
 };
 
-const UNCOMPILED = ['@?react-native', '@react-navigation', '@gorhom', '@shopify', '@reduxjs', 'immer', 'react-redux', 'react-error-boundary', 'standard-navigation', 'd3-', 'internmap'];
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'standard-navigation',
+  'd3-',
+  'internmap',
+];
 
 /** The whole app, as one of the two phone platforms resolves and renders it. */
 const app = (platform) => ({
@@ -22,6 +34,7 @@ const app = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.test.tsx'],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
 });
 

@@ -19,7 +19,7 @@ import { useScrub } from './useScrub';
 
 const THROTTLE = { min: 0, max: 100 };
 const READ_STEP_PCT = 5;
-const MIN_SPANS: Record<GraphView, number> = { index: 0.1, delta: 8 };
+const MIN_SPANS: Record<GraphView, number> = { index: 0.1, delta: 10 };
 
 export const FIRST_READ_PCT = 50;
 

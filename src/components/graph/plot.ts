@@ -27,7 +27,14 @@ export interface Plot {
 }
 
 const MARGIN = { left: 46, right: 6, top: 28, bottom: 22 };
-const TICK_SPACING = 52;
+const MIN_TICK_SPACING = 22;
+
+/** As many round values as there is room for. */
+function roomyTicks(y: ScaleLinear<number, number>): number[] {
+  const isRoomy = ([first = 0, second]: number[]): boolean =>
+    second === undefined || y(first) - y(second) >= MIN_TICK_SPACING;
+  return [5, 4, 3, 2].map((count) => y.ticks(count)).find(isRoomy) ?? y.ticks(1);
+}
 
 /** Fits the values with a little air, over at least `minSpan` so that noise never looks large. */
 export function createPlot(
@@ -44,7 +51,6 @@ export function createPlot(
   const { left, top } = MARGIN;
   const right = width - MARGIN.right;
   const bottom = height - MARGIN.bottom;
-  const tickCount = Math.min(7, Math.max(3, Math.round((bottom - top) / TICK_SPACING)));
   const y = scaleLinear([middle - reach, middle + reach], [bottom - 6, top]);
   return {
     left,
@@ -52,6 +58,6 @@ export function createPlot(
     bottom,
     x: scaleLinear([across.min, across.max], [left, right]),
     y,
-    yTicks: y.ticks(tickCount),
+    yTicks: roomyTicks(y),
   };
 }

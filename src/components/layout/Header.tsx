@@ -54,7 +54,7 @@ export function Header({
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: 60, paddingHorizontal: SPACE.xs },
+  header: { minHeight: 60, padding: SPACE.xs },
   logo: { paddingLeft: SPACE.sm, paddingRight: 6 },
   title: { flex: 1, marginHorizontal: SPACE.xs },
 });

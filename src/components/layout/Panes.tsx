@@ -1,42 +1,62 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type PropsWithChildren, type ReactNode, useSyncExternalStore } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme';
 import { useLayout } from '../../context/useLayout';
 import { PAGE_PROPS } from './Page';
 
 interface Props extends PropsWithChildren {
   pinned: ReactNode;
-  /** On a split window it stands on the right, as the outcome of what is on the left. */
+  /** It stands after the rest, as its outcome. */
   isPinnedLast?: boolean;
 }
 
-/** Keeps `pinned` in view: beside the rest on a split window, and above it on any other. */
+function onKeyboardChange(onChange: () => void): () => void {
+  const listeners = [
+    Keyboard.addListener('keyboardDidShow', onChange),
+    Keyboard.addListener('keyboardDidHide', onChange),
+  ];
+  return () => listeners.forEach((listener) => listener.remove());
+}
+
+/**
+ * Keeps `pinned` in view: beside the rest on a split window, and above it on any other, where it
+ * gives way to the keyboard.
+ */
 export function Panes({ pinned, isPinnedLast, children }: Props): ReactNode {
   const { isSplit } = useLayout();
+  const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  const besideContent = isPinnedLast ? styles.lastContent : styles.firstContent;
+
+  const pane = pinned ? (
+    <ScrollView
+      {...PAGE_PROPS}
+      alwaysBounceVertical={false}
+      style={isSplit ? styles.beside : [styles.above, isTyping && styles.hidden]}
+      contentContainerStyle={[
+        PAGE_PROPS.contentContainerStyle,
+        isSplit ? besideContent : styles.aboveContent,
+      ]}
+    >
+      {pinned}
+    </ScrollView>
+  ) : null;
+
   return (
-    <View style={[styles.fill, isSplit && { flexDirection: isPinnedLast ? 'row-reverse' : 'row' }]}>
-      {pinned ? (
-        <ScrollView
-          style={isSplit ? styles.beside : styles.above}
-          contentContainerStyle={[
-            PAGE_PROPS.contentContainerStyle,
-            isSplit ? styles.besideContent : styles.aboveContent,
-          ]}
-          keyboardShouldPersistTaps="handled"
-          alwaysBounceVertical={false}
-        >
-          {pinned}
-        </ScrollView>
-      ) : null}
+    <View style={[styles.fill, isSplit && styles.split]}>
+      {!isPinnedLast && pane}
       <View style={styles.fill}>{children}</View>
+      {isPinnedLast && pane}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  split: { flexDirection: 'row' },
   beside: { flexGrow: 1.35, flexBasis: 0 },
-  besideContent: { maxWidth: '100%', paddingRight: 0 },
+  firstContent: { maxWidth: '100%', paddingRight: 0 },
+  lastContent: { maxWidth: '100%', paddingLeft: 0 },
   above: { flexGrow: 0, maxHeight: '58%' },
   aboveContent: { paddingBottom: SPACE.xs },
+  hidden: { display: 'none' },
 });

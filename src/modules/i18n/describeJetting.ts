@@ -60,6 +60,7 @@ export function describeHandwork(
   to: Carb,
   { t }: Locale,
 ): string | null {
+  if (setting === 'clipPos' && from.needle !== to.needle) return t('carb.hints.clipPos');
   if (from[setting] === to[setting]) return t('handwork.leave');
   if (setting === 'clipPos')
     return t(to.clipPos > from.clipPos ? 'handwork.clipRicher' : 'handwork.clipLeaner');

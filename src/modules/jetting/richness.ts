@@ -1,5 +1,5 @@
 import { STANDARD_DENSITY } from '../weather/air';
-import { bandWeights } from './bands';
+import { type Band, BANDS, bandWeights } from './bands';
 import { type Carb, type Jetting, needleOf, STANDARD_CARB, STANDARD_FUEL } from './carb';
 import { inSeries, jetMm2, ringMm2 } from './metering';
 import type { Needle } from './needle';
@@ -58,6 +58,12 @@ export function mainRingFlow(needle: Needle, atomiser: string, throttlePct: numb
   );
 }
 
+const BAND_FLOWS: Record<Band, (carb: Carb, throttlePct: number) => number> = {
+  idle: idleFlow,
+  needle: (carb, x) => clipFlow(carb) * ringFlow(needleOf(carb), carb.atomiser, x),
+  main: (carb, x) => mainJetFlow(carb.mainJet) * mainRingFlow(needleOf(carb), carb.atomiser, x),
+};
+
 /** What air and fuel do to the mixture, the same at every throttle opening. */
 export function airAndFuelFactor({ airDensity, fuel }: Omit<Jetting, 'carb'>): number {
   return (
@@ -69,12 +75,10 @@ export function airAndFuelFactor({ airDensity, fuel }: Omit<Jetting, 'carb'>): n
 
 /** Compares setups with each other. It is no air/fuel ratio, and 1.0 does not mean "correct". */
 export function richness(jetting: Jetting, throttlePct: number): number {
-  const { carb } = jetting;
-  const needle = needleOf(carb);
-  const weight = bandWeights(throttlePct);
-  const flow =
-    weight.idle * idleFlow(carb) +
-    weight.needle * clipFlow(carb) * ringFlow(needle, carb.atomiser, throttlePct) +
-    weight.main * mainJetFlow(carb.mainJet) * mainRingFlow(needle, carb.atomiser, throttlePct);
+  const weights = bandWeights(throttlePct);
+  let flow = 0;
+  for (const band of BANDS) {
+    if (weights[band] > 0) flow += weights[band] * BAND_FLOWS[band](jetting.carb, throttlePct);
+  }
   return flow * airAndFuelFactor(jetting);
 }

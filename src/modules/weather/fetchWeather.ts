@@ -43,7 +43,10 @@ export function availableService(
 
 /** The pressure of the same air at another height, to 0.1 hPa. */
 export function pressureAtHpa(conditions: Conditions, altitudeM: number): number {
-  return roundTo(pressureAfterClimbHpa(conditions, altitudeM - conditions.altitudeM), 1);
+  const climbM = altitudeM - conditions.altitudeM;
+  return climbM === 0
+    ? conditions.pressureHpa
+    : roundTo(pressureAfterClimbHpa(conditions, climbM), 1);
 }
 
 async function positionOf(place: Place, { locator }: WeatherServices): Promise<Position> {
@@ -78,10 +81,7 @@ export async function fetchWeather(
     {
       tempC: reading.tempC,
       humidityPct: roundTo(reading.humidityPct, 1),
-      pressureHpa:
-        altitudeM === reading.altitudeM
-          ? roundTo(reading.pressureHpa, 2)
-          : pressureAtHpa(reading, altitudeM),
+      pressureHpa: pressureAtHpa(reading, altitudeM),
       altitudeM,
     },
     { ...reading, source: service },

@@ -66,7 +66,7 @@ export function WhatToFit({
         </Row>
       )}
       <Column gap="none">
-        <Row spread>
+        <Row spread wrap gap="xs">
           <Text variant="strong">{t('factors.mainJet')}</Text>
           {chosen.kind !== 'proposal' && <Badge label={t(`adapt.options.${chosen.kind}`)} />}
         </Row>

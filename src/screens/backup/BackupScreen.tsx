@@ -43,7 +43,7 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
         </Card>
         <Card title={t('backup.csvHeading')}>
           <Text tone="muted">{t('backup.csvText')}</Text>
-          <Grid>
+          <Grid minWidth={220}>
             <Button
               icon="table"
               label={t('backup.setupsCsv')}

@@ -15,7 +15,7 @@ import type { Hour } from '../../modules/weather/forecastHours';
 
 const DAY_HOURS = { min: 0, max: 23 };
 const HOUR_TICKS = [0, 6, 12, 18];
-const MIN_SPAN = 0.04;
+const MIN_SPAN = 0.05;
 
 interface Props {
   hours: readonly Hour[];

@@ -47,6 +47,8 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
       return draft ? saver.save(draft) : false;
     });
 
+  const steps = <Steps current={step} unfinished={unfinished} onChoose={setStep} />;
+
   return (
     <Screen
       title={t(original ? 'setup.edit' : 'setup.new')}
@@ -87,8 +89,9 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
         </>
       }
     >
-      <Steps current={step} unfinished={unfinished} onChoose={setStep} />
+      {!isSplit && steps}
       <Panes pinned={(isSplit || isTall || step === 'carb') && <Preview original={original} />}>
+        {isSplit && steps}
         <SwipedPage
           key={step}
           onSwipe={(direction) => setStep((direction === 'forward' ? next : previous) ?? step)}

@@ -55,7 +55,7 @@ function readingOf(report: Report, place: Coordinates, now: Date): Reading {
       100,
       (100 * saturationPressureHpa(report.dewp)) / saturationPressureHpa(report.temp),
     ),
-    pressureHpa: stationPressureHpa(report.altim, report.elev),
+    pressureHpa: roundTo(stationPressureHpa(report.altim, report.elev), 1),
     altitudeM: report.elev,
     fetchedAt: now.toISOString(),
     observedAt: new Date(report.obsTime * 1000).toISOString(),
