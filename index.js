@@ -10,6 +10,7 @@ import { App } from './src/App';
 import { createNativeConnectivity } from './src/modules/device/live/nativeConnectivity';
 import { nativeFiles } from './src/modules/device/live/nativeFiles';
 import { nativeLocator } from './src/modules/device/live/nativeLocator';
+import { createNativeStorage } from './src/modules/store/live/nativeStorage';
 import { createMetarSource, METAR_URL } from './src/modules/weather/live/metarSource';
 import { createOpenMeteoSource, OPEN_METEO_URL } from './src/modules/weather/live/openMeteoSource';
 
@@ -17,7 +18,7 @@ const now = () => new Date();
 
 /** @type {import('./src/modules/services').Services} */
 const services = {
-  storage: createAsyncStorage('spillo'),
+  storage: createNativeStorage(createAsyncStorage('spillo')),
   weatherSources: {
     station: createMetarSource({ baseUrl: METAR_URL, now, userAgent: `${name}/${version}` }),
     model: createOpenMeteoSource({ baseUrl: OPEN_METEO_URL, now }),

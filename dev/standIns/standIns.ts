@@ -56,11 +56,10 @@ export function createStandIns(now: () => Date, initial: Partial<Switches> = {})
       },
     },
     withFaults: (storage) => ({
-      getAllKeys: () =>
+      readAll: () =>
         switches.storage === 'readFails'
           ? Promise.reject(new Error('disk I/O error'))
-          : storage.getAllKeys(),
-      getMany: (keys) => storage.getMany(keys),
+          : storage.readAll(),
       removeMany: (keys) => storage.removeMany(keys),
       setMany(entries) {
         if (switches.storage === 'diskFull')

@@ -5,8 +5,7 @@ export function createMemoryStorage(initial = {}) {
     /** The keys of each write so far. */
     batches,
     contents: () => Object.fromEntries(entries),
-    getAllKeys: async () => [...entries.keys()],
-    getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
+    readAll: async () => [...entries],
     removeMany: async (keys) => keys.forEach((key) => entries.delete(key)),
     async setMany(batch) {
       batches.push(Object.keys(batch));
@@ -24,9 +23,6 @@ export function failingAt(storage, failingCall, moment = 'before') {
     if (fails) throw new Error('disk I/O error');
     return result;
   };
-  const methods = ['getAllKeys', 'getMany', 'setMany', 'removeMany'].map((method) => [
-    method,
-    faulty(method),
-  ]);
+  const methods = ['readAll', 'setMany', 'removeMany'].map((method) => [method, faulty(method)]);
   return { ...Object.fromEntries(methods), hasFailed: () => calls >= failingCall };
 }

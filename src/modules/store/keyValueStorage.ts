@@ -1,7 +1,6 @@
-/** The part of AsyncStorage that Spillo uses. Each batch is atomic. */
 export interface KeyValueStorage {
-  getAllKeys(): Promise<string[]>;
-  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  readAll(): Promise<[key: string, text: string][]>;
+  /** Writes all of the entries or none. */
   setMany(entries: Record<string, string>): Promise<void>;
   removeMany(keys: string[]): Promise<void>;
 }

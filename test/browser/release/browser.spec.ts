@@ -1,4 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
+import { sampleSeason } from '../../../dev/sampleSeason';
+import { backupFile } from '../../../src/modules/backup/backupFile';
 import { aLog } from '../../support/builders';
 import { expect, test } from '../support/test';
 import { User } from '../support/User';
@@ -18,6 +20,30 @@ test('a second tab waits, then takes over with the first one’s work', async ({
   await expect(first.group('Baseline copy')).toBeVisible();
   await page.close();
   await expect(second.group('Baseline copy')).toBeVisible();
+});
+
+test('a browser whose storage is really full says so, and saves once there is room', async ({
+  launch,
+  page,
+  context,
+  baseURL,
+}) => {
+  const devtools = await context.newCDPSession(page);
+  const limitTo = (quotaSize?: number) =>
+    devtools.send('Storage.overrideQuotaForOrigin', { origin: new URL(baseURL).origin, quotaSize });
+  await limitTo(200_000);
+  const user = await launch(undefined, 'backup');
+  await user.chooseFile(
+    backupFile(sampleSeason({ until: new Date(), setupCount: 300 }), new Date()).text,
+  );
+  await user.answer('Restore');
+  await expect(user.find('alert')).toContainText('out of space');
+
+  await limitTo();
+  await user.tap('Retry');
+  await expect(user.find('alert')).toHaveCount(0);
+  await page.reload();
+  await expect(user.group('Lonato baseline')).toContainText('Reference');
 });
 
 test('back, forward and reload keep to the screen', async ({ launch, page }) => {
