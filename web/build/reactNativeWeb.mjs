@@ -46,5 +46,8 @@ const corrections = {
 /** Runs React Native source and libraries in a browser. */
 export function reactNativeWeb() {
   const exclude = /\/node_modules\/(?!react-native|@react-native|@gorhom|@shopify)/;
-  return [rnw({ exclude, babel: { plugins: [WORKLETS] } }), corrections];
+  return [
+    rnw({ exclude, babel: { plugins: ['babel-plugin-react-compiler', WORKLETS] } }),
+    corrections,
+  ];
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { SPACE, type Tone } from '../../context/theme';
@@ -6,11 +6,30 @@ import { Caption, Row, Text } from '../ui';
 import type { GraphLine } from './plot';
 import { Swatch } from './Swatch';
 
-export interface LineReading {
-  line: GraphLine;
+export interface LineReading extends Omit<GraphLine, 'jetting'> {
   text: string;
   tone: Tone;
 }
+
+const Cell = memo(function Cell({
+  label,
+  color,
+  stroke,
+  text,
+  tone,
+}: Omit<LineReading, 'key'>): ReactNode {
+  return (
+    <View style={styles.cell}>
+      <Row gap="xs">
+        <Swatch color={color} stroke={stroke} />
+        <Caption numberOfLines={1}>{label}</Caption>
+      </Row>
+      <Text variant="heading" tone={tone}>
+        {text}
+      </Text>
+    </View>
+  );
+});
 
 interface Props {
   throttlePct: number;
@@ -33,16 +52,8 @@ export function Readout({ throttlePct, readings }: Props): ReactNode {
         <Caption>{t('graph.throttle')}</Caption>
         <Text variant="heading">{throttlePct} %</Text>
       </View>
-      {readings.map(({ line, text, tone }) => (
-        <View key={line.key} style={styles.cell}>
-          <Row gap="xs">
-            <Swatch color={line.color} stroke={line.stroke} />
-            <Caption numberOfLines={1}>{line.label}</Caption>
-          </Row>
-          <Text variant="heading" tone={tone}>
-            {text}
-          </Text>
-        </View>
+      {readings.map(({ key, ...reading }) => (
+        <Cell key={key} {...reading} />
       ))}
     </ScrollView>
   );

@@ -72,11 +72,11 @@ export function RichnessGraph({
   const step = (steps: number): void => read(throttlePct + steps * READ_STEP_PCT);
   const scrub = useScrub(useLatestCallback((x: number) => plot && read(plot.x.invert(x))));
 
-  const readings = curves.map((line): LineReading => {
-    const value = valueAt(line, throttlePct);
-    return view === 'index'
-      ? { line, text: format.fixed(value, 3), tone: 'text' }
-      : { line, text: `${format.signed(value)} %`, tone: toneOf(value) };
+  const readings = curves.map((curve): LineReading => {
+    const { key, label, color, stroke } = curve;
+    const value = valueAt(curve, throttlePct);
+    const text = against ? `${format.signed(value)} %` : format.fixed(value, 3);
+    return { key, label, color, stroke, text, tone: against ? toneOf(value) : 'text' };
   });
 
   return (
@@ -92,7 +92,7 @@ export function RichnessGraph({
           aria-valuenow={throttlePct}
           aria-valuetext={[
             `${throttlePct} %`,
-            ...readings.map(({ line, text }) => `${line.label} ${text}`),
+            ...readings.map(({ label, text }) => `${label} ${text}`),
           ].join('; ')}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
           onAccessibilityAction={({ nativeEvent }) =>

@@ -1,24 +1,39 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { nearestMainJet } from '../../modules/jetting/adapt';
-import { BAND_SPANS } from '../../modules/jetting/bands';
-import { assembled, type Carb, type CarbDraft, STANDARD_CARB } from '../../modules/jetting/carb';
-import { withFitted } from '../../modules/jetting/choices';
+import { type Band, BAND_SPANS } from '../../modules/jetting/bands';
+import {
+  assembled,
+  type Carb,
+  type CarbDraft,
+  needleOf,
+  STANDARD_CARB,
+} from '../../modules/jetting/carb';
+import { type ComparedPart, withFitted } from '../../modules/jetting/choices';
+import { seriesOf, type Size } from '../../modules/jetting/parts';
 import { selectParts } from '../../modules/preferences/partsListSlice';
+import { keysOf } from '../../utils/collections';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { Caption, CheckRow, Column, Grid, Heading, Row } from '../ui';
 import { ChoiceSheet } from './ChoiceSheet';
 import { EmptyBoxNotice } from './EmptyBoxNotice';
 import { messagesOf } from './partMessages';
-import { type PartValue, type SteppedPart, valuesOf, withPart } from './partOptions';
+import { PARTS_OF_BAND, type SteppedPart, withPart } from './partOptions';
 import { PartStepper } from './PartStepper';
 
-const GROUPS = [
-  { band: 'main', steppers: ['mainJet'] },
-  { band: 'needle', steppers: ['needle', 'clipPos', 'atomiser'] },
-  { band: 'idle', steppers: ['airScrewTurns', 'idleJet', 'idleDiffuser', 'slideCutaway'] },
-] as const;
+function isCompared(part: SteppedPart | null): part is ComparedPart {
+  return part === 'needle' || part === 'atomiser';
+}
+
+const BandHeading = memo(function BandHeading({ band }: { band: Band }): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Row spread align="baseline">
+      <Heading>{t(`bandNames.${band}`)}</Heading>
+      <Caption>{t('carb.span', { ...BAND_SPANS[band] })}</Caption>
+    </Row>
+  );
+});
 
 interface Props<T> {
   carb: T;
@@ -39,39 +54,33 @@ export function CarbControls<T extends CarbDraft>({
   const locale = useLocale();
   const { t } = locale;
   const box = useAppSelector(selectParts);
-  const parts = useMemo(() => (saved ? withFitted(box, saved) : box), [box, saved]);
+  const boxAndSaved = useMemo(() => (saved ? withFitted(box, saved) : box), [box, saved]);
+  const parts = withFitted(boxAndSaved, carb);
   const [compared, setCompared] = useState<SteppedPart | null>(null);
 
-  const change = useLatestCallback((part: SteppedPart, value: PartValue) =>
-    onChange(withPart(carb, part, value, parts)),
+  const change = useLatestCallback((part: SteppedPart, size: Size) =>
+    onChange(withPart(carb, part, size, parts)),
   );
+  const toggleShim = useLatestCallback(() => onChange({ ...carb, clipShim: !carb.clipShim }));
   const comparable = assembled({ ...carb, mainJet: carb.mainJet ?? STANDARD_CARB.mainJet });
 
   return (
     <>
       <EmptyBoxNotice />
-      {GROUPS.map(({ band, steppers }) => (
+      {keysOf(PARTS_OF_BAND).map((band) => (
         <Column key={band} gap="sm">
-          <Row spread align="baseline">
-            <Heading>{t(`bandNames.${band}`)}</Heading>
-            <Caption>{t('carb.span', { ...BAND_SPANS[band] })}</Caption>
-          </Row>
+          <BandHeading band={band} />
           <Grid minWidth={256}>
-            {steppers.map((part) => (
+            {PARTS_OF_BAND[band].map((part) => (
               <PartStepper
                 key={part}
                 part={part}
-                values={valuesOf(part, carb, parts)}
-                value={carb[part]}
-                start={
-                  carb[part] === null && part === 'mainJet'
-                    ? nearestMainJet(STANDARD_CARB.mainJet, parts.mainJets)
-                    : undefined
-                }
+                size={carb[part]}
+                parts={parts}
+                series={seriesOf(carb.atomiser)}
+                lastGroove={Math.max(needleOf(carb).grooves, carb.clipPos)}
                 onChange={change}
-                onCompare={
-                  comparable && (part === 'needle' || part === 'atomiser') ? setCompared : undefined
-                }
+                onCompare={comparable && isCompared(part) ? setCompared : undefined}
                 {...messagesOf(part, carb, box, locale)}
               />
             ))}
@@ -80,14 +89,14 @@ export function CarbControls<T extends CarbDraft>({
                 isChecked={carb.clipShim}
                 title={t('factors.clipShim')}
                 detail={t('carb.hints.clipShim')}
-                onPress={() => onChange({ ...carb, clipShim: !carb.clipShim })}
+                onPress={toggleShim}
               />
             )}
           </Grid>
           {band === 'needle' && underNeedle}
         </Column>
       ))}
-      {comparable && (compared === 'needle' || compared === 'atomiser') && (
+      {comparable && isCompared(compared) && (
         <ChoiceSheet
           part={compared}
           carb={comparable}

@@ -1,46 +1,52 @@
 import { memo, type ReactNode, useMemo } from 'react';
-import { shallowEqual } from 'react-redux';
 import { useLocale } from '../../context/locale';
 import { describeValue } from '../../modules/i18n/describeJetting';
+import { nearestMainJet } from '../../modules/jetting/adapt';
+import { STANDARD_CARB } from '../../modules/jetting/carb';
+import type { Size } from '../../modules/jetting/parts';
 import type { FieldMessages } from '../fields/FieldFrame';
 import { Stepper } from '../fields/Stepper';
-import { NOT_RECORDED, type PartValue, type SteppedPart } from './partOptions';
+import { NOT_RECORDED, type Offer, sizesOf, type SteppedPart } from './partOptions';
 
-interface Props extends FieldMessages {
+interface Props extends Offer, FieldMessages {
   part: SteppedPart;
-  values: readonly PartValue[];
-  value: PartValue | null;
-  start?: PartValue;
-  onChange: (part: SteppedPart, value: PartValue) => void;
+  size: Size | null;
+  onChange: (part: SteppedPart, size: Size) => void;
   onCompare?: (part: SteppedPart) => void;
 }
 
-function PartStepperBase({ part, values, value, onChange, onCompare, ...props }: Props): ReactNode {
+/** Memoised: a tap on one part must not render the other seven, each with its long list. */
+export const PartStepper = memo(function PartStepper({
+  part,
+  size,
+  parts,
+  series,
+  lastGroove,
+  onChange,
+  onCompare,
+  ...messages
+}: Props): ReactNode {
   const locale = useLocale();
   const options = useMemo(
     () =>
-      values.map((each) => ({
-        value: each,
+      sizesOf(part, { parts, series, lastGroove }).map((value) => ({
+        value,
         label:
-          each === NOT_RECORDED ? locale.t('carb.notRecorded') : describeValue(part, each, locale),
+          value === NOT_RECORDED
+            ? locale.t('carb.notRecorded')
+            : describeValue(part, value, locale),
       })),
-    [values, part, locale],
+    [part, parts, series, lastGroove, locale],
   );
   return (
     <Stepper
-      {...props}
+      {...messages}
       label={locale.t(`factors.${part}`)}
       options={options}
-      value={value ?? NOT_RECORDED}
+      value={size ?? NOT_RECORDED}
+      start={part === 'mainJet' ? nearestMainJet(STANDARD_CARB.mainJet, parts.mainJets) : undefined}
       onChange={(next) => onChange(part, next)}
       onOpen={onCompare && (() => onCompare(part))}
     />
   );
-}
-
-/** A tap on one part must not render the other seven, each with its long list. */
-export const PartStepper = memo(
-  PartStepperBase,
-  ({ values: a, ...before }, { values: b, ...after }) =>
-    shallowEqual(before, after) && shallowEqual(a, b),
-);
+});

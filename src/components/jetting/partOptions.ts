@@ -1,54 +1,53 @@
 import { BAND_PROBES_PCT } from '../../modules/jetting/bands';
-import { type CarbDraft, needleOf, withNeedle } from '../../modules/jetting/carb';
-import { needlesAtHand } from '../../modules/jetting/choices';
+import { type CarbDraft, withNeedle } from '../../modules/jetting/carb';
 import { needleMm2 } from '../../modules/jetting/metering';
 import {
   AIR_SCREW_TURNS,
+  type AtomiserSeries,
   CATALOGUE,
   IDLE_DIFFUSERS,
   isInBox,
   LIST_OF,
+  needlesOf,
   type Parts,
-  seriesOf,
+  type Size,
   SLIDES,
 } from '../../modules/jetting/parts';
 import { sortBy } from '../../utils/collections';
 import { sequence } from '../../utils/numbers';
 
-export type SteppedPart =
-  | 'mainJet'
-  | 'needle'
-  | 'clipPos'
-  | 'atomiser'
-  | 'idleJet'
-  | 'airScrewTurns'
-  | 'idleDiffuser'
-  | 'slideCutaway';
+export const PARTS_OF_BAND = {
+  main: ['mainJet'],
+  needle: ['needle', 'clipPos', 'atomiser'],
+  idle: ['airScrewTurns', 'idleJet', 'idleDiffuser', 'slideCutaway'],
+} as const;
 
-export type PartValue = string | number;
+export type SteppedPart = (typeof PARTS_OF_BAND)[keyof typeof PARTS_OF_BAND][number];
 
 /** The option that leaves an optional part blank. */
 export const NOT_RECORDED = 'not-recorded';
 
-/** What a part's control steps through: the enabled sizes, and the one that is fitted. */
-export function valuesOf(part: SteppedPart, carb: CarbDraft, parts: Parts): readonly PartValue[] {
+/** All that decides which sizes the controls offer. */
+export interface Offer {
+  parts: Parts;
+  series: AtomiserSeries;
+  lastGroove: number;
+}
+
+export function sizesOf(part: SteppedPart, { parts, series, lastGroove }: Offer): readonly Size[] {
   switch (part) {
     case 'mainJet':
     case 'idleJet':
     case 'atomiser':
-      return CATALOGUE[LIST_OF[part]].filter(
-        (size) => size === carb[part] || isInBox(parts, part, size),
-      );
+      return CATALOGUE[LIST_OF[part]].filter((size) => isInBox(parts, part, size));
     case 'needle':
       // A needle's number says nothing of its shape, so they step from lean to rich.
       return sortBy(
-        needlesAtHand(parts, carb),
-        (needle) => -needleMm2(needle, seriesOf(carb.atomiser), BAND_PROBES_PCT.needle),
+        needlesOf(parts),
+        (needle) => -needleMm2(needle, series, BAND_PROBES_PCT.needle),
       ).map((needle) => needle.name);
     case 'clipPos':
-      return sequence({ min: 1, max: 5 }).filter(
-        (groove) => groove <= needleOf(carb).grooves || groove === carb.clipPos,
-      );
+      return sequence({ min: 1, max: lastGroove });
     case 'airScrewTurns':
       return AIR_SCREW_TURNS;
     case 'idleDiffuser':
@@ -61,11 +60,11 @@ export function valuesOf(part: SteppedPart, carb: CarbDraft, parts: Parts): read
 export function withPart<T extends CarbDraft>(
   carb: T,
   part: SteppedPart,
-  value: PartValue,
+  size: Size,
   parts: Parts,
 ): T {
-  const needle = part === 'needle' && needlesAtHand(parts, carb).find(({ name }) => name === value);
+  const needle = part === 'needle' && needlesOf(parts).find(({ name }) => name === size);
   return needle
     ? withNeedle(carb, needle)
-    : { ...carb, [part]: value === NOT_RECORDED ? null : value };
+    : { ...carb, [part]: size === NOT_RECORDED ? null : size };
 }

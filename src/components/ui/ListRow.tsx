@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../context/theme';
 import { Column } from './Flex';
@@ -15,7 +15,14 @@ interface Props extends TouchableProps {
 }
 
 /** Its children stand at the end of the row. */
-export function ListRow({ title, detail, icon, leadsOn, children, ...props }: Props): ReactNode {
+export const ListRow = memo(function ListRow({
+  title,
+  detail,
+  icon,
+  leadsOn,
+  children,
+  ...props
+}: Props): ReactNode {
   return (
     <Touchable style={styles.row} {...props}>
       {icon && <Icon name={icon} size={24} tone={props['aria-checked'] ? 'primary' : 'muted'} />}
@@ -27,7 +34,7 @@ export function ListRow({ title, detail, icon, leadsOn, children, ...props }: Pr
       {leadsOn && <Icon name="chevron-right" />}
     </Touchable>
   );
-}
+});
 
 export function RadioRow({ isChecked, ...props }: Props & { isChecked: boolean }): ReactNode {
   return (

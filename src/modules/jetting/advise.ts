@@ -10,6 +10,7 @@ import {
 } from './advisor/target';
 import { wishedBands } from './advisor/wish';
 import { type Carb, withNeedle } from './carb';
+import { withFitted } from './choices';
 
 export interface Build {
   carb: Carb;
@@ -126,9 +127,12 @@ function worthOffering(ranked: Candidate[]): Candidate[] {
  * least work first. None is more than 2 % leaner than that target anywhere.
  */
 export function advise(request: AdviceRequest): Build[] {
-  return worthOffering(search(request)).map(({ idle, middle, main, isMatch, error, work }) => {
-    const { needle, atomiser, clipPos } = middle;
-    const carb = { ...request.reference.carb, ...idle.change, ...main.change, atomiser, clipPos };
-    return { carb: withNeedle(carb, needle), isMatch, worstErrorPct: error * 100, work };
-  });
+  const parts = withFitted(request.parts, request.reference.carb);
+  return worthOffering(search({ ...request, parts })).map(
+    ({ idle, middle, main, isMatch, error, work }) => {
+      const { needle, atomiser, clipPos } = middle;
+      const carb = { ...request.reference.carb, ...idle.change, ...main.change, atomiser, clipPos };
+      return { carb: withNeedle(carb, needle), isMatch, worstErrorPct: error * 100, work };
+    },
+  );
 }

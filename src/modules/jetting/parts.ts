@@ -1,5 +1,5 @@
 import { sequence } from '../../utils/numbers';
-import { CATALOGUE_NEEDLES, type Needle } from './needle';
+import { CATALOGUE_NEEDLES, findNeedle, type Needle } from './needle';
 
 export const MAIN_JET_RANGE = { min: 100, max: 200 };
 export const IDLE_JET_RANGE = { min: 30, max: 80 };
@@ -72,4 +72,8 @@ export type Size = number | string;
 
 export function isInBox(parts: Parts, part: BoxedPart, size: Size): boolean {
   return parts[LIST_OF[part]].some((each) => each === size);
+}
+
+export function needlesOf({ needles, ownNeedles }: Parts): Needle[] {
+  return needles.flatMap((name) => findNeedle(name, ownNeedles) ?? []);
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useMemo } from 'react';
-import { Controller, FormProvider } from 'react-hook-form';
+import { Controller, FormProvider, useFormState } from 'react-hook-form';
 import { NumberField } from '../../components/fields/NumberField';
 import { TextField } from '../../components/fields/TextField';
 import { useValidatedForm, validated } from '../../components/fields/useValidatedForm';
@@ -30,7 +30,7 @@ export function NeedleScreen({ navigation }: ScreenProps<'Needle'>): ReactNode {
   const ownNeedles = useAppSelector(selectOwnNeedles);
   const schema = useMemo(() => needleFormSchema(ownNeedles, locale), [ownNeedles, locale]);
   const form = useValidatedForm(schema, () => blankNeedleForm(locale));
-  const { isDirty, isValid } = form.formState;
+  const { isDirty, isValid } = useFormState({ control: form.control });
   const finish = useEditor(isDirty, () => navigation.goBack());
 
   async function save(): Promise<boolean> {

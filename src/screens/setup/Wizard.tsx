@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
+import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { useSaveSetup } from '../../components/logbook/useSaveSetup';
@@ -21,6 +22,7 @@ import { Steps } from './Steps';
 import { SwipedPage } from './SwipedPage';
 import { useRecommendation } from './useRecommendation';
 import { type Step, STEPS, useSetupForm } from './useSetupForm';
+import { useUnfinishedSteps } from './useUnfinishedSteps';
 import { WeatherPage } from './WeatherPage';
 
 export function Wizard({ start }: { start: StartingPoint }): ReactNode {
@@ -29,7 +31,7 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
   const { isSplit, isTall } = useLayout();
   const navigation = useNavigation();
   const form = useSetupForm();
-  const { errors, isValid, isDirty } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const recommendation = useRecommendation(start.recommendation);
   const settlePressure = usePressureQuestion();
   const saver = useSaveSetup(original);
@@ -38,14 +40,16 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
   const [step, setStep] = useState<Step>('engine');
   const previous = STEPS[STEPS.indexOf(step) - 1];
   const next = STEPS[STEPS.indexOf(step) + 1];
-  const unfinished = STEPS.filter((each) => errors[each]);
+  const unfinished = useUnfinishedSteps();
+  const isValid = unfinished.length === 0;
 
-  const save = (): void =>
+  const save = useLatestCallback(() =>
     finish(async () => {
       if (original && !isDirty) return true;
       const draft = (await settlePressure()) && (await validated(form));
       return draft ? saver.save(draft) : false;
-    });
+    }),
+  );
 
   const steps = <Steps current={step} unfinished={unfinished} onChoose={setStep} />;
 

@@ -3,6 +3,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { ComparisonCard } from '../../components/graph/ComparisonCard';
 import { FIRST_READ_PCT } from '../../components/graph/RichnessGraph';
 import { useEditor } from '../../components/hooks/useEditor';
+import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { CarbControls } from '../../components/jetting/CarbControls';
 import { Page } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
@@ -55,6 +56,9 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
 
   const { save, saveAsNew } = useSaveSetup(setup);
   const finish = useEditor(isDirty, () => navigation.dispatch(StackActions.popToTop()));
+  const saveWith = useLatestCallback((saver: typeof save | typeof saveAsNew) =>
+    finish(() => saver({ ...start, carb })),
+  );
 
   const needleCard = <NeedleCard carb={carb} other={other} throttlePct={throttlePct} />;
   const graph = (
@@ -92,7 +96,7 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
             grow
             label={t('common.saveAsNew')}
             disabled={cannotSave}
-            onPress={() => finish(() => saveAsNew({ ...start, carb }))}
+            onPress={() => saveWith(saveAsNew)}
           />
           <Button
             grow
@@ -100,7 +104,7 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
             icon="check"
             label={t('common.save')}
             disabled={cannotSave}
-            onPress={() => finish(() => save({ ...start, carb }))}
+            onPress={() => saveWith(save)}
           />
         </>
       }

@@ -85,7 +85,7 @@ export function createIdleCircuit(
     factor: idleFlow({ ...carb, airScrewTurns }) / idleFlow(carb),
     work: airScrewTurns === carb.airScrewTurns ? 0 : WORK.airScrew,
   }));
-  const settings = unique([carb.idleJet, ...parts.idleJets])
+  const settings = parts.idleJets
     .flatMap((idleJet): Setting[] => {
       const flow = idleFlow({ ...carb, idleJet });
       const work = idleJet === carb.idleJet ? 0 : WORK.idleJet;
@@ -121,7 +121,7 @@ export function createMainCircuit(
   target: Target,
 ): JetCircuit {
   const { carb } = reference;
-  const sizes = sortBy(unique([carb.mainJet, ...parts.mainJets]), (size) => size);
+  const sizes = sortBy(parts.mainJets, (size) => size);
   const settings = sizes.map((mainJet) => ({
     change: { mainJet },
     flow: mainJetFlow(mainJet),

@@ -1,11 +1,9 @@
-import { unique } from '../../../utils/collections';
 import { type Range, sequence } from '../../../utils/numbers';
 import { BAND_PROBES_PCT } from '../bands';
 import { needleOf } from '../carb';
-import { needlesAtHand } from '../choices';
 import { needleMm2 } from '../metering';
 import type { Needle } from '../needle';
-import { boreMm, seriesOf } from '../parts';
+import { boreMm, needlesOf, seriesOf } from '../parts';
 import { clipFlow, ringFlow, standardRingMm2 } from '../richness';
 import { type AdviceRequest, type Fit, ownThrottlesPct, type Target, TOLERANCE } from './target';
 import { needleWork, WORK } from './work';
@@ -27,7 +25,7 @@ const CLIPS = sequence({ min: 1, max: 5 });
 
 function pairingsOf({ reference: { carb }, parts }: AdviceRequest, target: Target): Pairing[] {
   const series = seriesOf(carb.atomiser);
-  const atomisers = unique([carb.atomiser, ...parts.atomisers])
+  const atomisers = parts.atomisers
     .filter((atomiser) => seriesOf(atomiser) === series)
     .map((atomiser) => ({ atomiser, bore: boreMm(atomiser) }));
   const openings = THROTTLES_PCT.map((x) => ({
@@ -36,7 +34,7 @@ function pairingsOf({ reference: { carb }, parts }: AdviceRequest, target: Targe
   }));
 
   const pairings: Pairing[] = [];
-  for (const needle of needlesAtHand(parts, carb)) {
+  for (const needle of needlesOf(parts)) {
     const points = openings.map(({ x, sharePerMm2 }) => ({
       sharePerMm2,
       blockedMm2: needleMm2(needle, series, x),
