@@ -1,0 +1,37 @@
+import { chromium } from '@playwright/test';
+import { sampleSeason, storedEntries } from '../dev/sampleSeason';
+import { answerWeather } from '../test/browser/support/answerWeather';
+import { seedStorage } from '../test/browser/support/seedStorage';
+import { User } from '../test/browser/support/User';
+import { launchOptions } from './launchOptions.mjs';
+
+async function main() {
+  const { preview } = await import('vite');
+  const server = await preview({ preview: { port: 0 } });
+  const [url] = server.resolvedUrls.local;
+  const { args, ...options } = launchOptions();
+  const browser = await chromium.launch({ ...options, args: [...args, '--font-render-hinting=none'] });
+
+  async function shoot(name, [width, height], colorScheme, play?) {
+    const context = await browser.newContext({ viewport: { width, height }, colorScheme, deviceScaleFactor: 2, locale: 'en-GB', serviceWorkers: 'block' });
+    await answerWeather(context);
+    const page = await context.newPage();
+    await seedStorage(page, url, storedEntries(sampleSeason({ until: new Date(), setupCount: 4 })));
+    await page.goto(url);
+    await play?.(new User(page));
+    await page.waitForTimeout(2000);
+    await page.screenshot({ path: `docs/images/${name}.png` });
+  }
+
+  await shoot('simulation', [1180, 820], 'dark');
+  await shoot('adapt', [390, 844], 'light', async (user) => {
+    await user.tap('Adapt reference');
+    await user.pick('Track', 'South Garda');
+    await user.tap('Fetch from nearest station');
+  });
+
+  await browser.close();
+  await server.close();
+}
+
+main();
