@@ -17,6 +17,8 @@ export interface Toast {
 export interface Feedback {
   /** Resolves to `null` when the user backs out. */
   ask: <Answer>(question: Question<Answer>) => Promise<Answer | null>;
+  /** Closes the open question as if the user had backed out. */
+  withdrawQuestion: () => void;
   /** `null` takes down the toast that is showing. */
   notify: (toast: Toast | null) => void;
 }

@@ -2,6 +2,7 @@ import { type LinkingOptions, NavigationContainer } from '@react-navigation/nati
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
+import { useFeedback } from '../context/feedback';
 import { usePalette } from '../context/theme';
 import { navigationTheme } from '../context/theme/libraryThemes';
 import { AboutScreen } from './about/AboutScreen';
@@ -22,6 +23,9 @@ import { TuneScreen } from './tune/TuneScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
+// On iOS only a swipe from the edge goes back, so that one across a graph reads it.
+const SCREEN_OPTIONS = { headerShown: false, title: 'Spillo', fullScreenGestureEnabled: false };
+
 function guarded({ children }: PropsWithChildren): ReactElement {
   return <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>;
 }
@@ -32,6 +36,7 @@ function linkingUnder(path: string): LinkingOptions<Routes> {
 
 export function Navigator({ basePath }: { basePath?: string }): ReactNode {
   const palette = usePalette();
+  const { withdrawQuestion } = useFeedback();
   const theme = useMemo(() => navigationTheme(palette), [palette]);
   const linking = useMemo(
     () => (basePath === undefined ? undefined : linkingUnder(basePath)),
@@ -39,11 +44,8 @@ export function Navigator({ basePath }: { basePath?: string }): ReactNode {
   );
 
   return (
-    <NavigationContainer theme={theme} linking={linking}>
-      <Stack.Navigator
-        screenOptions={{ headerShown: false, title: 'Spillo' }}
-        screenLayout={guarded}
-      >
+    <NavigationContainer theme={theme} linking={linking} onStateChange={withdrawQuestion}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
         <Stack.Screen name="Simulation" component={SimulationScreen} />
         {/* A swipe turns the wizard's pages, so it must not also close the screen. */}
         <Stack.Screen name="Setup" component={SetupScreen} options={{ gestureEnabled: false }} />

@@ -93,3 +93,40 @@ test('the sample season stays out of the real app, and a long log can be searche
   await page.goto('/');
   await expect(user.text('No setups yet')).toBeVisible();
 });
+
+test('a double tap cannot confirm what it opened, and going back withdraws the question', async ({
+  launch,
+  page,
+}) => {
+  await page.setViewportSize({ width: 820, height: 1250 });
+  const user = await launch(aLog([{}]));
+  await user.goTo('Preferences');
+  const row = await user.button('Delete all data').boundingBox();
+  await user.tap('Delete all data');
+  const confirm = await user.button('Delete everything').boundingBox();
+  await user.answer('Cancel');
+  const finger = { x: 410, y: Math.max(row.y, confirm.y) + 4 };
+  expect(finger.y, 'the two overlap').toBeLessThan(
+    Math.min(row.y + row.height, confirm.y + confirm.height),
+  );
+
+  const touch = await page.context().newCDPSession(page);
+  const start = Date.now() / 1000 + 1;
+  for (const timestamp of [start, start + 0.2]) {
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchStart',
+      touchPoints: [finger],
+      timestamp,
+    });
+    await touch.send('Input.dispatchTouchEvent', {
+      type: 'touchEnd',
+      touchPoints: [],
+      timestamp: timestamp + 0.04,
+    });
+    await expect(user.dialog()).toBeVisible();
+  }
+
+  await page.goBack();
+  await expect(user.dialog()).toHaveCount(0);
+  await expect(user.group('Baseline')).toBeVisible();
+});

@@ -1,4 +1,4 @@
-import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { type Feedback, FeedbackContext } from '../../context/feedback';
@@ -12,21 +12,22 @@ const TOAST_WITH_ACTION_MS = 10_000;
 export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<ReactNode>(null);
   const [snackbar, setSnackbar] = useState<ReactNode>(null);
+  const withdraw = useRef<() => void>(null);
 
   const feedback = useMemo(
     (): Feedback => ({
       ask: (question) =>
         new Promise((resolve) => {
-          setDialog(
-            <Dialog
-              {...question}
-              onAnswer={(answer) => {
-                setDialog(null);
-                resolve(answer);
-              }}
-            />,
-          );
+          const answer = (value: Parameters<typeof resolve>[0]): void => {
+            withdraw.current = null;
+            setDialog(null);
+            resolve(value);
+          };
+          withdraw.current?.();
+          withdraw.current = () => answer(null);
+          setDialog(<Dialog {...question} onAnswer={answer} />);
         }),
+      withdrawQuestion: () => withdraw.current?.(),
       notify: (toast) =>
         setSnackbar(
           toast && (

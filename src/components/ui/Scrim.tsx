@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePalette } from '../../context/theme';
+import { isStrayTap } from './isStrayTap';
 
 /** Dims the screen behind an overlay. It takes no focus: the overlay has a button that closes it. */
 export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
@@ -8,7 +9,7 @@ export function Scrim({ onPress }: { onPress: () => void }): ReactNode {
     <View
       aria-hidden
       onStartShouldSetResponder={() => true}
-      onResponderRelease={onPress}
+      onResponderRelease={(event) => !isStrayTap('scrim', event) && onPress()}
       style={[StyleSheet.absoluteFill, { backgroundColor: usePalette().scrim }]}
     />
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useId } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { isStrayTap } from './isStrayTap';
 import { onKeys } from './onKeys';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
@@ -22,11 +23,12 @@ export function Touchable({
   style,
   ...props
 }: TouchableProps): ReactNode {
+  const id = useId();
   return (
     <Pressable
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => !isStrayTap(id, event) && onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       // A browser gives the space bar to buttons only.
       {...(role !== 'button' && !disabled && onKeys({ ' ': onPress }))}

@@ -79,7 +79,13 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
             />
           )}
           {next ? (
-            <Button grow kind="primary" label={t('common.next')} onPress={() => setStep(next)} />
+            <Button
+              key="next"
+              grow
+              kind="primary"
+              label={t('common.next')}
+              onPress={() => setStep(next)}
+            />
           ) : (
             <Button
               grow

@@ -1,0 +1,33 @@
+import type { GestureResponderEvent } from 'react-native';
+
+const DOUBLE_TAP_MS = 400;
+const FINGER_WIDTH = 32;
+
+/** What a phone's touch and a browser's click tell. A key press or a screen reader tells none of it. */
+interface Tap {
+  pageX?: number;
+  pageY?: number;
+  timestamp?: number;
+  pointerType?: string;
+  detail?: number;
+}
+
+/** There is one screen and one hand, so there is one last tap. */
+let last: { control: string; x: number; y: number; time: number } | undefined;
+
+/**
+ * Whether this is the second half of a double tap, landing on whatever the first half brought up.
+ * Without it, a double tap on "Delete all data" could also confirm it.
+ */
+export function isStrayTap(control: string, event?: Partial<GestureResponderEvent>): boolean {
+  const { pageX: x, pageY: y, timestamp, pointerType, detail = 0 }: Tap = event?.nativeEvent ?? {};
+  const time = timestamp ?? event?.timeStamp;
+  if (!x || !y || time === undefined) return false;
+
+  if (last && last.control !== control && Math.hypot(x - last.x, y - last.y) < FINGER_WIDTH) {
+    const isSoon = time - last.time < DOUBLE_TAP_MS;
+    if (isSoon && (pointerType !== 'mouse' || detail > 1)) return true;
+  }
+  last = { control, x, y, time };
+  return false;
+}
