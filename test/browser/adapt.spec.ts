@@ -95,3 +95,34 @@ test('a borrowed engine is adapted to another setup’s weather, and the referen
   await expect(user.group(/^Engine B adapted/)).toContainText(/IAME Screamer.*163.*1\.199/);
   await expect(user.group('Engine A')).toContainText('Reference');
 });
+
+test('one track’s weather gives no answer for another', async ({ launch }) => {
+  const sarno = aTrack({ name: 'Sarno', lat: 40.839, lon: 14.565, altitudeM: 30 });
+  const user = await launch(
+    aLog([{ track: aTrack({ altitudeM: 900 }) }, { name: 'South', track: sarno }]),
+    'adapt',
+  );
+  await user.pick('Track', 'South Garda');
+  await user.tap('Fetch from nearest station');
+  await user.tap('Change weather, track or setup');
+  await user.pick('Track', 'Sarno');
+  await expect(user.find('alert')).toContainText('fetched for another place');
+  await expect(user.group('What to fit')).toHaveCount(0);
+  await expect(user.button('Create setup')).toBeDisabled();
+
+  await user.tap('Fetch from nearest station');
+  await user.tap('Create setup');
+  await expect(user.group(/^Baseline adapted/)).toContainText(/Sarno.*185/);
+});
+
+test('a gauge’s reading in frost asks for the temperature, and is not dropped unasked', async ({
+  launch,
+}) => {
+  const user = await launch(aLog([{}]), 'adapt');
+  await user.type({ 'Or air density from a gauge': '1.313' });
+  await expect(user.text('Type today’s temperature')).toBeVisible();
+  await user.tap('Back');
+  await user.answer('Keep editing');
+  await user.type({ Temperature: '-3' });
+  await expect(user.group('What to fit')).toContainText('Air 9.5 % denser');
+});

@@ -1,4 +1,5 @@
-import { aLog } from '../support/builders';
+import { saveNote } from '../../src/modules/logbook/thunks';
+import { aLog, aNote, aWeather } from '../support/builders';
 import { expect, test } from './support/test';
 
 test('a race weekend', async ({ launch, page }) => {
@@ -87,6 +88,9 @@ test('a race weekend', async ({ launch, page }) => {
     await user.answer('Create setup from your baseline');
     await user.step('Carburettor');
     await expect(user.picker('Main jet')).toHaveValue('184');
+    await user.step('Weather');
+    await user.typeWeather('0', '70', '1002');
+    await expect(user.text(/Main jet 184\s→\s189/)).toBeVisible();
   });
 });
 
@@ -102,4 +106,36 @@ test('a failed refresh keeps the old forecast, which in time expires', async ({ 
   await page.clock.setSystemTime('2026-06-08T00:01+02:00');
   await page.reload();
   await expect(user.text('This forecast has expired')).toBeVisible();
+});
+
+test('a plan that swaps the atomiser for some hours names it in every row', async ({
+  launch,
+  page,
+}) => {
+  await page.clock.setSystemTime('2026-06-05T01:00+02:00');
+  const user = await launch(
+    aLog([{ carb: { clipPos: 5 }, weather: aWeather({ tempC: 27 }) }]),
+    'day-plan',
+  );
+  await user.tap('Fetch three-day forecast');
+  await expect(user.group('Parts to bring')).toContainText(/Atomisers|Needles/);
+  const rows = await user.group(/^\d\d:00–/).allTextContents();
+  expect(rows.filter((row) => !/K\d+.*DP\d+/.test(row))).toEqual([]);
+  expect(rows.join()).toMatch(/K98, groove 5, DP268/);
+});
+
+test('fixing an old run never undoes later edits unasked', async ({ launch }) => {
+  const oldRun = aNote(aLog([{}, {}]).logbook.setups['id-2'], {
+    feel: { idle: null, needle: 'rich', main: null },
+  });
+  const user = await launch(
+    aLog([{}, { name: 'Test', carb: { mainJet: 190 } }], saveNote(oldRun)),
+    'notes/id-2',
+  );
+  await user.tap('Fix this');
+  await user.tap('Try it', user.group('Build 1'));
+  await user.tap('Save');
+  await expect(user.dialog()).toContainText(/Main jet 190\s→\s180/);
+  await user.answer('Save as new');
+  await expect(user.group('Test')).toContainText('190');
 });

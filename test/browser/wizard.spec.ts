@@ -174,6 +174,7 @@ test('a recommendation follows the weather until it is undone or edited', async 
 
   await user.step('Engine');
   await user.tap('Use recommendation');
+  await user.answer('Replace');
   await expect(user.picker('Main jet')).toHaveValue('185');
   await user.tap('Increase Idle jet');
   await user.step('Weather');
@@ -215,4 +216,17 @@ test('a part that is no longer in the box stays, and an empty list leads to the 
   await user.tap('Only these');
   await user.tap('Back');
   await expect.poll(() => user.options('Main jet')).toEqual(['172', '177', '180', '182']);
+});
+
+test('a recommendation that the pressure question rescales is shown before it is saved', async ({
+  launch,
+}) => {
+  const user = await launch(undefined, 'setup?engineBrand=TM&engineModel=KZ10C');
+  await user.step('Weather');
+  await user.typeWeather('5', '30', '1011.1', '1600');
+  await user.tap('Save');
+  await user.answer('Sea level (forecast)');
+  await expect(user.text(/Main jet 180\s→\s168/)).toBeVisible();
+  await user.tap('Save');
+  await expect(user.group('TM KZ10C')).toContainText('168');
 });

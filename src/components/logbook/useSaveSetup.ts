@@ -1,11 +1,14 @@
 import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
+import { describeChanges } from '../../modules/i18n/describeJetting';
+import type { Jetting } from '../../modules/jetting/carb';
 import { changedFactors } from '../../modules/jetting/differences';
 import { copyName } from '../../modules/logbook/names';
 import { selectSetupNames } from '../../modules/logbook/selectors';
 import { jettingOf, type Setup, type SetupDraft } from '../../modules/logbook/setup';
 import { saveSetup } from '../../modules/logbook/thunks';
+import { dotted } from '../../utils/text';
 
 interface SetupSaver {
   /** Resolves to `false` when the user backs out. */
@@ -13,8 +16,11 @@ interface SetupSaver {
   saveAsNew: (draft: SetupDraft) => true;
 }
 
-/** Saves an edit of `original`. A change to the reference's parts or air is offered as new first. */
-export function useSaveSetup(original: Setup | undefined): SetupSaver {
+/**
+ * Saves an edit of `original`. "Save as new" is offered first where saving would change the
+ * reference's parts or air, or undo edits made since the run that the edit `startedFrom`.
+ */
+export function useSaveSetup(original: Setup | undefined, startedFrom?: Jetting): SetupSaver {
   const locale = useLocale();
   const { t } = locale;
   const store = useAppStore();
@@ -29,16 +35,22 @@ export function useSaveSetup(original: Setup | undefined): SetupSaver {
     return true;
   }
 
+  function riskOf(setup: Setup, jetting: Jetting): 'overwrite' | 'rewind' | null {
+    if (changedFactors(setup, jetting).length === 0) return null;
+    if (startedFrom && changedFactors(setup, startedFrom).length > 0) return 'rewind';
+    return setup.id === store.getState().logbook.referenceId ? 'overwrite' : null;
+  }
+
   async function save(draft: SetupDraft): Promise<boolean> {
-    const isReference =
-      original !== undefined && original.id === store.getState().logbook.referenceId;
-    if (isReference && changedFactors(original, jettingOf(draft)).length > 0) {
+    const risk = original && riskOf(original, jettingOf(draft));
+    if (risk) {
+      const changes = dotted(...describeChanges(original, jettingOf(draft), locale));
       const answer = await ask({
-        title: t('overwrite.title'),
-        message: t('overwrite.message'),
+        title: t(`${risk}.title`),
+        message: `${t(`${risk}.message`)}\n\n${changes}`,
         answers: [
           { label: t('common.saveAsNew'), value: 'new' },
-          { label: t('overwrite.confirm'), value: 'overwrite' },
+          { label: t(`${risk}.confirm`), value: 'overwrite' },
         ],
       });
       if (answer !== 'overwrite') return answer === 'new' && saveAsNew(draft);

@@ -1,21 +1,22 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useIsOnline, useServices } from '../../context/services';
 import { useAppSelector } from '../../context/store';
+import { isFetchedElsewhere } from '../../modules/forms/venueForm';
 import { type WeatherForm, weatherForm } from '../../modules/forms/weatherForm';
 import {
   availableService,
+  type Fetched,
   fetchWeather,
   hasCoordinates,
   type Place,
 } from '../../modules/weather/fetchWeather';
-import type { Weather } from '../../modules/weather/weather';
 import type { WeatherService } from '../../modules/weather/weatherSource';
 import { AS_EDIT } from '../fields/useValidatedForm';
 import { useLatestCallback } from '../hooks/useLatestCallback';
-import { Button, Caption, Column } from '../ui';
+import { Button, Caption, Column, Notice } from '../ui';
 import { FailureNotice } from './FailureNotice';
 import { useRequest } from './useRequest';
 
@@ -42,16 +43,17 @@ export function FetchWeather({
   const services = useServices();
   const isOnline = useIsOnline();
   const request = useRequest();
-  const { getValues, setValue } = useFormContext<{ weather: WeatherForm }>();
+  const { control, getValues, setValue } = useFormContext<{ weather: WeatherForm }>();
+  const form = useWatch({ control, name: 'weather' });
   const preferred = useAppSelector((state) =>
     availableService(services.weatherSources, state.preferences.weatherService),
   );
 
   const question = (): string => JSON.stringify([place, getValues('weather')]);
 
-  const fill = useLatestCallback((weather: Weather, asked: string) => {
+  const fill = useLatestCallback(({ weather, spot }: Fetched, asked: string) => {
     if (asked !== question()) return notify({ message: t('weather.lateReply') });
-    setValue('weather', weatherForm(weather, locale), AS_EDIT);
+    setValue('weather', { ...weatherForm(weather, locale), fetchedFor: spot }, AS_EDIT);
     onFetched?.();
   });
 
@@ -59,24 +61,11 @@ export function FetchWeather({
     const asked = question();
     request.start(
       (signal) => fetchWeather(services, service, place, signal),
-      (weather) => fill(weather, asked),
+      (fetched) => fill(fetched, asked),
     );
   }
 
-  if (!isOnline) {
-    return (
-      <Column gap="sm">
-        <Button
-          disabled
-          icon="wifi-off"
-          label={t('weather.offline')}
-          onPress={() => fetchFrom(preferred)}
-        />
-        {fallback}
-      </Column>
-    );
-  }
-
+  const onlineLabel = request.isRunning ? t('weather.fetching') : t(`weather.fetch.${preferred}`);
   const trackLabel = trackName.trim()
     ? t('weather.forTrack', { name: trackName })
     : t('weather.forCoordinates');
@@ -86,20 +75,26 @@ export function FetchWeather({
     <Column gap="sm">
       <Column gap="xs">
         <Button
-          kind={isMainAction ? 'primary' : 'secondary'}
-          icon="access-point"
+          disabled={!isOnline}
+          kind={isMainAction && isOnline ? 'primary' : 'secondary'}
+          icon={isOnline ? 'access-point' : 'wifi-off'}
           isBusy={request.isRunning}
-          label={request.isRunning ? t('weather.fetching') : t(`weather.fetch.${preferred}`)}
+          label={isOnline ? onlineLabel : t('weather.offline')}
           onPress={() => !request.isRunning && fetchFrom(preferred)}
         />
-        <Caption centred>{hasCoordinates(place) ? trackLabel : t('weather.forHere')}</Caption>
+        {isOnline && (
+          <Caption centred>{hasCoordinates(place) ? trackLabel : t('weather.forHere')}</Caption>
+        )}
       </Column>
+      {isFetchedElsewhere(form, place) && (
+        <Notice kind="caution" message={t('weather.elsewhere')} />
+      )}
       <FailureNotice failure={request.failure} onRetry={() => fetchFrom(preferred)}>
         {preferred === 'station' && isServiceAtFault && (
           <Button grow label={t('weather.useModel')} onPress={() => fetchFrom('model')} />
         )}
       </FailureNotice>
-      {request.failure && fallback}
+      {(!isOnline || request.failure) && fallback}
     </Column>
   );
 }

@@ -168,6 +168,14 @@ describe('weather', () => {
     expect(parse(form)).toMatchObject({ altitudeM: 130, pressureHpa: 1004 });
   });
 
+  it('gives a typed pressure back when the gauge is cleared', () => {
+    const form = ['1', '1.1', ''].reduce(
+      (last, gaugeDensity) => afterGaugeEdit(typing(last, { gaugeDensity }), {}, metric),
+      typedWeather('10', '50', '990', '130'),
+    );
+    expect(parse(form).pressureHpa).toBe(990);
+  });
+
   it('holds a gauge’s density through a change of temperature, until a pressure is typed', () => {
     const gauged = afterGaugeEdit(
       typing(weatherForm(null, metric), { gaugeDensity: '1,100' }),

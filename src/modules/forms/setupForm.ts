@@ -21,6 +21,7 @@ import {
 } from './numberField';
 import { requiredText } from './textField';
 import { type TrackForm, trackForm, trackFormSchema } from './trackForm';
+import { withWeatherOfItsTrack } from './venueForm';
 import { type WeatherForm, weatherForm, weatherFormSchema } from './weatherForm';
 
 export const FUEL_SPECS = {
@@ -79,25 +80,26 @@ export function fuelOf(engine: EngineForm, locale: Locale): Jetting['fuel'] | nu
 export function setupFormSchema(locale: Locale): z.ZodType<SetupDraft, SetupForm> {
   const { t } = locale;
   const name = requiredText(MAX_NAME_LENGTH, locale);
-  return z
-    .object({
-      engine: z.object({
-        name,
-        engineBrand: name,
-        engineModel: name,
-        isOther: z.boolean(),
-        ...requiredNumbers(FUEL_SPECS, locale),
-      }),
-      carb: z.object({
-        parts: z
-          .custom<CarbDraft>()
-          .refine(({ mainJet }) => mainJet !== null, t('fields.required'))
-          .pipe(carbSchema),
-        ...optionalNumbers(RECORDED_SPECS, locale),
-      }),
-      weather: weatherFormSchema(locale),
-      track: trackFormSchema(locale),
-    })
+  const pages = z.object({
+    engine: z.object({
+      name,
+      engineBrand: name,
+      engineModel: name,
+      isOther: z.boolean(),
+      ...requiredNumbers(FUEL_SPECS, locale),
+    }),
+    carb: z.object({
+      parts: z
+        .custom<CarbDraft>()
+        .refine(({ mainJet }) => mainJet !== null, t('fields.required'))
+        .pipe(carbSchema),
+      ...optionalNumbers(RECORDED_SPECS, locale),
+    }),
+    weather: weatherFormSchema(locale),
+    track: trackFormSchema(locale),
+  });
+  return withWeatherOfItsTrack<SetupForm>(locale)
+    .pipe(pages)
     .transform(({ engine, carb: { parts, ...recorded }, weather, track }) => ({
       name: engine.name,
       engineBrand: engine.engineBrand,

@@ -31,12 +31,18 @@ function followGauge(form: WeatherForm, locale: Locale): WeatherForm {
 /** Fills in the pressure that gives the gauge's density. Blank fields come from `fallback`. */
 export function afterGaugeEdit(
   form: WeatherForm,
-  fallback: Conditions | null,
+  fallback: Partial<Conditions>,
   locale: Locale,
 ): WeatherForm {
-  const filled = { ...form };
+  if (isBlank(form.gaugeDensity)) return { ...form, ...form.beforeGauge, beforeGauge: null };
+
+  const { pressureHpa, pressureKind, filledFrom } = form;
+  const filled = {
+    ...form,
+    beforeGauge: form.beforeGauge ?? { pressureHpa, pressureKind, filledFrom },
+  };
   for (const field of WEATHER_FIELDS.filter((each) => isBlank(form[each]))) {
-    filled[field] = numberText(fallback?.[field], WEATHER_SPECS[field], locale);
+    filled[field] = numberText(fallback[field], WEATHER_SPECS[field], locale);
   }
   return followGauge(filled, locale);
 }
@@ -44,7 +50,9 @@ export function afterGaugeEdit(
 /** A typed pressure replaces a gauge's reading, and a fetched one follows a corrected altitude. */
 export function afterEdit(field: keyof Conditions, form: WeatherForm, locale: Locale): WeatherForm {
   if (!isBlank(form.gaugeDensity)) {
-    return field === 'pressureHpa' ? { ...form, gaugeDensity: BLANK } : followGauge(form, locale);
+    return field === 'pressureHpa'
+      ? { ...form, gaugeDensity: BLANK, beforeGauge: null }
+      : followGauge(form, locale);
   }
   const { altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
   const movesPressure = field === 'altitudeM' && altitudeM !== null && hasFetchedPressure(form);

@@ -42,8 +42,12 @@ export interface WeatherForm extends Record<keyof Conditions, NumberText> {
   pressureKind: PressureKind | null;
   /** What the fields were filled from. It keeps its origin until one of them is edited. */
   filledFrom: Weather | null;
+  /** Where that was fetched for, if it was fetched in this form. */
+  fetchedFor: Spot | null;
   /** A density gauge's reading. While there is one, the pressure is worked out from it. */
   gaugeDensity: NumberText;
+  /** What that reading displaced, to come back when it is cleared. */
+  beforeGauge: Pick<WeatherForm, 'pressureHpa' | 'pressureKind' | 'filledFrom'> | null;
 }
 
 /** Lower than this, taking one kind of pressure for the other costs about 1 % of density. */
@@ -54,7 +58,9 @@ export function weatherForm(weather: Weather | null, locale: Locale): WeatherFor
     ...numberTexts(weather, WEATHER_SPECS, locale),
     pressureKind: null,
     filledFrom: weather,
+    fetchedFor: null,
     gaugeDensity: BLANK,
+    beforeGauge: null,
   };
 }
 
@@ -111,13 +117,15 @@ export function isPressureInDoubt(form: WeatherForm, locale: Locale): boolean {
 
 export function weatherFormSchema(locale: Locale): z.ZodType<Weather, WeatherForm> {
   const { t, format } = locale;
+  const fields = z.object({
+    ...requiredNumbers(WEATHER_SPECS, locale),
+    pressureKind: z.enum(PRESSURE_KINDS).nullable(),
+    filledFrom: z.custom<Weather | null>(),
+  });
   return z
-    .object({
-      ...requiredNumbers(WEATHER_SPECS, locale),
-      pressureKind: z.enum(PRESSURE_KINDS).nullable(),
-      filledFrom: z.custom<Weather | null>(),
-      gaugeDensity: z.custom<NumberText>(),
-    })
+    .custom<WeatherForm>()
+    .transform((form): z.input<typeof fields> => form)
+    .pipe(fields)
     .transform(({ pressureKind, filledFrom, ...typed }, context) => {
       if (pressureKind !== 'seaLevel') {
         return filledFrom && isSameAs(filledFrom, typed) ? filledFrom : createWeather(typed);

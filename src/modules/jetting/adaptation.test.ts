@@ -3,7 +3,7 @@ import { anyConditions, anyJetting, anyParts } from '../../../test/support/arbit
 import { aJetting, aWeather, CLUB_BOX } from '../../../test/support/builders';
 import { airDensity } from '../weather/air';
 import { adapt } from './adapt';
-import { isLean, planAdaptation } from './adaptation';
+import { isImplausible, isLean, planAdaptation } from './adaptation';
 import { advise } from './advise';
 import { deltaPct } from './deltas';
 import { CATALOGUE, MAIN_JETS } from './parts';
@@ -57,7 +57,7 @@ describe('the rule', () => {
 
 describe('in the field', () => {
   it('offers a cautious first run on a trip to altitude', () => {
-    const { proposal, options, selected, isImplausible } = plan(
+    const { proposal, options, selected } = plan(
       aJetting({ mainJet: 175 }, density(25, 20, 971.9)),
       density(25, 20, 835.2),
       CLUB_BOX,
@@ -67,7 +67,6 @@ describe('in the field', () => {
     expect(selected).toMatchObject({ kind: 'proposal', carb: { mainJet: 162 } });
     expect(options.map(({ kind }) => kind)).toEqual(['proposal', 'bestMatch', 'cautious']);
     expect(options[2].carb.mainJet).toBe(168);
-    expect(isImplausible).toBe(false);
   });
 
   it('follows the air over lunch', () => {
@@ -111,7 +110,10 @@ describe('in the field', () => {
   });
 
   it('doubts a change of more than 15 %', () => {
-    expect(plan(aJetting(), density(20, 50, 833)).isImplausible).toBe(true);
+    expect([833, 870].map((hpa) => isImplausible(aJetting(), density(20, 50, hpa)))).toEqual([
+      true,
+      false,
+    ]);
   });
 });
 

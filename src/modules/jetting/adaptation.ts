@@ -33,8 +33,6 @@ export interface Adaptation {
   selected: AdaptOption;
   missingPart: MissingPart | null;
   densityChangePct: number;
-  /** So large a change is more often a typing or pressure mistake than a real trip. */
-  isImplausible: boolean;
 }
 
 const LEAN_LIMIT_AT_FULL_THROTTLE_PCT = -2;
@@ -45,15 +43,19 @@ const IMPLAUSIBLE_CHANGE_PCT = 15;
 const CAUTIOUS_BELOW_PCT = -5;
 const CAUTIOUS_EXPONENT = 0.25;
 
+function breaksLeanLimit(throttlePct: number, pct: number): boolean {
+  return (
+    withoutNoise(pct) < (throttlePct === 100 ? LEAN_LIMIT_AT_FULL_THROTTLE_PCT : LEAN_LIMIT_PCT)
+  );
+}
+
 function optionOf(kind: OptionKind, carb: Carb, { reference, airDensity }: Move): AdaptOption {
   const jetting = { carb, fuel: reference.fuel, airDensity };
   const errors = CHECKED_THROTTLES_PCT.map((x) => ({
     x,
     pct: withoutNoise(deltaPct(jetting, reference, x)),
   }));
-  const lean = errors.filter(
-    ({ x, pct }) => pct < (x === 100 ? LEAN_LIMIT_AT_FULL_THROTTLE_PCT : LEAN_LIMIT_PCT),
-  );
+  const lean = errors.filter(({ x, pct }) => breaksLeanLimit(x, pct));
   return {
     ...jetting,
     kind,
@@ -66,11 +68,18 @@ export function isLean(option: AdaptOption): boolean {
   return option.leanBands.length > 0;
 }
 
+/** So large a change is more often a typing or pressure mistake than a real trip. */
+export function isImplausible(reference: Jetting, airDensity: number): boolean {
+  return Math.abs(changePct(airDensity, reference.airDensity)) > IMPLAUSIBLE_CHANGE_PCT;
+}
+
 function richerJetFor({ carb }: AdaptOption, move: Move): AdaptOption | undefined {
   const { reference, airDensity, parts } = move;
   const isSafeFlatOut = (mainJet: number): boolean =>
-    deltaPct({ ...reference, airDensity, carb: { ...carb, mainJet } }, reference, 100) >=
-    LEAN_LIMIT_AT_FULL_THROTTLE_PCT;
+    !breaksLeanLimit(
+      100,
+      deltaPct({ ...reference, airDensity, carb: { ...carb, mainJet } }, reference, 100),
+    );
   const safeJets = parts.mainJets.filter((size) => size > carb.mainJet && isSafeFlatOut(size));
   return safeJets.length > 0
     ? optionOf('richerJet', { ...carb, mainJet: Math.min(...safeJets) }, move)
@@ -119,14 +128,12 @@ export function planAdaptation(move: Move): Adaptation {
     .filter(
       (option, index, all) => all.findIndex(({ carb }) => isSameCarb(carb, option.carb)) === index,
     );
-  const densityChangePct = changePct(move.airDensity, move.reference.airDensity);
 
   return {
     proposal,
     options,
     selected,
     missingPart: isOff && !best?.isMatch ? missingPart(move) : null,
-    densityChangePct,
-    isImplausible: Math.abs(densityChangePct) > IMPLAUSIBLE_CHANGE_PCT,
+    densityChangePct: changePct(move.airDensity, move.reference.airDensity),
   };
 }

@@ -53,7 +53,7 @@ export function findRecommendation(
 
 /** Where the user's box holds nothing safe, it takes a part from outside it rather than run lean. */
 export function scaleRecommendation(
-  reference: Recommendation,
+  reference: Jetting,
   airDensity: number,
   parts: Parts,
 ): AdaptOption {

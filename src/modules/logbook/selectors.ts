@@ -94,6 +94,12 @@ export const selectOwnNeedles = createSelector(
   (needles) => sortBy(Object.values(needles), (needle) => needle.name),
 );
 
+/** Those in the box, and those that live on in a setup. */
+export const selectOwnNeedlesEverywhere = createSelector(
+  [selectOwnNeedles, selectSetups],
+  (inBox, setups) => [...inBox, ...setups.flatMap(({ carb }) => carb.ownNeedle ?? [])],
+);
+
 export function selectSetupNames(state: State): string[] {
   return selectSetups(state).map((setup) => setup.name);
 }

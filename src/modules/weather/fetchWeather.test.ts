@@ -13,7 +13,7 @@ function fetchFor(place, gpsAltitudeM, service = 'station') {
     service,
     { ...HERE, ...place },
     new AbortController().signal,
-  );
+  ).then(({ weather }) => weather);
 }
 
 test.each([

@@ -20,6 +20,16 @@ export function hasCoordinates(place: Place): place is Place & Coordinates {
   return place.lat !== null && place.lon !== null;
 }
 
+/** Where weather was asked for: at a track's coordinates, or at the device's. */
+export interface Spot extends Coordinates {
+  isTrack: boolean;
+}
+
+export interface Fetched {
+  weather: Weather;
+  spot: Spot;
+}
+
 export type FetchFailure = WeatherFailure | LocationFailure;
 
 type WeatherServices = Pick<Services, 'locator' | 'weatherSources'>;
@@ -65,7 +75,7 @@ export async function fetchWeather(
   service: WeatherService,
   place: Place,
   signal: AbortSignal,
-): Promise<Weather> {
+): Promise<Fetched> {
   const source = services.weatherSources[service];
   if (!source) throw new WeatherError('noStation');
 
@@ -77,7 +87,7 @@ export async function fetchWeather(
     place.altitudeM ?? undefined,
   );
   const altitudeM = place.altitudeM ?? likeliestAltitudeM(reading, position.altitudeM);
-  return createWeather(
+  const weather = createWeather(
     {
       tempC: reading.tempC,
       humidityPct: roundTo(reading.humidityPct, 1),
@@ -86,6 +96,10 @@ export async function fetchWeather(
     },
     { ...reading, source: service },
   );
+  return {
+    weather,
+    spot: { lat: position.lat, lon: position.lon, isTrack: hasCoordinates(place) },
+  };
 }
 
 export async function fetchForecast(

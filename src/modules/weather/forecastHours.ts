@@ -1,5 +1,5 @@
 import { type WallClock, wallClockIn } from '../../utils/wallClock';
-import type { Forecast } from './forecast';
+import type { Forecast, ForecastHour } from './forecast';
 import { createWeather, type Weather, weatherSchema } from './weather';
 
 const HOUR_MS = 3_600_000;
@@ -13,12 +13,16 @@ export interface Hour {
   weather: Weather;
 }
 
+export function hasPassed({ time }: ForecastHour, now: Date): boolean {
+  return Date.parse(time) + HOUR_MS <= now.getTime();
+}
+
 /** The forecast from the current hour on, less any hour that is outside the app's ranges. */
 export function comingHours(forecast: Forecast, now: Date): Hour[] {
   const { altitudeM, fetchedAt } = forecast;
   const clockAt = wallClockIn(forecast.timeZone, forecast.utcOffsetS);
   return forecast.hours
-    .filter(({ time }) => Date.parse(time) + HOUR_MS > now.getTime())
+    .filter((hour) => !hasPassed(hour, now))
     .map(({ time, ...air }) => ({
       time,
       start: clockAt(Date.parse(time)),

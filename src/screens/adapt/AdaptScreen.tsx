@@ -4,11 +4,11 @@ import { useValidatedForm } from '../../components/fields/useValidatedForm';
 import { NeedsReference } from '../../components/logbook/NeedsReference';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
+import { venueForm, venueFormSchema } from '../../modules/forms/venueForm';
 import { selectReference, selectSetup } from '../../modules/logbook/selectors';
 import { hourAt } from '../../modules/weather/forecastHours';
 import type { ScreenProps } from '../routes';
 import { Adapter } from './Adapter';
-import { targetForm, targetFormSchema } from './targetForm';
 
 export function AdaptScreen({
   navigation,
@@ -19,13 +19,13 @@ export function AdaptScreen({
     (state) => selectSetup(state, params.baseId) ?? selectReference(state),
   );
   const forecast = useAppSelector((state) => state.forecast);
-  const schema = useMemo(() => targetFormSchema(locale), [locale]);
+  const schema = useMemo(() => venueFormSchema(locale), [locale]);
 
   // It starts without the base's track, or Fetch would bring the old circuit's air to the new one.
   const form = useValidatedForm(schema, () => {
     const hour =
       forecast && params.forecastHour ? hourAt(forecast, new Date(params.forecastHour)) : undefined;
-    return targetForm(hour && { weather: hour.weather, track: forecast?.track ?? null }, locale);
+    return venueForm(hour && { weather: hour.weather, track: forecast?.track ?? null }, locale);
   });
 
   if (!base) return <NeedsReference title={locale.t('adapt.title')} help="adapt" />;

@@ -10,12 +10,14 @@ import { pressureQuestion } from '../../components/weather/usePressureQuestion';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { useLayout } from '../../context/useLayout';
+import { placeOf } from '../../modules/forms/trackForm';
+import { isFetchedElsewhere } from '../../modules/forms/venueForm';
 import { airOf } from '../../modules/forms/weatherForm';
 import type { Setup } from '../../modules/logbook/setup';
 import { airDensity } from '../../modules/weather/air';
 import { Answer } from './Answer';
 import { TargetFields } from './TargetFields';
-import { useTargetForm } from './targetForm';
+import { useTargetForm } from './useTargetForm';
 import { TargetSummary } from './TargetSummary';
 import { useAdaptation } from './useAdaptation';
 import { useCreateSetup } from './useCreateSetup';
@@ -32,12 +34,13 @@ export function Adapter({ base, onChooseBase }: Props): ReactNode {
   const isReference = useAppSelector((state) => state.logbook.referenceId === base.id);
   const { control, setValue } = useTargetForm();
   const { isValid, errors } = useFormState({ control });
-  const weather = useWatch({ control, name: 'weather' });
+  const [weather, track] = useWatch({ control, name: ['weather', 'track'] });
   const [isFolded, setFolded] = useState(weather.filledFrom !== null);
 
-  // No answer is given while the pressure is in doubt: it would be for air that is not there.
+  // No answer is given for air that may not be the track's.
   const question = pressureQuestion(weather, locale);
-  const air = question ? null : airOf(weather, locale);
+  const air =
+    question || isFetchedElsewhere(weather, placeOf(track, locale)) ? null : airOf(weather, locale);
   const adaptation = useAdaptation(base, air && airDensity(air));
   const create = useCreateSetup(base, adaptation);
   const showsSummary = isFolded && !isSplit && air !== null;

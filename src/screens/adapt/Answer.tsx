@@ -3,7 +3,7 @@ import { ComparisonCard } from '../../components/graph/ComparisonCard';
 import { Caption, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { describePart } from '../../modules/i18n/describeJetting';
-import { isLean } from '../../modules/jetting/adaptation';
+import { isImplausible, isLean } from '../../modules/jetting/adaptation';
 import type { Setup } from '../../modules/logbook/setup';
 import { describeLeanness } from './describeLeanness';
 import { Options } from './Options';
@@ -19,7 +19,9 @@ export function Answer({ base, ...adaptation }: ChosenAdaptation & { base: Setup
 
   return (
     <>
-      {plan.isImplausible && <Notice kind="caution" message={t('adapt.implausible')} />}
+      {isImplausible(base, airDensity) && (
+        <Notice kind="caution" message={t('adapt.implausible')} />
+      )}
       <WhatToFit base={base} plan={plan} chosen={chosen} />
       {isLean(chosen) && <Notice kind="lean" message={describeLeanness(chosen, plan, locale)} />}
       {plan.options.length > 1 && <Options fitted={base.carb} {...adaptation} />}

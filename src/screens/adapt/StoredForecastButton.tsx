@@ -3,12 +3,12 @@ import { Button, Caption, Column } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { useNow } from '../../context/useNow';
+import type { Venue } from '../../modules/forms/venueForm';
 import { describeForecast } from '../../modules/i18n/describeWeather';
 import { hourAt } from '../../modules/weather/forecastHours';
-import type { Target } from './targetForm';
 
 /** Offers the day plan's forecast for this hour, for when no weather can be fetched. */
-export function StoredForecastButton({ onUse }: { onUse: (target: Target) => void }): ReactNode {
+export function StoredForecastButton({ onUse }: { onUse: (venue: Venue) => void }): ReactNode {
   const locale = useLocale();
   const now = useNow();
   const forecast = useAppSelector((state) => state.forecast);

@@ -10,14 +10,14 @@ import { FetchWeather } from '../../components/weather/FetchWeather';
 import { WeatherFields } from '../../components/weather/WeatherFields';
 import { useLocale } from '../../context/locale';
 import { useAppSelector, useAppStore } from '../../context/store';
-import { placeOf, trackForm } from '../../modules/forms/trackForm';
+import { placeOf } from '../../modules/forms/trackForm';
+import { type Venue, venueForm } from '../../modules/forms/venueForm';
 import { weatherForm } from '../../modules/forms/weatherForm';
 import { selectKnownTracks, selectWeatherOf } from '../../modules/logbook/selectors';
 import type { Setup } from '../../modules/logbook/setup';
-import type { Weather } from '../../modules/weather/weather';
 import { GaugeField } from './GaugeField';
 import { StoredForecastButton } from './StoredForecastButton';
-import { type Target, useTargetForm } from './targetForm';
+import { useTargetForm } from './useTargetForm';
 
 interface Props {
   base: Setup;
@@ -37,14 +37,16 @@ export function TargetFields({ base, onChooseBase, onFilled, onEdited }: Props):
   const [isBorrowing, setBorrowing] = useState(false);
   const [showsTrack, setShowsTrack] = useState(() => getFieldState('track').invalid);
 
-  function fill(weather: Weather | null): void {
-    setValue('weather', weatherForm(weather, locale), AS_EDIT);
+  function borrowWeather(setup: Setup): void {
+    setValue('weather', weatherForm(selectWeatherOf(store.getState(), setup), locale), AS_EDIT);
     onFilled();
   }
 
-  function fillWithTrack(target: Target): void {
-    if (target.track) setValue('track', trackForm(target.track, locale), AS_EDIT);
-    fill(target.weather);
+  function fillWithTrack(venue: Venue): void {
+    const filled = venueForm(venue, locale);
+    setValue('track', filled.track, AS_EDIT);
+    setValue('weather', filled.weather, AS_EDIT);
+    onFilled();
   }
 
   return (
@@ -86,7 +88,7 @@ export function TargetFields({ base, onChooseBase, onFilled, onEdited }: Props):
       {isBorrowing && (
         <SetupSheet
           label={t('adapt.fromSetup')}
-          onChoose={(setup) => fill(selectWeatherOf(store.getState(), setup))}
+          onChoose={borrowWeather}
           onClose={() => setBorrowing(false)}
         />
       )}

@@ -5,7 +5,7 @@ import { WeatherOrigin } from '../../components/weather/WeatherOrigin';
 import { useLocale } from '../../context/locale';
 import { describeAir } from '../../modules/i18n/describeWeather';
 import type { Air } from '../../modules/weather/air';
-import { useTargetForm } from './targetForm';
+import { useTargetForm } from './useTargetForm';
 
 /** The form folded away, so that the answer has the screen. */
 export function TargetSummary({ air, onEdit }: { air: Air; onEdit: () => void }): ReactNode {

@@ -6,16 +6,14 @@ import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
 import { useAppStore } from '../../context/store';
-import { hasTypedNumber } from '../../modules/forms/numberField';
-import { TRACK_SPECS } from '../../modules/forms/trackForm';
-import { WEATHER_SPECS } from '../../modules/forms/weatherForm';
+import { hasTyping } from '../../modules/forms/venueForm';
 import { isLean } from '../../modules/jetting/adaptation';
 import { adaptedName } from '../../modules/logbook/names';
 import { selectSetupNames } from '../../modules/logbook/selectors';
 import type { Setup } from '../../modules/logbook/setup';
 import { saveSetup } from '../../modules/logbook/thunks';
 import { describeLeanness } from './describeLeanness';
-import { useTargetForm } from './targetForm';
+import { useTargetForm } from './useTargetForm';
 import type { ChosenAdaptation } from './useAdaptation';
 
 /** Saves the chosen option as a new setup. A lean one needs confirming. */
@@ -28,10 +26,10 @@ export function useCreateSetup(base: Setup, adaptation: ChosenAdaptation | null)
   const store = useAppStore();
   const form = useTargetForm();
 
-  // Fetching is one tap to do again, so only typed values are worth a question on leaving.
   const [weather, track] = useWatch({ control: form.control, name: ['weather', 'track'] });
-  const hasTyping = hasTypedNumber(weather, WEATHER_SPECS) || hasTypedNumber(track, TRACK_SPECS);
-  const finish = useEditor(hasTyping, () => navigation.dispatch(StackActions.popToTop()));
+  const finish = useEditor(hasTyping({ weather, track }), () =>
+    navigation.dispatch(StackActions.popToTop()),
+  );
 
   async function create(): Promise<boolean> {
     const target = await validated(form);

@@ -14,7 +14,7 @@ import { useNow } from '../../context/useNow';
 import { describeForecast } from '../../modules/i18n/describeWeather';
 import { selectKnownTracks, selectReference, selectSetup } from '../../modules/logbook/selectors';
 import { fetchForecast, hasCoordinates, HERE } from '../../modules/weather/fetchWeather';
-import { comingHours } from '../../modules/weather/forecastHours';
+import { comingHours, hasPassed } from '../../modules/weather/forecastHours';
 import { forecastFetched, storedForecastSchema } from '../../modules/weather/forecastSlice';
 import type { ScreenProps } from '../routes';
 import { Plan } from './Plan';
@@ -29,7 +29,12 @@ export function DayPlanScreen({ navigation }: ScreenProps<'DayPlan'>): ReactNode
   const request = useRequest();
 
   const forecast = useAppSelector((state) => state.forecast);
-  const hours = useMemo(() => (forecast ? comingHours(forecast, now) : []), [forecast, now]);
+  // The plan is worked out again when an hour passes, not with every tick of the clock.
+  const firstHour = forecast?.hours.find((hour) => !hasPassed(hour, now));
+  const hours = useMemo(
+    () => (forecast && firstHour ? comingHours(forecast, new Date(firstHour.time)) : []),
+    [forecast, firstHour],
+  );
   const tracks = useAppSelector(selectKnownTracks);
   const [track, setTrack] = useState(forecast?.track ?? null);
   const [baseId, setBaseId] = useState<string>();

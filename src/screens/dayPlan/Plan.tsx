@@ -1,8 +1,9 @@
 import { type ReactNode, useMemo, useState } from 'react';
-import { Caption, Card, Row, Segmented, Stat, Text } from '../../components/ui';
+import { Caption, Card, Notice, Row, Segmented, Stat, Text } from '../../components/ui';
 import { OpenMeteoCredit } from '../../components/weather/OpenMeteoCredit';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
+import { isImplausible } from '../../modules/jetting/adaptation';
 import { partsToBring, planSpans } from '../../modules/jetting/dayPlan';
 import type { Setup } from '../../modules/logbook/setup';
 import { selectParts } from '../../modules/preferences/partsListSlice';
@@ -22,6 +23,8 @@ export function Plan({ base, hours, onOpenHour }: Props): ReactNode {
   const parts = useAppSelector(selectParts);
   const spans = useMemo(() => planSpans(base, hours, parts), [base, hours, parts]);
   const toBring = partsToBring(spans, base.carb);
+  // Once one row swaps a needle, atomiser or idle jet, every row names them, or a swap back is missed.
+  const isRebuilt = toBring.some(({ part }) => part !== 'mainJet');
 
   const days = unique(spans.map((span) => span.day));
   const [chosenDay, setDay] = useState<string>();
@@ -30,6 +33,9 @@ export function Plan({ base, hours, onOpenHour }: Props): ReactNode {
 
   return (
     <>
+      {hours.some(({ weather }) => isImplausible(base, weather.airDensity)) && (
+        <Notice kind="caution" message={t('adapt.implausible')} />
+      )}
       <Card title={t('dayPlan.toBring')} role="group" aria-label={t('dayPlan.toBring')}>
         {toBring.length === 0 && <Text tone="muted">{t('dayPlan.nothingToBring')}</Text>}
         {toBring.map(({ part, sizes }) => (
@@ -49,7 +55,7 @@ export function Plan({ base, hours, onOpenHour }: Props): ReactNode {
           <SpanRow
             key={span.hours[0]?.time}
             span={span}
-            fitted={base.carb}
+            fitted={isRebuilt ? null : base.carb}
             onOpenHour={onOpenHour}
           />
         ))}

@@ -9,7 +9,8 @@ import type { Hour } from '../../modules/weather/forecastHours';
 
 interface Props {
   span: Span;
-  fitted: Carb;
+  /** Its needle, atomiser and idle jet go without saying. */
+  fitted: Carb | null;
   onOpenHour: (hour: Hour) => void;
 }
 

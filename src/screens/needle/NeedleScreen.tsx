@@ -15,7 +15,7 @@ import {
   needleFormSchema,
   TAPER_SPECS,
 } from '../../modules/forms/needleForm';
-import { selectOwnNeedles } from '../../modules/logbook/selectors';
+import { selectOwnNeedlesEverywhere } from '../../modules/logbook/selectors';
 import { addNeedle } from '../../modules/logbook/thunks';
 import { keysOf } from '../../utils/collections';
 import type { ScreenProps } from '../routes';
@@ -27,7 +27,7 @@ export function NeedleScreen({ navigation }: ScreenProps<'Needle'>): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const dispatch = useAppDispatch();
-  const ownNeedles = useAppSelector(selectOwnNeedles);
+  const ownNeedles = useAppSelector(selectOwnNeedlesEverywhere);
   const schema = useMemo(() => needleFormSchema(ownNeedles, locale), [ownNeedles, locale]);
   const form = useValidatedForm(schema, () => blankNeedleForm(locale));
   const { isDirty, isValid } = useFormState({ control: form.control });

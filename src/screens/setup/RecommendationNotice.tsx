@@ -29,7 +29,15 @@ export function RecommendationNotice({ applied, undoScaling, showsSource }: Prop
   const changes = scaled && describeSwaps(row.carb, scaled.carb, locale);
   if (!scaled || !changes) {
     const density = format.measure('airDensity', row.airDensity);
-    return showsSource && <Notice message={t('recommendations.filled', { density })} />;
+    return (
+      showsSource && (
+        <Notice
+          message={t('source' in row ? 'recommendations.filled' : 'recommendations.filledFromRun', {
+            density,
+          })}
+        />
+      )
+    );
   }
   return (
     <>

@@ -46,7 +46,14 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
   const save = useLatestCallback(() =>
     finish(async () => {
       if (original && !isDirty) return true;
-      const draft = (await settlePressure()) && (await validated(form));
+      const seen = JSON.stringify(form.getValues('carb'));
+      if (!(await settlePressure())) return false;
+      // The answer has rescaled a recommendation, which the user must see before it is saved.
+      if (JSON.stringify(form.getValues('carb')) !== seen) {
+        setStep('carb');
+        return false;
+      }
+      const draft = await validated(form);
       return draft ? saver.save(draft) : false;
     }),
   );
@@ -109,10 +116,9 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
           {step === 'carb' && <RecommendationNotice {...recommendation} showsSource />}
           {step === 'engine' && (
             <EnginePage
-              onUseRecommendation={(row) => {
-                recommendation.apply(row);
-                setStep('carb');
-              }}
+              onUseRecommendation={(row) =>
+                void recommendation.offer(row).then((isUsed) => isUsed && setStep('carb'))
+              }
             />
           )}
           {step === 'carb' && <CarbPage saved={start.draft.carb} />}

@@ -1,5 +1,5 @@
-import { findRecommendation, type Recommendation } from '../../modules/jetting/recommendations';
-import { asOnRun } from '../../modules/logbook/note';
+import type { Jetting } from '../../modules/jetting/carb';
+import { findRecommendation } from '../../modules/jetting/recommendations';
 import { selectDraftOf, selectNote, selectSetup } from '../../modules/logbook/selectors';
 import { nameAfterEngine, type Setup, type SetupDraft } from '../../modules/logbook/setup';
 import type { RootState } from '../../modules/store/store';
@@ -9,8 +9,8 @@ export interface StartingPoint {
   draft: Partial<SetupDraft>;
   /** The setup being edited. */
   original?: Setup;
-  /** The row that the carburettor was filled from. */
-  recommendation?: Recommendation;
+  /** The table's row, or the user's own best run, that the carburettor was filled from. */
+  recommendation?: Jetting;
 }
 
 export function startingPointOf(
@@ -20,15 +20,9 @@ export function startingPointOf(
   const original = selectSetup(state, params.setupId);
   if (original) return { original, draft: selectDraftOf(state, original) };
 
-  const note = selectNote(state, params.noteId);
-  const noted = selectSetup(state, note?.setupId);
-  if (note && noted)
-    return {
-      draft: { ...asOnRun(selectDraftOf(state, noted), note.run), name: nameAfterEngine(note.run) },
-    };
-
-  const recommendation = findRecommendation(params.engineBrand ?? '', params.engineModel ?? '');
-  return recommendation
-    ? { recommendation, draft: { ...recommendation, name: nameAfterEngine(recommendation) } }
-    : { draft: {} };
+  const recommendation =
+    selectNote(state, params.noteId)?.run ??
+    findRecommendation(params.engineBrand ?? '', params.engineModel ?? '');
+  if (!recommendation) return { draft: {} };
+  return { recommendation, draft: { ...recommendation, name: nameAfterEngine(recommendation) } };
 }

@@ -1,18 +1,19 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AS_EDIT } from '../../components/fields/useValidatedForm';
+import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { airOf } from '../../modules/forms/weatherForm';
 import type { AdaptOption } from '../../modules/jetting/adaptation';
-import { assembled, type Carb } from '../../modules/jetting/carb';
+import { assembled, type Carb, type Jetting } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
-import { type Recommendation, scaleRecommendation } from '../../modules/jetting/recommendations';
+import { scaleRecommendation } from '../../modules/jetting/recommendations';
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import { airDensity } from '../../modules/weather/air';
 import { useSetupForm } from './useSetupForm';
 
 interface Applied {
-  row: Recommendation;
+  row: Jetting;
   /** The row scaled to the form's weather, once there is any. */
   scaled: AdaptOption | null;
 }
@@ -20,7 +21,8 @@ interface Applied {
 export interface RecommendationState {
   /** `null` once the user has touched a part: the carburettor is then their own record. */
   applied: Applied | null;
-  apply: (row: Recommendation) => void;
+  /** Asks before it replaces parts that the user entered. Resolves to whether it did. */
+  offer: (row: Jetting) => Promise<boolean>;
   undoScaling: () => void;
 }
 
@@ -29,8 +31,10 @@ function carbOf({ row, scaled }: Applied): Carb {
 }
 
 /** Fills the carburettor from the table, and keeps it scaled to the weather while it is untouched. */
-export function useRecommendation(initial: Recommendation | undefined): RecommendationState {
+export function useRecommendation(initial: Jetting | undefined): RecommendationState {
   const locale = useLocale();
+  const { t } = locale;
+  const { ask } = useFeedback();
   const parts = useAppSelector(selectParts);
   const { getValues, setValue, subscribe } = useSetupForm();
   const [applied, setApplied] = useState<Applied | null>(
@@ -49,7 +53,7 @@ export function useRecommendation(initial: Recommendation | undefined): Recommen
     return air && airDensity(air);
   }
 
-  function apply(row: Recommendation): void {
+  function apply(row: Jetting): void {
     const density = densityInForm();
     const next = {
       row,
@@ -72,10 +76,26 @@ export function useRecommendation(initial: Recommendation | undefined): Recommen
     [subscribe],
   );
 
+  async function offer(row: Jetting): Promise<boolean> {
+    const isUsersOwn = !applied && getValues('carb.parts').mainJet !== null;
+    const answers = [{ label: t('recommendations.replace.confirm'), value: true }];
+    if (
+      isUsersOwn &&
+      !(await ask({
+        title: t('recommendations.replace.title'),
+        message: t('recommendations.replace.message'),
+        answers,
+      }))
+    )
+      return false;
+    apply(row);
+    return true;
+  }
+
   function undoScaling(): void {
     remember(null);
     if (applied) setValue('carb.parts', applied.row.carb, AS_EDIT);
   }
 
-  return { applied, apply, undoScaling };
+  return { applied, offer, undoScaling };
 }

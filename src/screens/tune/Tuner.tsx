@@ -9,10 +9,11 @@ import { Page } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { useSaveSetup } from '../../components/logbook/useSaveSetup';
-import { Button, IconButton, Segmented } from '../../components/ui';
+import { Button, IconButton, Notice, Segmented } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
 import { useLayout } from '../../context/useLayout';
+import { describeCarb } from '../../modules/i18n/describeJetting';
 import { NO_WISH } from '../../modules/jetting/advisor/wish';
 import { canBeAssembled } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
@@ -34,7 +35,8 @@ interface Props {
 }
 
 export function Tuner({ setup, note, reference }: Props): ReactNode {
-  const { t } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const { isSplit } = useLayout();
   const navigation = useNavigation();
   const store = useAppStore();
@@ -54,7 +56,7 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
   const isDirty = !isSameCarb(carb, start.carb);
   const cannotSave = !isDirty || !edited;
 
-  const { save, saveAsNew } = useSaveSetup(setup);
+  const { save, saveAsNew } = useSaveSetup(setup, base);
   const finish = useEditor(isDirty, () => navigation.dispatch(StackActions.popToTop()));
   const saveWith = useLatestCallback((saver: typeof save | typeof saveAsNew) =>
     finish(() => saver({ ...start, carb })),
@@ -118,6 +120,12 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
             value={tab}
             onChange={setTab}
           />
+          {!isSameCarb(setup.carb, start.carb) && (
+            <Notice
+              kind="caution"
+              message={t('rewind.notice', { carb: describeCarb(start.carb, null, locale) })}
+            />
+          )}
           {tab === 'parts' && (
             <>
               <CarbControls
