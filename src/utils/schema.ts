@@ -7,8 +7,10 @@ export const idSchema = z
   .regex(/^[\w-]{1,64}$/)
   .refine((id) => !(id in Object.prototype));
 
-/** As `Date.toISOString` writes it, so that timestamps sort as text. */
-export const timestampSchema = z.iso.datetime({ precision: 3 });
+/** Any ISO time, brought to the form of `Date.toISOString` so that timestamps sort as text. */
+export const timestampSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .overwrite((text) => (/\.\d{3}Z$/.test(text) ? text : new Date(text).toISOString()));
 
 export function rangeOf(schema: z.ZodNumber): Range {
   return { min: schema.minValue ?? -Infinity, max: schema.maxValue ?? Infinity };

@@ -95,6 +95,12 @@ it('keeps newer work, and takes a newer setup with its weather and without its o
   });
 });
 
+it('keeps an edit that was made after the clock was set back', () => {
+  const store = newDevice(SEASON, '2020-01-01T00:00:00Z');
+  store.dispatch(saveSetup(aDraft({ name: 'Edited' }), selectReference(SEASON)));
+  expect(selectReference(restore(store, TEXT).data).name).toBe('Edited');
+});
+
 it('restores the jet box to a new device on which a language was already chosen', () => {
   const [old, fresh] = [deviceAfter([], 'old'), newDevice()];
   old.dispatch(enableOnly('mainJet', [175, 180]));
@@ -165,6 +171,7 @@ describe('reading a file', () => {
       '\r\n',
     );
     expect(restore(newDevice(), resaved).data).toEqual(userData(SEASON));
+    expect(restore(newDevice(), TEXT.replace(/\.000Z/g, '+00:00')).data).toEqual(userData(SEASON));
   });
 
   test.each([

@@ -1,5 +1,6 @@
 import { minBy } from '../../utils/collections';
 import { sequence } from '../../utils/numbers';
+import { stampAfter } from '../../utils/stampAfter';
 import type { Needle } from '../jetting/needle';
 import type { AppThunk } from '../store/store';
 import { recordsOf } from './logbook';
@@ -36,7 +37,7 @@ export function saveSetup(
   existing?: Setup,
 ): AppThunk<Setup> {
   return (dispatch, getState, { now, newId }) => {
-    const updatedAt = now().toISOString();
+    const updatedAt = stampAfter(existing?.updatedAt, now());
     const id = existing?.id ?? newId();
     const setup = setupSchema.parse({
       ...draft,
@@ -79,7 +80,7 @@ export function deleteSetup(setup: Setup): AppThunk<DeletedSetup> {
 
 export function saveNote(draft: NoteDraft, existing?: Note): AppThunk<Note> {
   return (dispatch, _getState, { now, newId }) => {
-    const updatedAt = now().toISOString();
+    const updatedAt = stampAfter(existing?.updatedAt, now());
     const note = noteSchema.parse({
       ...draft,
       id: existing?.id ?? newId(),

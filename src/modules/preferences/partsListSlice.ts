@@ -1,4 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { stampAfter } from '../../utils/stampAfter';
 import { type BoxedPart, CATALOGUE, isInBox, type Parts, type Size } from '../jetting/parts';
 import { selectOwnNeedles } from '../logbook/selectors';
 import type { AppThunk, RootState } from '../store/store';
@@ -26,7 +27,7 @@ export function enableOnly(part: BoxedPart, sizes: readonly Size[]): AppThunk {
         ],
         enabledNeedles: CATALOGUE.needles.filter(isEnabled('needle')),
         enabledAtomisers: CATALOGUE.atomisers.filter(isEnabled('atomiser')),
-        updatedAt: now().toISOString(),
+        updatedAt: stampAfter(getState().partsList.updatedAt, now()),
       }),
     );
   };

@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { stampAfter } from '../../utils/stampAfter';
 import type { AppThunk } from '../store/store';
 import { DEFAULT_PREFERENCES, type Preferences } from './preferences';
 
@@ -14,7 +15,12 @@ export const preferencesSlice = createSlice({
 });
 
 export function changePreferences(change: Partial<Preferences>): AppThunk {
-  return (dispatch, _getState, { now }) => {
-    dispatch(preferencesSlice.actions.changed({ ...change, updatedAt: now().toISOString() }));
+  return (dispatch, getState, { now }) => {
+    dispatch(
+      preferencesSlice.actions.changed({
+        ...change,
+        updatedAt: stampAfter(getState().preferences.updatedAt, now()),
+      }),
+    );
   };
 }

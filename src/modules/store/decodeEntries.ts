@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 import { parseJson } from '../../utils/parseJson';
-import type { Table } from '../logbook/logbook';
+import type { Logbook, Table } from '../logbook/logbook';
 import { mendLogbook } from '../logbook/mendLogbook';
 import {
   envelopeSchema,
@@ -19,6 +19,8 @@ export interface Damage {
   unreadable: Map<string, string>;
   /** Those of them of which no copy is kept yet. */
   uncopied: Set<string>;
+  /** These as they are on the device, before a lost setup or reference was replaced. */
+  unmended: Pick<Logbook, 'setups' | 'referenceId'>;
 }
 
 export interface Decoded {
@@ -26,7 +28,10 @@ export interface Decoded {
   damage: Damage;
 }
 
-function damageOf(entries: Map<string, string>, unreadable: Map<string, string>): Damage {
+function damageOf(
+  entries: Map<string, string>,
+  unreadable: Map<string, string>,
+): Omit<Damage, 'unmended'> {
   const copies = [...entries].filter(([key]) => key.startsWith(`${KEPT}/`));
   const hasCopy = (key: string): boolean =>
     copies.some(([copyKey, text]) => copyKey.endsWith(`/${key}`) && text === unreadable.get(key));
@@ -66,21 +71,25 @@ export function decodeEntries(entries: Map<string, string>): Decoded {
     return table;
   }
 
+  const stored = {
+    setups: readTable('setups', TABLE_SCHEMAS.setups),
+    weather: readTable('weather', TABLE_SCHEMAS.weather),
+    tracks: readTable('tracks', TABLE_SCHEMAS.tracks),
+    notes: readTable('notes', TABLE_SCHEMAS.notes),
+    needles: readTable('needles', TABLE_SCHEMAS.needles),
+    referenceId: read('referenceId', SINGLE_SCHEMAS.referenceId) ?? null,
+  };
   const state = {
-    logbook: mendLogbook({
-      setups: readTable('setups', TABLE_SCHEMAS.setups),
-      weather: readTable('weather', TABLE_SCHEMAS.weather),
-      tracks: readTable('tracks', TABLE_SCHEMAS.tracks),
-      notes: readTable('notes', TABLE_SCHEMAS.notes),
-      needles: readTable('needles', TABLE_SCHEMAS.needles),
-      referenceId: read('referenceId', SINGLE_SCHEMAS.referenceId) ?? null,
-    }),
+    logbook: mendLogbook(stored),
     preferences: read('preferences', SINGLE_SCHEMAS.preferences),
     partsList: read('partsList', SINGLE_SCHEMAS.partsList),
     forecast: read('forecast', SINGLE_SCHEMAS.forecast),
     lastBackupAt: read('lastBackupAt', SINGLE_SCHEMAS.lastBackupAt),
   };
-  const damage = damageOf(entries, unreadable);
+  const damage = {
+    ...damageOf(entries, unreadable),
+    unmended: { setups: stored.setups, referenceId: stored.referenceId },
+  };
   return {
     state: { ...state, storage: { saveFailure: null, unreadableCount: damage.uncopied.size } },
     damage,

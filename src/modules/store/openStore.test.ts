@@ -114,6 +114,14 @@ describe('a corrupt record', () => {
     expect((await reloaded(disk)).preferences.theme).toBe('dark');
   });
 
+  it('is made good once: a replaced reference stays put', async () => {
+    const disk = createMemoryStorage({ ...ENTRIES, referenceId: '{broken' });
+    const store = await open(disk);
+    store.dispatch(saveSetup(aDraft()));
+    await settled();
+    expect((await reloaded(disk)).logbook).toEqual(store.getState().logbook);
+  });
+
   it('is reported until the user has acknowledged it', async () => {
     const disk = createMemoryStorage({ 'notes/x': '{broken' });
     (await open(disk)).dispatch(unreadableAcknowledged());

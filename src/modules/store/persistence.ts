@@ -11,7 +11,7 @@ import {
 import { allDataDeleted, type RootState } from './store';
 import { createWriteQueue } from './writeQueue';
 
-/** AsyncStorage passes on only the message of SQLite's or IndexedDB's error. */
+/** SQLite and IndexedDB share no error type, so the text decides. */
 function failureOf(error: unknown): SaveFailure {
   return /quota|disk is full|SQLITE_FULL|no space/i.test(String(error))
     ? 'diskFull'
@@ -22,7 +22,7 @@ function failureOf(error: unknown): SaveFailure {
 export function createPersistence(
   { storage, newId }: Pick<Services, 'storage' | 'newId'>,
   keysAtLaunch: Iterable<string>,
-  { unreadable, uncopied }: Damage,
+  { unreadable, uncopied, unmended }: Damage,
 ): Middleware<object, RootState> {
   // Damaged records and their copies are no part of the state, yet "Delete all data" means them too.
   const storedKeys = [...keysAtLaunch];
@@ -43,8 +43,11 @@ export function createPersistence(
       queue.put(copyKey, text);
     }
 
+    // The first action also writes what was mended at launch.
+    const opened = store.getState();
+    let queued: RootState = { ...opened, logbook: { ...opened.logbook, ...unmended } };
+
     return (next) => (action) => {
-      const before = store.getState();
       const result = next(action);
 
       if (unreadableAcknowledged.match(action)) [...uncopied].forEach(keepCopy);
@@ -52,10 +55,11 @@ export function createPersistence(
         uncopied.clear();
         for (const key of storedKeys) queue.put(key, TOMBSTONE);
       }
-      for (const [key, text] of changedEntries(before, store.getState())) {
+      for (const [key, text] of changedEntries(queued, store.getState())) {
         keepCopy(key);
         queue.put(key, text);
       }
+      queued = store.getState();
       void queue.flush();
       return result;
     };
