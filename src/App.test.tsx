@@ -101,14 +101,14 @@ test.each([
 
 it('draws the graph’s axes once it has a size, and reads it to a screen reader', async () => {
   await launch(SEASON);
-  fireEvent(screen.getByRole('slider'), 'layout', {
+  fireEvent(screen.getByRole('adjustable'), 'layout', {
     nativeEvent: { layout: { width: 340, height: 200 } },
   });
-  fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+  fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
   expect(screen.getByText('1.00', { includeHiddenElements: true })).toBeOnTheScreen();
-  expect(screen.getByRole('slider')).toHaveAccessibilityValue({
+  expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({
     text: /^55 %; Lonato baseline 0\.994; Saturday warm-up 0\.945/,
   });
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { makeStyles, RADIUS, SPACE } from '../../context/theme';
 import { Caption, Column, Icon, Row, Text } from '../ui';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 export interface FieldMessages {
   error?: string;
@@ -15,6 +16,7 @@ interface Props extends PropsWithChildren<FieldMessages> {
 /** The box of a field, with its error or else its hint below. */
 export function FieldFrame({ error, hint, isFocused, children }: Props): ReactNode {
   const styles = useStyles();
+  useAnnouncement(error);
   return (
     <Column gap="xs">
       <View
@@ -25,7 +27,7 @@ export function FieldFrame({ error, hint, isFocused, children }: Props): ReactNo
       {error !== undefined && (
         <Row gap="xs" align="flex-start">
           <Icon name="alert" size={16} tone="caution" />
-          <Text role="alert" aria-live="polite" variant="label" tone="caution">
+          <Text role="alert" variant="label" tone="caution">
             {error}
           </Text>
         </Row>

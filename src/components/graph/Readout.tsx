@@ -6,6 +6,9 @@ import { Caption, Row, Text } from '../ui';
 import type { GraphLine } from './plot';
 import { Swatch } from './Swatch';
 
+/** Up to this many lines, names are cut so that all fit. With more, they scroll with whole names. */
+const MAX_SQUEEZED = 4;
+
 export interface LineReading extends Omit<GraphLine, 'jetting'> {
   text: string;
   tone: Tone;
@@ -17,9 +20,10 @@ const Cell = memo(function Cell({
   stroke,
   text,
   tone,
-}: Omit<LineReading, 'key'>): ReactNode {
+  isSqueezed,
+}: Omit<LineReading, 'key'> & { isSqueezed: boolean }): ReactNode {
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isSqueezed && styles.squeezed]}>
       <Row gap="xs">
         <Swatch color={color} stroke={stroke} />
         <Caption numberOfLines={1}>{label}</Caption>
@@ -53,7 +57,7 @@ export function Readout({ throttlePct, readings }: Props): ReactNode {
         <Text variant="heading">{throttlePct} %</Text>
       </View>
       {readings.map(({ key, ...reading }) => (
-        <Cell key={key} {...reading} />
+        <Cell key={key} isSqueezed={readings.length <= MAX_SQUEEZED} {...reading} />
       ))}
     </ScrollView>
   );
@@ -63,5 +67,6 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0 },
   cells: { flexGrow: 1, gap: SPACE.sm },
   throttle: { flexGrow: 0.5 },
-  cell: { width: 64, flexGrow: 1 },
+  cell: { flexGrow: 1 },
+  squeezed: { width: 64 },
 });

@@ -84,7 +84,7 @@ export function RichnessGraph({
       <GestureDetector gesture={scrub} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          accessibilityRole="adjustable"
           tabIndex={0}
           aria-label={t('graph.title')}
           aria-valuemin={THROTTLE.min}

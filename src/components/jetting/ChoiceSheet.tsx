@@ -9,8 +9,8 @@ import { caveatOf } from '../../modules/jetting/differences';
 import type { Parts } from '../../modules/jetting/parts';
 import { STANDARD_DENSITY } from '../../modules/weather/air';
 import { dotted, matcherFor } from '../../utils/text';
-import { SearchSheet } from '../fields/SearchSheet';
-import { Badge, Button, Caption, Row, Text, Touchable } from '../ui';
+import { SearchList } from '../fields/SearchList';
+import { Badge, Button, Caption, Row, Sheet, Text, Touchable } from '../ui';
 import { DeltaRow } from './DeltaRow';
 
 /** The list opens this many places leaner than what is fitted, where the useful choices are. */
@@ -24,8 +24,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** Every needle or atomiser at hand, lean to rich, with what each would do. */
-export function ChoiceSheet({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
+function Choices({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const [query, setQuery] = useState('');
@@ -52,9 +51,7 @@ export function ChoiceSheet({ part, carb, parts, onChoose, onClose }: Props): Re
   }
 
   return (
-    <SearchSheet
-      label={t(`choices.${part}`)}
-      onClose={onClose}
+    <SearchList
       query={query}
       onQuery={setQuery}
       hint={t('choices.hint')}
@@ -90,6 +87,16 @@ export function ChoiceSheet({ part, carb, parts, onChoose, onClose }: Props): Re
         </Touchable>
       )}
     />
+  );
+}
+
+/** Every needle or atomiser at hand, lean to rich, with what each would do. */
+export function ChoiceSheet(props: Props): ReactNode {
+  const { t } = useLocale();
+  return (
+    <Sheet holdsList label={t(`choices.${props.part}`)} onClose={props.onClose}>
+      <Choices {...props} />
+    </Sheet>
   );
 }
 

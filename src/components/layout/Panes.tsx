@@ -1,6 +1,7 @@
-import { type PropsWithChildren, type ReactNode, useSyncExternalStore } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme';
+import { useIsTyping } from '../../context/useIsTyping';
 import { useLayout } from '../../context/useLayout';
 import { PAGE_PROPS } from './Page';
 
@@ -10,21 +11,13 @@ interface Props extends PropsWithChildren {
   isPinnedLast?: boolean;
 }
 
-function onKeyboardChange(onChange: () => void): () => void {
-  const listeners = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => listeners.forEach((listener) => listener.remove());
-}
-
 /**
  * Keeps `pinned` in view: beside the rest on a split window, and above it on any other, where it
  * gives way to the keyboard.
  */
 export function Panes({ pinned, isPinnedLast, children }: Props): ReactNode {
   const { isSplit } = useLayout();
-  const isTyping = useSyncExternalStore(onKeyboardChange, () => Keyboard.isVisible());
+  const isTyping = useIsTyping();
   const besideContent = isPinnedLast ? styles.lastContent : styles.firstContent;
 
   const pane = pinned ? (

@@ -2,6 +2,8 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, makeStyles, SPACE } from '../../context/theme';
+import { useIsTyping } from '../../context/useIsTyping';
+import { useLayout } from '../../context/useLayout';
 import { Caption, Column, Row } from '../ui';
 import { Header, type HeaderProps } from './Header';
 import { StorageBanner } from './StorageBanner';
@@ -15,13 +17,17 @@ interface Props extends PropsWithChildren<HeaderProps> {
 
 export function Screen({ footer, footnote, children, ...header }: Props): ReactNode {
   const styles = useStyles();
+  const { isSplit, isShort } = useLayout();
+  // On a phone lying down, the keyboard leaves room for the form alone.
+  const isCramped = useIsTyping() && isSplit && isShort;
+
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <SafeAreaView role="main" style={styles.screen}>
-        <Header {...header} />
+        {!isCramped && <Header {...header} />}
         <StorageBanner />
         <View style={styles.screen}>{children}</View>
-        {footer ? (
+        {footer && !isCramped ? (
           <View style={styles.footer}>
             <Column gap="xs" style={styles.actions}>
               {footnote ? <Caption centred>{footnote}</Caption> : null}

@@ -4,8 +4,8 @@ import { useAppSelector } from '../../context/store';
 import { selectSetupsMatching } from '../../modules/logbook/selectors';
 import { engineName, type Setup } from '../../modules/logbook/setup';
 import { dotted } from '../../utils/text';
-import { SearchSheet } from '../fields/SearchSheet';
-import { ListRow } from '../ui';
+import { SearchList } from '../fields/SearchList';
+import { ListRow, Sheet } from '../ui';
 
 interface Props {
   label: string;
@@ -13,16 +13,14 @@ interface Props {
   onClose: () => void;
 }
 
-export function SetupSheet({ label, onChoose, onClose }: Props): ReactNode {
+function Setups({ onChoose, onClose }: Props): ReactNode {
   const { t, format } = useLocale();
   const [query, setQuery] = useState('');
   const setups = useAppSelector((state) => selectSetupsMatching(state, query));
   const referenceId = useAppSelector((state) => state.logbook.referenceId);
 
   return (
-    <SearchSheet
-      label={label}
-      onClose={onClose}
+    <SearchList
       query={query}
       onQuery={setQuery}
       items={setups}
@@ -43,5 +41,13 @@ export function SetupSheet({ label, onChoose, onClose }: Props): ReactNode {
         />
       )}
     />
+  );
+}
+
+export function SetupSheet(props: Props): ReactNode {
+  return (
+    <Sheet holdsList label={props.label} onClose={props.onClose}>
+      <Setups {...props} />
+    </Sheet>
   );
 }

@@ -12,7 +12,7 @@ export function Grid({ minWidth = 128, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const cell = {
     flexGrow: 1,
-    flexBasis: '40%',
+    width: '40%',
     minWidth: Math.min(minWidth * fontScale, 256),
   } as const;
   return (

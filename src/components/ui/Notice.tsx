@@ -3,6 +3,7 @@ import { makeStyles, RADIUS, SPACE } from '../../context/theme';
 import { Column, Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const LOOKS = {
   info: { icon: 'information-outline', tone: 'muted', role: 'status' },
@@ -19,13 +20,12 @@ interface Props extends PropsWithChildren {
 export function Notice({ message, kind = 'info', children }: Props): ReactNode {
   const styles = useStyles();
   const { icon, tone, role } = LOOKS[kind];
+  useAnnouncement(role === 'alert' ? message : undefined);
   return (
     <Column gap="sm" style={[styles.notice, styles[kind]]}>
       <Row align="flex-start">
         <Icon name={icon} tone={tone} />
-        <Text role={role} aria-live="polite">
-          {message}
-        </Text>
+        <Text role={role}>{message}</Text>
       </Row>
       {children ? <Row wrap>{children}</Row> : null}
     </Column>

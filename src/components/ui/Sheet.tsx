@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS, SPACE } from '../../context/theme';
@@ -28,14 +28,13 @@ export function Sheet({ label, onClose, holdsList, isFixed, children }: Props): 
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
 
-  const content = (
-    <>
-      <Row spread style={styles.header}>
+  const header = (
+    <View style={styles.header}>
+      <Row spread>
         <Heading variant="title">{label}</Heading>
         <IconButton icon="close" label={t('common.close')} onPress={onClose} />
       </Row>
-      {children}
-    </>
+    </View>
   );
 
   return (
@@ -61,12 +60,17 @@ export function Sheet({ label, onClose, holdsList, isFixed, children }: Props): 
         style={styles.sheet}
       >
         {holdsList ? (
-          content
+          <>
+            {header}
+            {children}
+          </>
         ) : (
           <BottomSheetScrollView
+            stickyHeaderIndices={[0]}
             contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
           >
-            {content}
+            {header}
+            {children}
           </BottomSheetScrollView>
         )}
       </BottomSheet>
@@ -81,5 +85,11 @@ const useStyles = makeStyles((palette) => ({
     borderTopRightRadius: RADIUS.xl,
     backgroundColor: palette.card,
   },
-  header: { paddingLeft: SPACE.md, paddingVertical: SPACE.sm },
+  header: {
+    paddingLeft: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    backgroundColor: palette.card,
+  },
 }));

@@ -5,7 +5,7 @@ import { recordsOf } from '../logbook/logbook';
 import { saveNote, saveSetup } from '../logbook/thunks';
 import { createStore } from '../store/store';
 import { runsCsv, setupsCsv } from './csvFiles';
-import { setupCard } from './setupCard';
+import { setupText } from './setupText';
 
 const TEXT = '-2 on the main; "più grasso",\nthen =SUM(A1)';
 
@@ -57,7 +57,7 @@ describe.each([
 });
 
 it('writes a card that an engine builder can read', () => {
-  const card = setupCard(
+  const card = setupText(
     recordsOf(logbook, setup),
     createLocale({ language: 'en', units: 'imperial' }),
   );

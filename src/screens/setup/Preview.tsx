@@ -3,6 +3,7 @@ import { ComparisonCard } from '../../components/graph/ComparisonCard';
 import { Caption } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
+import { useLayout } from '../../context/useLayout';
 import { selectReference } from '../../modules/logbook/selectors';
 import type { Setup } from '../../modules/logbook/setup';
 import { STANDARD_DENSITY } from '../../modules/weather/air';
@@ -15,6 +16,7 @@ export const Preview = memo(function Preview({
   original: Setup | undefined;
 }): ReactNode {
   const { t } = useLocale();
+  const { isShort } = useLayout();
   const reference = useAppSelector(selectReference);
   const { jetting, hasOwnAir } = useDraftJetting(reference?.airDensity ?? STANDARD_DENSITY);
 
@@ -29,7 +31,7 @@ export const Preview = memo(function Preview({
       reference={reference && { label: t('common.reference'), jetting: reference }}
       emptyMessage={t('setup.noCurveYet')}
     >
-      {!hasOwnAir && (
+      {!hasOwnAir && !isShort && (
         <Caption>{t(reference ? 'setup.inReferenceAir' : 'setup.inStandardAir')}</Caption>
       )}
     </ComparisonCard>

@@ -34,7 +34,7 @@ export const GraphCard = memo(function GraphCard(): ReactNode {
     [visible, reference, isReferenceAlone, palette],
   );
 
-  const roomyHeight = isTall ? 300 : 190;
+  const stackedHeight = isTall ? 300 : 180;
   return (
     <Card fill={isSplit}>
       <Row gap="md">
@@ -52,7 +52,8 @@ export const GraphCard = memo(function GraphCard(): ReactNode {
       <RichnessGraph
         lines={lines}
         against={view === 'delta' ? reference : undefined}
-        minHeight={isShort ? 150 : roomyHeight}
+        message={lines.length === 0 ? t('graph.allHidden') : undefined}
+        minHeight={isSplit ? 112 : stackedHeight}
         throttlePct={throttlePct}
         onRead={setThrottlePct}
       />

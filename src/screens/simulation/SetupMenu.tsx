@@ -6,7 +6,7 @@ import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
 import { setupFile } from '../../modules/backup/backupFile';
-import { setupCard } from '../../modules/backup/setupCard';
+import { setupText } from '../../modules/backup/setupText';
 import { recordsOf, type SetupRecords, successorAmong } from '../../modules/logbook/logbook';
 import { referenceChosen, setupDeletionUndone } from '../../modules/logbook/logbookSlice';
 import { copyName } from '../../modules/logbook/names';
@@ -91,7 +91,7 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
         {
           title: t('simulation.shareText'),
           icon: 'message-text-outline',
-          onPress: () => void handOver((files) => files.shareText(setupCard(records(), locale))),
+          onPress: () => void handOver((files) => files.shareText(setupText(records(), locale))),
         },
         {
           title: t('simulation.shareFile'),

@@ -1,4 +1,11 @@
-import { CachesDirectoryPath, readFile, stat, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  CachesDirectoryPath,
+  exists,
+  mkdir,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
 import {
   errorCodes,
   isErrorWithCode,
@@ -7,13 +14,21 @@ import {
   saveDocuments,
 } from '@react-native-documents/picker';
 import Share, { type ShareOptions } from 'react-native-share';
-import type { Files, Outcome, PickedFile, TextFile } from '../files';
+import type { Files, Outcome, TextFile } from '../files';
+
+/** One folder, emptied before each use, so that copies of the log do not pile up in the cache. */
+const OUTBOX = `${CachesDirectoryPath}/outbox`;
+
+async function emptyOutbox(): Promise<void> {
+  if (await exists(OUTBOX)) await unlink(OUTBOX);
+}
 
 /** The system's sheets take a file's address, not its text. */
 async function cachedUri({ name, text }: TextFile): Promise<string> {
-  const path = `${CachesDirectoryPath}/${name}`;
-  await writeFile(path, text, 'utf8');
-  return encodeURI(`file://${path}`);
+  await emptyOutbox();
+  await mkdir(OUTBOX);
+  await writeFile(`${OUTBOX}/${name}`, text, 'utf8');
+  return encodeURI(`file://${OUTBOX}/${name}`);
 }
 
 async function unlessCancelled<T>(picking: Promise<T>): Promise<T | null> {
@@ -30,14 +45,14 @@ async function openShareSheet(options: ShareOptions): Promise<Outcome> {
   return success ? 'shared' : 'cancelled';
 }
 
-async function localCopyOf(uri: string): Promise<PickedFile> {
+async function readPicked(uri: string): Promise<string> {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
   const path = decodeURI(copy.localUri).replace(/^file:\/\//, '');
-  return { sizeBytes: (await stat(path)).size, readText: () => readFile(path, 'utf8') };
+  return readFile(path, 'utf8').finally(() => void unlink(path));
 }
 
 export const nativeFiles: Files = {
@@ -46,13 +61,14 @@ export const nativeFiles: Files = {
     const saved = await unlessCancelled(
       saveDocuments({ sourceUris, copy: true, fileName: file.name, mimeType: file.mimeType }),
     );
+    await emptyOutbox();
     if (saved?.[0].error) throw new Error(saved[0].error);
     return saved ? 'saved' : 'cancelled';
   },
 
   async pick() {
     const picked = await unlessCancelled(pick());
-    return picked && localCopyOf(picked[0].uri);
+    return picked && { sizeBytes: picked[0].size ?? 0, readText: () => readPicked(picked[0].uri) };
   },
 
   shareFile: async (file) => openShareSheet({ url: await cachedUri(file), type: file.mimeType }),

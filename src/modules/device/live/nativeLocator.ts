@@ -4,8 +4,11 @@ import { LocationError, type Locator } from '../locator';
 import { askForPosition } from './position';
 
 async function isPermitted(): Promise<boolean> {
-  if (Platform.OS === 'ios')
-    return (await Geolocation.requestAuthorization('whenInUse')) === 'granted';
+  if (Platform.OS === 'ios') {
+    const answer = await Geolocation.requestAuthorization('whenInUse');
+    if (answer === 'disabled') throw new LocationError('noPosition');
+    return answer === 'granted';
+  }
   // Android wants both asked for together. Either is enough to find the weather.
   const answers = await PermissionsAndroid.requestMultiple([
     'android.permission.ACCESS_FINE_LOCATION',

@@ -11,7 +11,7 @@ type GetPosition = (
 
 const PERMISSION_DENIED = 1;
 
-export function askForPosition(getPosition: GetPosition): Promise<Position> {
+function ask(getPosition: GetPosition, enableHighAccuracy: boolean): Promise<Position> {
   return new Promise((resolve, reject) => {
     getPosition(
       // A fix without a height reports exactly 0 on both phone platforms.
@@ -23,7 +23,15 @@ export function askForPosition(getPosition: GetPosition): Promise<Position> {
         }),
       ({ code }) =>
         reject(new LocationError(code === PERMISSION_DENIED ? 'permissionDenied' : 'noPosition')),
-      { enableHighAccuracy: true, timeout: 15_000, maximumAge: 5 * 60_000 },
+      { enableHighAccuracy, timeout: 8000, maximumAge: 5 * 60_000 },
     );
+  });
+}
+
+/** Satellites first, for their altitude. Under an awning, the network's position will do. */
+export function askForPosition(getPosition: GetPosition): Promise<Position> {
+  return ask(getPosition, true).catch((error: unknown) => {
+    if (error instanceof LocationError && error.failure === 'permissionDenied') throw error;
+    return ask(getPosition, false);
   });
 }

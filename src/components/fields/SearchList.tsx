@@ -4,11 +4,10 @@ import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
-import { Caption, Divider, Sheet, Text } from '../ui';
+import { Caption, Divider, Text } from '../ui';
 import { SearchField } from './SearchField';
 
 interface Props<T> {
-  label: string;
   hint?: string;
   header?: ReactElement | false;
   query: string;
@@ -16,12 +15,13 @@ interface Props<T> {
   items: readonly T[];
   keyOf: (item: T) => string;
   renderItem: (item: T) => ReactElement;
-  onClose: () => void;
 }
 
-/** A long list to choose from, with a search field above it. */
-export function SearchSheet<T>({
-  label,
+/**
+ * A sheet's long list, with a search field above it. Keep the query in a component inside the
+ * sheet: props cross a portal one commit late, which makes typing stutter.
+ */
+export function SearchList<T>({
   hint,
   header,
   query,
@@ -29,12 +29,11 @@ export function SearchSheet<T>({
   items,
   keyOf,
   renderItem,
-  onClose,
 }: Props<T>): ReactNode {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   return (
-    <Sheet label={label} onClose={onClose} holdsList>
+    <>
       <View style={styles.search}>
         <SearchField label={t('common.search')} query={query} onQuery={onQuery} />
         {hint !== undefined && <Caption>{hint}</Caption>}
@@ -51,10 +50,11 @@ export function SearchSheet<T>({
           </Text>
         }
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         windowSize={5}
         contentContainerStyle={{ paddingBottom: insets.bottom + SPACE.lg }}
       />
-    </Sheet>
+    </>
   );
 }
 

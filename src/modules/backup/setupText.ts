@@ -7,7 +7,7 @@ import type { SetupRecords } from '../logbook/logbook';
 import { engineName } from '../logbook/setup';
 
 /** A setup as plain text, for a message to an engine builder. */
-export function setupCard({ setup, weather, track }: SetupRecords, locale: Locale): string {
+export function setupText({ setup, weather, track }: SetupRecords, locale: Locale): string {
   const { t, format } = locale;
   const { carb, fuel } = setup;
   const line = (label: string, value: string): string => t('common.labelled', { label, value });
