@@ -15,11 +15,11 @@ function* middlesOf({ reference: { carb }, parts }) {
 }
 
 /**
- * The best build, found by trying every one. Only what no needle can mend is skipped: the idle
- * settings that are lean up to 15 % of throttle, where the idle circuit works alone.
- * `keepsIdle` narrows the search to needle × atomiser × clip × main jet.
+ * The best build, found by trying every one. It skips only idle settings that are lean by
+ * themselves and, for `matchesOnly`, idle settings and needles that miss where they work alone.
  */
-export function exhaustiveSearch(request, keepsIdle = () => true) {
+export function exhaustiveSearch(request, { keepsIdle = () => true, matchesOnly = false } = {}) {
+  const couldServe = (errorPct) => errorPct > -2.001 && (!matchesOnly || errorPct < 2.001);
   const { reference, parts } = request;
   const { carb } = reference;
   const { errorsOf, judge } = createJudge(request);
@@ -31,11 +31,12 @@ export function exhaustiveSearch(request, keepsIdle = () => true) {
     )
     .filter((idle) => {
       const [errorPct] = errorsOf({ ...carb, ...idle }, 0);
-      return errorPct > -2.001 && keepsIdle(idle, errorPct);
+      return couldServe(errorPct) && keepsIdle(idle);
     });
 
   let best = null;
   for (const middle of middlesOf(request)) {
+    if (matchesOnly && !errorsOf(middle, 70).slice(5).every(couldServe)) continue;
     for (const idle of idles) {
       for (const mainJet of unique([carb.mainJet, ...parts.mainJets])) {
         const build = judge({ ...middle, ...idle, mainJet });

@@ -5,14 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { Caption, Card } from '../ui';
 
-export type Point = readonly [x: number, y: number];
-
-/** As SVG, without the points in the middle of a level stretch. */
-export function pathThrough(points: readonly Point[]): string {
-  const corners = points.filter(([, y], i) => points[i - 1]?.[1] !== y || points[i + 1]?.[1] !== y);
-  return `M${corners.map(([x, y]) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
-}
-
 export function DrawingMessage({ text }: { text: string }): ReactNode {
   return (
     <View style={[StyleSheet.absoluteFill, styles.message]}>

@@ -5,8 +5,9 @@ import { BAND_SPANS } from '../../modules/jetting/bands';
 import { CURVE_STEP_PCT, type GraphView } from '../../modules/jetting/curve';
 import { NEUTRAL_PCT } from '../../modules/jetting/deltas';
 import { sortBy } from '../../utils/collections';
-import { Drawing, pathThrough } from './Drawing';
+import { Drawing } from './Drawing';
 import { Gridlines } from './Gridlines';
+import { pathThrough } from './pathThrough';
 import { type GraphLine, type Plot, STROKE_WIDTHS } from './plot';
 
 export interface Curve extends GraphLine {

@@ -1,6 +1,6 @@
 import { Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { pathThrough } from './Drawing';
+import { pathThrough } from './pathThrough';
 import type { Plot } from './plot';
 
 /** Skia draws in a tree of its own that no context reaches, so the colour is handed in. */

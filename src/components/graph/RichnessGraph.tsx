@@ -8,7 +8,7 @@ import { NEUTRAL_PCT } from '../../modules/jetting/deltas';
 import { clamp } from '../../utils/numbers';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { useSize } from '../hooks/useSize';
-import { toneOf } from '../jetting/DeltaRow';
+import { toneOf } from '../jetting/toneOf';
 import { onKeys } from '../ui/onKeys';
 import { DrawingMessage } from './Drawing';
 import { GraphAxes } from './GraphAxes';

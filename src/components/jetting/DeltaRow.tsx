@@ -6,11 +6,7 @@ import { NO_VALUE } from '../../modules/i18n/describeJetting';
 import { type Delta, DELTA_THROTTLES_PCT, mixtureOf } from '../../modules/jetting/deltas';
 import { roundTo } from '../../utils/numbers';
 import { Caption, Row, Text } from '../ui';
-
-export function toneOf(deltaPct: number): 'rich' | 'lean' | 'text' {
-  const mixture = mixtureOf(deltaPct);
-  return mixture === 'neutral' ? 'text' : mixture;
-}
+import { toneOf } from './toneOf';
 
 const DeltaCell = memo(function DeltaCell({
   throttlePct,

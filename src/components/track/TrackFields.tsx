@@ -5,12 +5,11 @@ import { useServices } from '../../context/services';
 import type { Position } from '../../modules/device/locator';
 import { numberText } from '../../modules/forms/numberField';
 import { TRACK_SPECS, type TrackForm } from '../../modules/forms/trackForm';
-import { keysOf } from '../../utils/collections';
 import { roundTo } from '../../utils/numbers';
-import { NumberField } from '../fields/NumberField';
+import { NumberFields } from '../fields/NumberFields';
 import { TextField } from '../fields/TextField';
 import { AS_EDIT } from '../fields/useValidatedForm';
-import { Button, Caption, Grid } from '../ui';
+import { Button, Caption } from '../ui';
 import { FailureNotice } from '../weather/FailureNotice';
 import { useRequest } from '../weather/useRequest';
 
@@ -38,17 +37,12 @@ export function TrackFields(): ReactNode {
   return (
     <>
       <TextField name="track.name" label={t('track.name')} autoCapitalize="words" />
-      <Grid>
-        {keysOf(TRACK_SPECS).map((field) => (
-          <NumberField
-            key={field}
-            name={`track.${field}`}
-            label={t(`track.fields.${field}`)}
-            spec={TRACK_SPECS[field]}
-            onEdited={field === 'lat' || field === 'lon' ? request.cancel : undefined}
-          />
-        ))}
-      </Grid>
+      <NumberFields
+        section="track"
+        specs={TRACK_SPECS}
+        labelOf={(field) => t(`track.fields.${field}`)}
+        onEdited={(field) => (field === 'lat' || field === 'lon') && request.cancel()}
+      />
       <Button
         icon="crosshairs-gps"
         label={t('track.useLocation')}

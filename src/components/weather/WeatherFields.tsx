@@ -7,14 +7,13 @@ import {
   isPressureInDoubt,
   isPressureKnownLocal,
   PRESSURE_KINDS,
-  WEATHER_FIELDS,
   WEATHER_SPECS,
   type WeatherForm,
 } from '../../modules/forms/weatherForm';
 import type { Conditions } from '../../modules/weather/weather';
-import { NumberField } from '../fields/NumberField';
+import { NumberFields } from '../fields/NumberFields';
 import { AS_EDIT } from '../fields/useValidatedForm';
-import { Caption, Column, Grid, Segmented } from '../ui';
+import { Caption, Column, Segmented } from '../ui';
 import { WeatherOrigin } from './WeatherOrigin';
 
 interface Props extends PropsWithChildren {
@@ -39,17 +38,12 @@ export function WeatherFields({ onEdited, children }: Props): ReactNode {
   return (
     <>
       <WeatherOrigin form={form} />
-      <Grid>
-        {WEATHER_FIELDS.map((field) => (
-          <NumberField
-            key={field}
-            name={`weather.${field}`}
-            label={t(`weather.fields.${field}`)}
-            spec={WEATHER_SPECS[field]}
-            onEdited={() => follow(field)}
-          />
-        ))}
-      </Grid>
+      <NumberFields
+        section="weather"
+        specs={WEATHER_SPECS}
+        labelOf={(field) => t(`weather.fields.${field}`)}
+        onEdited={follow}
+      />
       {children}
       {!isPressureKnownLocal(form) && (
         <Column gap="xs">

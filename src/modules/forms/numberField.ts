@@ -97,10 +97,7 @@ export function numberError(
   });
 }
 
-export function optionalNumber(
-  spec: NumberSpec,
-  locale: Locale,
-): z.ZodType<number | null, NumberText> {
+function optionalNumber(spec: NumberSpec, locale: Locale): z.ZodType<number | null, NumberText> {
   return numberTextSchema.transform((field, context) => {
     const error = numberError(field, spec, locale);
     if (error) context.addIssue(error);

@@ -13,7 +13,7 @@ export function describeAir({ tempC, humidityPct, pressureHpa }: Air, { format }
   );
 }
 
-export function describeAge(timestamp: string, now: Date, { t }: Locale): string {
+function describeAge(timestamp: string, now: Date, { t }: Locale): string {
   const minutes = Math.floor((now.getTime() - Date.parse(timestamp)) / 60_000);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return t('age.now');

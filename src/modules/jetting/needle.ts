@@ -46,7 +46,7 @@ export function diameterAtMm(needle: Needle, fromTipMm: number): number {
     : interpolate(breakDiameterMm, shankMm, (fromTipMm - breakMm) / (endMm - breakMm));
 }
 
-export const NEEDLE_DIMENSIONS = keysOf(needleFields).filter((field) => field !== 'name');
+const NEEDLE_DIMENSIONS = keysOf(needleFields).filter((field) => field !== 'name');
 
 export function hasSameShape(a: Needle, b: Needle): boolean {
   return NEEDLE_DIMENSIONS.every((dimension) => a[dimension] === b[dimension]);

@@ -14,7 +14,7 @@ export const COMMONLY_SOLD_MAIN_JETS: readonly number[] = MAIN_JETS.filter(
   (size) => size <= 140 || [0, 2, 5, 8].includes(size % 10),
 );
 
-export const ATOMISER_SERIES = ['DP', 'DQ'] as const;
+const ATOMISER_SERIES = ['DP', 'DQ'] as const;
 export type AtomiserSeries = (typeof ATOMISER_SERIES)[number];
 
 export const ATOMISERS: readonly string[] = ATOMISER_SERIES.flatMap((series) =>

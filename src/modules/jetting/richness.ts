@@ -5,7 +5,7 @@ import { inSeries, jetMm2, ringMm2 } from './metering';
 import type { Needle } from './needle';
 import { AIR_SCREW_STEP, UNSIMULATED_DIFFUSER } from './parts';
 
-export const FLOW_PER_GROOVE = 1.04;
+const FLOW_PER_GROOVE = 1.04;
 export const FLOW_PER_QUARTER_TURN = 0.98;
 /** An estimate: only its direction is known. So is the diffuser's linear term. */
 const FLOW_PER_SLIDE_SIZE = 0.97;

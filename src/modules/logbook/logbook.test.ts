@@ -5,9 +5,10 @@ import { createLocale } from '../i18n/locale';
 import { createStore } from '../store/store';
 import { referenceChosen, setupDeletionUndone, visibilityToggled } from './logbookSlice';
 import { adaptedName, copyName } from './names';
-import { selectBaselineOf, selectGoodRunsOf, whatWorked, wishAfter } from './recall';
+import { selectBaselineOf, selectGoodRunsOf, whatWorked } from './recall';
 import { selectReference, selectSetup, selectSetupsMatching } from './selectors';
 import { deleteSetup, saveNote, saveSetup } from './thunks';
+import { wishAfter } from './wishAfter';
 
 function storeWith(...names) {
   const store = createStore(clockAndIds());

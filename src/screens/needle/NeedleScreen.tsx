@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo } from 'react';
 import { Controller, FormProvider, useFormState } from 'react-hook-form';
-import { NumberField } from '../../components/fields/NumberField';
+import { NumberFields } from '../../components/fields/NumberFields';
 import { TextField } from '../../components/fields/TextField';
 import { useValidatedForm, validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
-import { Button, Caption, Grid, Heading, Segmented } from '../../components/ui';
+import { Button, Caption, Heading, Segmented } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import {
@@ -17,7 +17,6 @@ import {
 } from '../../modules/forms/needleForm';
 import { selectOwnNeedlesEverywhere } from '../../modules/logbook/selectors';
 import { addNeedle } from '../../modules/logbook/thunks';
-import { keysOf } from '../../utils/collections';
 import type { ScreenProps } from '../routes';
 
 const GROOVE_COUNTS = [3, 4, 5].map((value) => ({ value, label: String(value) }));
@@ -58,22 +57,13 @@ export function NeedleScreen({ navigation }: ScreenProps<'Needle'>): ReactNode {
     >
       <FormProvider {...form}>
         <Page>
-          <Grid>
-            <TextField
-              name="name"
-              label={t('needle.name')}
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-            {keysOf(TAPER_SPECS).map((field) => (
-              <NumberField
-                key={field}
-                name={field}
-                label={t(`needle.fields.${field}`)}
-                spec={TAPER_SPECS[field]}
-              />
-            ))}
-          </Grid>
+          <TextField
+            name="name"
+            label={t('needle.name')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <NumberFields specs={TAPER_SPECS} labelOf={(field) => t(`needle.fields.${field}`)} />
           <Controller
             control={form.control}
             name="grooves"
@@ -88,16 +78,7 @@ export function NeedleScreen({ navigation }: ScreenProps<'Needle'>): ReactNode {
           />
           <Heading>{t('needle.extras')}</Heading>
           <Caption>{t('needle.extrasHint')}</Caption>
-          <Grid>
-            {keysOf(EXTRA_SPECS).map((field) => (
-              <NumberField
-                key={field}
-                name={field}
-                label={t(`needle.fields.${field}`)}
-                spec={EXTRA_SPECS[field]}
-              />
-            ))}
-          </Grid>
+          <NumberFields specs={EXTRA_SPECS} labelOf={(field) => t(`needle.fields.${field}`)} />
         </Page>
       </FormProvider>
     </Screen>

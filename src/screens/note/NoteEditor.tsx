@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import { NumberField } from '../../components/fields/NumberField';
+import { NumberFields } from '../../components/fields/NumberFields';
 import { TextField } from '../../components/fields/TextField';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
-import { Button, Grid, Heading } from '../../components/ui';
+import { Button, Heading } from '../../components/ui';
 import { usePressureQuestion } from '../../components/weather/usePressureQuestion';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
@@ -17,7 +17,6 @@ import { type Note, runOf, SURFACES, VERDICTS } from '../../modules/logbook/note
 import { selectDraftOf } from '../../modules/logbook/selectors';
 import type { Setup } from '../../modules/logbook/setup';
 import { saveNote } from '../../modules/logbook/thunks';
-import { keysOf } from '../../utils/collections';
 import { OptionalChoice } from './OptionalChoice';
 import { RatingField } from './RatingField';
 import { RunWeather } from './RunWeather';
@@ -87,16 +86,7 @@ export function NoteEditor({ setup, note }: { setup: Setup; note: Note | undefin
           label={t('note.surface')}
           segments={SURFACES.map((value) => ({ value, label: t(`note.surfaces.${value}`) }))}
         />
-        <Grid>
-          {keysOf(NOTE_SPECS).map((field) => (
-            <NumberField
-              key={field}
-              name={field}
-              label={t(`note.figures.${field}`)}
-              spec={NOTE_SPECS[field]}
-            />
-          ))}
-        </Grid>
+        <NumberFields specs={NOTE_SPECS} labelOf={(field) => t(`note.figures.${field}`)} />
         <RunWeather setup={setup} run={run} />
       </Page>
     </Screen>

@@ -22,7 +22,7 @@ import { describeAir } from '../../modules/i18n/describeWeather';
 import { wishedBands } from '../../modules/jetting/advisor/wish';
 import { noteDeleted } from '../../modules/logbook/logbookSlice';
 import type { Note } from '../../modules/logbook/note';
-import { wishAfter } from '../../modules/logbook/recall';
+import { wishAfter } from '../../modules/logbook/wishAfter';
 import { dotted } from '../../utils/text';
 import { Observations } from './Observations';
 

@@ -1,12 +1,11 @@
 import { memo, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { NumberField } from '../../components/fields/NumberField';
+import { NumberFields } from '../../components/fields/NumberFields';
 import { CarbControls } from '../../components/jetting/CarbControls';
-import { Grid, Heading } from '../../components/ui';
+import { Heading } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { RECORDED_SPECS } from '../../modules/forms/setupForm';
 import type { Carb } from '../../modules/jetting/carb';
-import { keysOf } from '../../utils/collections';
 import { useSetupForm } from './useSetupForm';
 
 interface Props {
@@ -24,17 +23,12 @@ export const CarbPage = memo(function CarbPage({ saved }: Props): ReactNode {
     <>
       <Controls saved={saved} />
       <Heading>{t('carb.notSimulated')}</Heading>
-      <Grid>
-        {keysOf(RECORDED_SPECS).map((field) => (
-          <NumberField
-            key={field}
-            name={`carb.${field}`}
-            label={t(`factors.${field}`)}
-            spec={RECORDED_SPECS[field]}
-            hint={field === 'floatLevelMm' ? undefined : t('carb.hints.screw')}
-          />
-        ))}
-      </Grid>
+      <NumberFields
+        section="carb"
+        specs={RECORDED_SPECS}
+        labelOf={(field) => t(`factors.${field}`)}
+        hintOf={(field) => (field === 'floatLevelMm' ? undefined : t('carb.hints.screw'))}
+      />
     </>
   );
 });

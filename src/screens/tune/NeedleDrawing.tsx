@@ -2,7 +2,8 @@ import { DashPathEffect, Line, Path, RoundedRect } from '@shopify/react-native-s
 import { scaleLinear } from 'd3-scale';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { Drawing, pathThrough, type Point } from '../../components/graph/Drawing';
+import { Drawing } from '../../components/graph/Drawing';
+import { pathThrough, type Point } from '../../components/graph/pathThrough';
 import { useSize } from '../../components/hooks/useSize';
 import { usePalette } from '../../context/theme';
 import { type Carb, needleOf } from '../../modules/jetting/carb';

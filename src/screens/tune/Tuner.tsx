@@ -18,7 +18,7 @@ import { NO_WISH } from '../../modules/jetting/advisor/wish';
 import { canBeAssembled } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
 import { asOnRun, type Note } from '../../modules/logbook/note';
-import { wishAfter } from '../../modules/logbook/recall';
+import { wishAfter } from '../../modules/logbook/wishAfter';
 import { selectDraftOf } from '../../modules/logbook/selectors';
 import { jettingOf, type Setup } from '../../modules/logbook/setup';
 import { Advisor } from './Advisor';
