@@ -56,6 +56,7 @@ export function Segmented<T extends string | number>({
 const useStyles = makeStyles((palette) => ({
   group: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: palette.line,

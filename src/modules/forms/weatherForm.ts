@@ -3,6 +3,7 @@ import { keysOf, mapValues } from '../../utils/collections';
 import { roundTo } from '../../utils/numbers';
 import type { Locale } from '../i18n/locale';
 import { type Air, STANDARD_PRESSURE_HPA, stationPressureHpa } from '../weather/air';
+import type { Spot } from '../weather/fetchWeather';
 import {
   airDensitySchema,
   type Conditions,

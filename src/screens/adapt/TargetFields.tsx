@@ -44,7 +44,7 @@ export function TargetFields({ base, onChooseBase, onFilled, onEdited }: Props):
 
   function fillWithTrack(venue: Venue): void {
     const filled = venueForm(venue, locale);
-    setValue('track', filled.track, AS_EDIT);
+    if (venue.track) setValue('track', filled.track, AS_EDIT);
     setValue('weather', filled.weather, AS_EDIT);
     onFilled();
   }
