@@ -19,6 +19,8 @@ interface Props extends PropsWithChildren {
   reference?: Labelled;
   /** For a screen that shows something else at the throttle being read. */
   reading?: ThrottleReading;
+  /** It stays in view while the rest scrolls, so on a short window it must be small. */
+  isPinned?: boolean;
 }
 
 /** One jetting against a reference: the curves, and the five deltas. */
@@ -28,6 +30,7 @@ export function ComparisonCard({
   before,
   reference,
   reading,
+  isPinned,
   children,
 }: Props): ReactNode {
   const palette = usePalette();
@@ -40,6 +43,7 @@ export function ComparisonCard({
   if (reference)
     lines.push({ ...reference, key: 'reference', color: palette.text, stroke: 'bold' });
 
+  const isCompact = isPinned && isShort;
   const roomyHeight = isTall ? 260 : 150;
   return (
     <Card fill={isSplit}>
@@ -47,8 +51,8 @@ export function ComparisonCard({
         lines={lines}
         against={reference?.jetting}
         message={subject ? undefined : emptyMessage}
-        minHeight={isShort ? 112 : roomyHeight}
-        hasReadout={!isShort}
+        minHeight={isCompact ? 112 : roomyHeight}
+        hasReadout={!isCompact}
         {...(reading ?? { throttlePct, onRead })}
       />
       {reference && <DeltaRow deltas={subject && deltas(subject.jetting, reference.jetting)} />}

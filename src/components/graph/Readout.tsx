@@ -6,7 +6,7 @@ import { Caption, Row, Text } from '../ui';
 import type { GraphLine } from './plot';
 import { Swatch } from './Swatch';
 
-/** Up to this many lines, names are cut so that all fit. With more, they scroll with whole names. */
+/** Up to this many lines, names are cut so that all fit. With more, the row scrolls. */
 const MAX_SQUEEZED = 4;
 
 export interface LineReading extends Omit<GraphLine, 'jetting'> {
@@ -23,7 +23,7 @@ const Cell = memo(function Cell({
   isSqueezed,
 }: Omit<LineReading, 'key'> & { isSqueezed: boolean }): ReactNode {
   return (
-    <View style={[styles.cell, isSqueezed && styles.squeezed]}>
+    <View style={[styles.cell, isSqueezed ? styles.squeezed : styles.roomy]}>
       <Row gap="xs">
         <Swatch color={color} stroke={stroke} />
         <Caption numberOfLines={1}>{label}</Caption>
@@ -68,5 +68,6 @@ const styles = StyleSheet.create({
   cells: { flexGrow: 1, gap: SPACE.sm },
   throttle: { flexGrow: 0.5 },
   cell: { flexGrow: 1 },
+  roomy: { maxWidth: 176 },
   squeezed: { width: 64 },
 });

@@ -33,7 +33,8 @@ const MIN_TICK_SPACING = 22;
 function roomyTicks(y: ScaleLinear<number, number>): number[] {
   const isRoomy = ([first = 0, second]: number[]): boolean =>
     second === undefined || y(first) - y(second) >= MIN_TICK_SPACING;
-  return [5, 4, 3, 2].map((count) => y.ticks(count)).find(isRoomy) ?? y.ticks(1);
+  const choices = [5, 4, 3, 2].map((count) => y.ticks(count)).filter((ticks) => ticks.length > 1);
+  return choices.find(isRoomy) ?? choices.at(-1) ?? [];
 }
 
 /** Fits the values with a little air, over at least `minSpan` so that noise never looks large. */

@@ -2,6 +2,13 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { makeStyles, type Tone, TYPE } from '../../context/theme';
 
+/** Text that is large already grows less, or single words would outgrow a phone. */
+const MAX_SCALES: Partial<Record<keyof typeof TYPE, number>> = {
+  hero: 1.2,
+  display: 1.4,
+  title: 1.5,
+};
+
 interface Props extends TextProps {
   variant?: keyof typeof TYPE;
   tone?: Tone;
@@ -18,6 +25,7 @@ export function Text({
   const tones = useTones();
   return (
     <NativeText
+      maxFontSizeMultiplier={MAX_SCALES[variant]}
       {...props}
       style={[styles.text, styles[variant], tones[tone], centred && styles.centred, style]}
     />

@@ -22,6 +22,7 @@ export const Preview = memo(function Preview({
 
   return (
     <ComparisonCard
+      isPinned
       subject={jetting && { label: t('graph.lines.thisSetup'), jetting }}
       before={
         original && original.id !== reference?.id

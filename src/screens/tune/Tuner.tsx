@@ -66,6 +66,7 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
   const graph = (
     <>
       <ComparisonCard
+        isPinned
         subject={edited && { label: t('graph.lines.edited'), jetting: edited }}
         before={{ label: t(note ? 'graph.lines.run' : 'graph.lines.saved'), jetting: base }}
         reference={{
