@@ -1,20 +1,11 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Platform } from 'react-native';
+import { useRef } from 'react';
 import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
+import { useAskBeforeUnload } from './useAskBeforeUnload';
 
 /** Resolves to whether it saved. */
 type Save = () => boolean | Promise<boolean>;
-
-function useAskBeforeUnload(isDirty: boolean): void {
-  useEffect(() => {
-    if (Platform.OS !== 'web' || !isDirty) return undefined;
-    const ask = (event: Event): void => event.preventDefault();
-    window.addEventListener('beforeunload', ask);
-    return () => window.removeEventListener('beforeunload', ask);
-  }, [isDirty]);
-}
 
 /**
  * What every editing screen does: leaving with changes asks first, and the function returned

@@ -4,6 +4,7 @@ import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
 import { saveRetried, unreadableAcknowledged } from '../../modules/store/storageSlice';
+import { useAskBeforeUnload } from '../hooks/useAskBeforeUnload';
 import { useBackUp } from '../hooks/useBackUp';
 import { Button, Column, Notice } from '../ui';
 
@@ -13,6 +14,7 @@ export function StorageBanner(): ReactNode {
   const dispatch = useAppDispatch();
   const backUp = useBackUp();
   const { saveFailure, unreadableCount } = useAppSelector((state) => state.storage);
+  useAskBeforeUnload(saveFailure !== null);
   if (!saveFailure && unreadableCount === 0) return null;
 
   return (

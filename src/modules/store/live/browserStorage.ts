@@ -17,23 +17,34 @@ type Entries<Mode extends IDBTransactionMode> = IDBPObjectStore<
  * drops the name of the error that tells a full disk.
  */
 export function createBrowserStorage(name: string): KeyValueStorage {
-  /** Each transaction opens the database afresh: a browser may close an idle tab's connection. */
+  let connection: IDBPDatabase<Schema> | undefined;
+
+  /** A browser may drop an idle tab's connection, so after any failure the next try opens a new one. */
+  function disconnect(): void {
+    connection?.close();
+    connection = undefined;
+  }
+
   async function transact<Mode extends IDBTransactionMode, T>(
     mode: Mode,
     run: (entries: Entries<Mode>) => Promise<T>,
   ): Promise<T> {
-    const database = await openDB<Schema>(name, 1, {
-      upgrade: (empty) => empty.createObjectStore('entries'),
-    });
-    const transaction = database.transaction('entries', mode, { durability: 'strict' });
-    // This waits for the transaction to end.
-    database.close();
-
-    const [outcome] = await Promise.all([
-      queueWhole(transaction, () => run(transaction.store)),
-      transaction.done,
-    ]);
-    return outcome;
+    try {
+      connection ??= await openDB<Schema>(name, 1, {
+        upgrade: (empty) => empty.createObjectStore('entries'),
+        blocking: disconnect,
+        terminated: disconnect,
+      });
+      const transaction = connection.transaction('entries', mode, { durability: 'strict' });
+      const [outcome] = await Promise.all([
+        queueWhole(transaction, () => run(transaction.store)),
+        transaction.done,
+      ]);
+      return outcome;
+    } catch (error) {
+      disconnect();
+      throw error;
+    }
   }
 
   return {
