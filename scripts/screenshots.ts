@@ -10,10 +10,19 @@ async function main() {
   const server = await preview({ preview: { port: 0 } });
   const [url] = server.resolvedUrls.local;
   const { args, ...options } = launchOptions();
-  const browser = await chromium.launch({ ...options, args: [...args, '--font-render-hinting=none'] });
+  const browser = await chromium.launch({
+    ...options,
+    args: [...args, '--font-render-hinting=none'],
+  });
 
   async function shoot(name, [width, height], colorScheme, play?) {
-    const context = await browser.newContext({ viewport: { width, height }, colorScheme, deviceScaleFactor: 2, locale: 'en-GB', serviceWorkers: 'block' });
+    const context = await browser.newContext({
+      viewport: { width, height },
+      colorScheme,
+      deviceScaleFactor: 2,
+      locale: 'en-GB',
+      serviceWorkers: 'block',
+    });
     await answerWeather(context);
     const page = await context.newPage();
     await seedStorage(page, url, storedEntries(sampleSeason({ until: new Date(), setupCount: 4 })));
