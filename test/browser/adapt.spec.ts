@@ -14,6 +14,8 @@ test('two taps say what to fit, for where the user is now', async ({ launch }) =
 test('nothing to change is an answer', async ({ launch }) => {
   const user = await launch(aLog([{}]), 'adapt');
   await user.typeWeather('16', '100', '1002');
+  await user.tap('What to fit');
+  await expect(user.group('What to fit')).toBeInViewport({ ratio: 1 });
   await expect(user.text('No change needed')).toBeVisible();
 });
 

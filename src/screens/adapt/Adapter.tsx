@@ -77,18 +77,23 @@ export function Adapter({ base, onChooseBase }: Props): ReactNode {
       help="adapt"
       footnote={
         isValid
-          ? null
+          ? question?.title
           : t(errors.track && !errors.weather ? 'adapt.needsTrack' : 'adapt.needsWeather')
       }
       footer={
-        <Button
-          grow
-          kind="primary"
-          icon="check"
-          label={t('common.createSetup')}
-          disabled={!isValid || !adaptation}
-          onPress={create}
-        />
+        <>
+          {adaptation && !isSplit && !showsSummary && (
+            <Button grow label={t('adapt.whatToFit')} onPress={() => setFolded(true)} />
+          )}
+          <Button
+            grow
+            kind="primary"
+            icon="check"
+            label={t('common.createSetup')}
+            disabled={!isValid || !adaptation}
+            onPress={create}
+          />
+        </>
       }
     >
       <Panes pinned={isSplit && outcome} isPinnedLast>
