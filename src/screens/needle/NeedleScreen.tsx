@@ -5,8 +5,9 @@ import { TextField } from '../../components/fields/TextField';
 import { useValidatedForm, validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { Page } from '../../components/layout/Page';
+import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
-import { Button, Caption, Heading, Segmented } from '../../components/ui';
+import { Caption, Heading, Segmented } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import {
@@ -44,16 +45,7 @@ export function NeedleScreen({ navigation }: ScreenProps<'Needle'>): ReactNode {
       leading="close"
       help="needle"
       footnote={isDirty && !isValid ? t('fields.unfinished') : null}
-      footer={
-        <Button
-          grow
-          kind="primary"
-          icon="check"
-          label={t('common.save')}
-          disabled={!isValid}
-          onPress={() => finish(save)}
-        />
-      }
+      footer={<SaveButton disabled={!isValid} onPress={() => finish(save)} />}
     >
       <FormProvider {...form}>
         <Page>

@@ -6,8 +6,9 @@ import { TextField } from '../../components/fields/TextField';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { Page } from '../../components/layout/Page';
+import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
-import { Button, Heading } from '../../components/ui';
+import { Heading } from '../../components/ui';
 import { usePressureQuestion } from '../../components/weather/usePressureQuestion';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
@@ -54,16 +55,7 @@ export function NoteEditor({ setup, note }: { setup: Setup; note: Note | undefin
       leading="close"
       help="notes"
       footnote={isDirty && !isValid ? t('fields.unfinished') : null}
-      footer={
-        <Button
-          grow
-          kind="primary"
-          icon="check"
-          label={t('common.save')}
-          disabled={!isDirty || !isValid}
-          onPress={() => finish(save)}
-        />
-      }
+      footer={<SaveButton disabled={!isDirty || !isValid} onPress={() => finish(save)} />}
     >
       <Page>
         <TextField name="text" label={t('note.text')} multiline />

@@ -5,6 +5,7 @@ import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { Panes } from '../../components/layout/Panes';
+import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { useSaveSetup } from '../../components/logbook/useSaveSetup';
 import { KnownTrackField } from '../../components/track/KnownTrackField';
@@ -86,22 +87,9 @@ export function Wizard({ start }: { start: StartingPoint }): ReactNode {
             />
           )}
           {next ? (
-            <Button
-              key="next"
-              grow
-              kind="primary"
-              label={t('common.next')}
-              onPress={() => setStep(next)}
-            />
+            <Button grow kind="primary" label={t('common.next')} onPress={() => setStep(next)} />
           ) : (
-            <Button
-              grow
-              kind="primary"
-              icon="check"
-              label={t('common.save')}
-              disabled={!isValid}
-              onPress={save}
-            />
+            <SaveButton disabled={!isValid} onPress={save} />
           )}
         </>
       }

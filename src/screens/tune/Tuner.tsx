@@ -7,6 +7,7 @@ import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { CarbControls } from '../../components/jetting/CarbControls';
 import { Page } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
+import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { useSaveSetup } from '../../components/logbook/useSaveSetup';
 import { Button, IconButton, Notice, Segmented } from '../../components/ui';
@@ -101,14 +102,7 @@ export function Tuner({ setup, note, reference }: Props): ReactNode {
             disabled={cannotSave}
             onPress={() => saveWith(saveAsNew)}
           />
-          <Button
-            grow
-            kind="primary"
-            icon="check"
-            label={t('common.save')}
-            disabled={cannotSave}
-            onPress={() => saveWith(save)}
-          />
+          <SaveButton disabled={cannotSave} onPress={() => saveWith(save)} />
         </>
       }
     >
