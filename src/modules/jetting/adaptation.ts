@@ -1,7 +1,7 @@
 import { unique } from '../../utils/collections';
 import { changePct, withoutNoise } from '../../utils/numbers';
 import { adapt, nearestMainJet, type Proposal } from './adapt';
-import { advise } from './advise';
+import { advise, type Build } from './advise';
 import { type Band, bandAt } from './bands';
 import type { Carb, Jetting } from './carb';
 import { CHECKED_THROTTLES_PCT, deltaPct, NEUTRAL_PCT } from './deltas';
@@ -87,19 +87,24 @@ function richerJetFor({ carb }: AdaptOption, move: Move): AdaptOption | undefine
 }
 
 /** No lean default: the rule's proposal, or else the nearest option that is not lean. */
-export function defaultOption(move: Move): AdaptOption {
-  const proposal = optionOf(
-    'proposal',
-    adapt(move.reference, move.airDensity, move.parts.mainJets).carb,
-    move,
-  );
-  if (!isLean(proposal)) return proposal;
+function safeChoice(
+  proposed: AdaptOption,
+  move: Move,
+  bestBuild: () => Build | undefined,
+): AdaptOption {
+  if (!isLean(proposed)) return proposed;
 
-  const richerJet = richerJetFor(proposal, move);
+  const richerJet = richerJetFor(proposed, move);
   if (richerJet && !isLean(richerJet)) return richerJet;
 
-  const [best] = advise(move);
-  return best ? optionOf('bestMatch', best.carb, move) : proposal;
+  const best = bestBuild();
+  return best ? optionOf('bestMatch', best.carb, move) : proposed;
+}
+
+/** What Adapt would select. The advisor runs only if nothing simpler is safe. */
+export function defaultOption(move: Move): AdaptOption {
+  const { carb } = adapt(move.reference, move.airDensity, move.parts.mainJets);
+  return safeChoice(optionOf('proposal', carb, move), move, () => advise(move)[0]);
 }
 
 function cautiousFor({ carb }: AdaptOption, move: Move): AdaptOption | undefined {
@@ -115,10 +120,10 @@ function cautiousFor({ carb }: AdaptOption, move: Move): AdaptOption | undefined
 export function planAdaptation(move: Move): Adaptation {
   const proposal = adapt(move.reference, move.airDensity, move.parts.mainJets);
   const proposed = optionOf('proposal', proposal.carb, move);
-  const selected = defaultOption(move);
 
   const isOff = proposed.worstErrorPct > NEUTRAL_PCT;
   const [best] = isOff ? advise(move) : [];
+  const selected = safeChoice(proposed, move, () => best);
   const bestMatch = best && optionOf('bestMatch', best.carb, move);
   const closer =
     bestMatch && bestMatch.worstErrorPct < proposed.worstErrorPct ? bestMatch : undefined;
