@@ -9,11 +9,13 @@ import { BOXED_PARTS, type BoxedPart, isInBox, needlesOf, type Parts } from './p
 export function withFitted(parts: Parts, fitted: CarbDraft): Parts {
   const { mainJet, idleJet, needle, atomiser, ownNeedle } = fitted;
   const ownNeedles = parts.ownNeedles ?? [];
-  const isAtHand = (part: BoxedPart, size = fitted[part]): boolean =>
-    size === null || isInBox(parts, part, size);
+  const isAtHand = (part: BoxedPart): boolean => {
+    const size = fitted[part];
+    return size === null || isInBox(parts, part, size);
+  };
   const isShapeKnown =
     !ownNeedle || ownNeedles.some((own) => own.name === needle && hasSameShape(own, ownNeedle));
-  if (isShapeKnown && BOXED_PARTS.every((part) => isAtHand(part))) return parts;
+  if (isShapeKnown && BOXED_PARTS.every(isAtHand)) return parts;
 
   return {
     mainJets: unique(parts.mainJets.concat(mainJet ?? [])),

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, sortBy } from '../../utils/collections';
 import { matcherFor } from '../../utils/text';
 import { type Logbook, recordsOf, type Table } from './logbook';
@@ -11,15 +11,6 @@ interface State {
 }
 
 const NO_NOTES: readonly Note[] = [];
-
-/** Keeps the last list while its items are the same, so that what shows it need not render. */
-const KEEP_EQUAL_LIST = {
-  memoize: lruMemoize,
-  memoizeOptions: {
-    resultEqualityCheck: (a: readonly unknown[], b: readonly unknown[]): boolean =>
-      a.length === b.length && a.every((item, index) => item === b[index]),
-  },
-};
 
 /** An id may come from a browser's address bar, so only the table's own keys count. */
 function recordIn<T>(table: Table<T>, id: string | null | undefined): T | undefined {
@@ -58,10 +49,8 @@ export const selectSetups = createSelector(
     ).reverse(),
 );
 
-export const selectVisibleSetups = createSelector(
-  [selectSetups],
-  (setups) => setups.filter((setup) => setup.visible),
-  KEEP_EQUAL_LIST,
+export const selectVisibleSetups = createSelector([selectSetups], (setups) =>
+  setups.filter((setup) => setup.visible),
 );
 
 export function selectNote({ logbook }: State, id: string | undefined): Note | undefined {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-/** Puts entries where AsyncStorage keeps them in a browser, as an earlier visit would have. */
+/** Puts entries where the app keeps them in a browser, as an earlier visit would have. */
 export async function seedStorage(page: Page, appUrl: string, entries: Record<string, string>) {
   const blankPage = { contentType: 'text/html', body: '<link rel="icon" href="data:,">' };
   await page.route(appUrl, (route) => route.fulfill(blankPage), { times: 1 });
