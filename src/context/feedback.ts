@@ -9,6 +9,10 @@ export interface Question<Answer> {
   cancelLabel?: string;
 }
 
+export interface Confirmation extends Omit<Question<never>, 'answers'> {
+  confirmLabel: string;
+}
+
 export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
@@ -24,3 +28,10 @@ export interface Feedback {
 }
 
 export const [FeedbackContext, useFeedback] = createRequiredContext<Feedback>('Feedback');
+
+/** Asks a yes-or-no question. */
+export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
+  const { ask } = useFeedback();
+  return async ({ confirmLabel, ...question }) =>
+    (await ask({ ...question, answers: [{ label: confirmLabel, value: true }] })) !== null;
+}

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAskBeforeUnload } from './useAskBeforeUnload';
 
@@ -13,16 +13,16 @@ type Save = () => boolean | Promise<boolean>;
  */
 export function useEditor(isDirty: boolean, leave: () => void): (save: Save) => void {
   const navigation = useNavigation();
-  const { ask } = useFeedback();
+  const confirm = useConfirm();
   const { t } = useLocale();
   const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
 
-  async function mayLeave(): Promise<boolean | null> {
+  async function mayLeave(): Promise<boolean> {
     if (phase.current === 'saved') return true;
-    return ask({
+    return confirm({
       title: t('discard.title'),
       message: t('discard.message'),
-      answers: [{ label: t('discard.confirm'), value: true }],
+      confirmLabel: t('discard.confirm'),
       cancelLabel: t('discard.cancel'),
     });
   }

@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useWatch } from 'react-hook-form';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
 import { useAppStore } from '../../context/store';
@@ -21,7 +21,7 @@ export function useCreateSetup(base: Setup, adaptation: ChosenAdaptation | null)
   const locale = useLocale();
   const { t } = locale;
   const { now } = useServices();
-  const { ask } = useFeedback();
+  const confirm = useConfirm();
   const navigation = useNavigation();
   const store = useAppStore();
   const form = useTargetForm();
@@ -36,15 +36,12 @@ export function useCreateSetup(base: Setup, adaptation: ChosenAdaptation | null)
     if (!target || !adaptation) return false;
     const { chosen, plan } = adaptation;
     if (isLean(chosen)) {
-      const answers = [{ label: t('adapt.createLean.confirm'), value: true }];
-      if (
-        !(await ask({
-          title: t('adapt.createLean.title'),
-          message: describeLeanness(chosen, plan, locale),
-          answers,
-        }))
-      )
-        return false;
+      const isConfirmed = await confirm({
+        title: t('adapt.createLean.title'),
+        message: describeLeanness(chosen, plan, locale),
+        confirmLabel: t('adapt.createLean.confirm'),
+      });
+      if (!isConfirmed) return false;
     }
     const { engineBrand, engineModel, fuel } = base;
     const name = adaptedName(

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm, useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
 import { useAppStore } from '../../context/store';
@@ -36,7 +36,8 @@ export function useRestore(onRestored: () => void): {
   const locale = useLocale();
   const { t } = locale;
   const { files } = useServices();
-  const { ask, notify } = useFeedback();
+  const { notify } = useFeedback();
+  const confirm = useConfirm();
   const store = useAppStore();
   const [report, setReport] = useState<Report | null>(null);
 
@@ -64,11 +65,12 @@ export function useRestore(onRestored: () => void): {
     const preview = mergeBackup(store.getState(), backup);
     if (!preview.changesAnything)
       return setReport({ kind: 'info', message: t('restore.nothingNew') });
-    const answers = [{ label: t('restore.confirm'), value: true }];
-    if (
-      !(await ask({ title: t('restore.title'), message: describeMerge(preview, locale), answers }))
-    )
-      return;
+    const isConfirmed = await confirm({
+      title: t('restore.title'),
+      message: describeMerge(preview, locale),
+      confirmLabel: t('restore.confirm'),
+    });
+    if (!isConfirmed) return;
 
     // Merged afresh, in case the log changed while the question was open.
     store.dispatch(dataRestored(mergeBackup(store.getState(), backup).data));

@@ -13,7 +13,7 @@ import {
   Row,
   Text,
 } from '../../components/ui';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch } from '../../context/store';
 import { SPACE } from '../../context/theme';
@@ -36,17 +36,18 @@ export const NoteCard = memo(function NoteCard({ note, previous }: Props): React
   const { t, format } = locale;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { ask } = useFeedback();
+  const confirm = useConfirm();
   const { id: noteId, setupId, session, text, rating, run } = note;
   const changes = previous ? describeChanges(previous.run, run, locale) : [];
   const date = format.dateTime(note.createdAt);
 
   async function confirmAndDelete(): Promise<void> {
-    const answers = [{ label: t('common.delete'), value: true }];
-    if (
-      await ask({ title: t('notes.deletion.title'), message: t('notes.deletion.message'), answers })
-    )
-      dispatch(noteDeleted(noteId));
+    const isConfirmed = await confirm({
+      title: t('notes.deletion.title'),
+      message: t('notes.deletion.message'),
+      confirmLabel: t('common.delete'),
+    });
+    if (isConfirmed) dispatch(noteDeleted(noteId));
   }
 
   return (

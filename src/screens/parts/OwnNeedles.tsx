@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Button, Caption, Card, Column, IconButton, Row, Text } from '../../components/ui';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppSelector, useAppStore } from '../../context/store';
 import { describeNeedle } from '../../modules/i18n/describeJetting';
@@ -11,16 +11,16 @@ import { selectOwnNeedles, selectSetups } from '../../modules/logbook/selectors'
 export function OwnNeedles({ onAdd }: { onAdd: () => void }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const { ask } = useFeedback();
+  const confirm = useConfirm();
   const store = useAppStore();
   const needles = useAppSelector(selectOwnNeedles);
 
   async function confirmAndRemove({ id, name }: OwnNeedle): Promise<void> {
     const count = selectSetups(store.getState()).filter(({ carb }) => carb.needle === name).length;
-    const isConfirmed = await ask({
+    const isConfirmed = await confirm({
       title: t('needle.removal.title', { name }),
       message: count > 0 ? t('needle.removal.inUse', { count }) : t('needle.removal.unused'),
-      answers: [{ label: t('needle.removal.confirm'), value: true }],
+      confirmLabel: t('needle.removal.confirm'),
     });
     if (isConfirmed) store.dispatch(needleDeleted(id));
   }

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AS_EDIT } from '../../components/fields/useValidatedForm';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { airOf } from '../../modules/forms/weatherForm';
@@ -34,7 +34,7 @@ function carbOf({ row, scaled }: Applied): Carb {
 export function useRecommendation(initial: Jetting | undefined): RecommendationState {
   const locale = useLocale();
   const { t } = locale;
-  const { ask } = useFeedback();
+  const confirm = useConfirm();
   const parts = useAppSelector(selectParts);
   const { getValues, setValue, subscribe } = useSetupForm();
   const [applied, setApplied] = useState<Applied | null>(
@@ -78,16 +78,14 @@ export function useRecommendation(initial: Jetting | undefined): RecommendationS
 
   async function offer(row: Jetting): Promise<boolean> {
     const isUsersOwn = !applied && getValues('carb.parts').mainJet !== null;
-    const answers = [{ label: t('recommendations.replace.confirm'), value: true }];
-    if (
-      isUsersOwn &&
-      !(await ask({
+    if (isUsersOwn) {
+      const isConfirmed = await confirm({
         title: t('recommendations.replace.title'),
         message: t('recommendations.replace.message'),
-        answers,
-      }))
-    )
-      return false;
+        confirmLabel: t('recommendations.replace.confirm'),
+      });
+      if (!isConfirmed) return false;
+    }
     apply(row);
     return true;
   }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useHandOver } from '../../components/hooks/useHandOver';
 import { MenuSheet } from '../../components/ui';
-import { useFeedback } from '../../context/feedback';
+import { useConfirm, useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
 import { setupFile } from '../../modules/backup/backupFile';
@@ -30,7 +30,8 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
   const { t } = locale;
   const navigation = useNavigation();
   const store = useAppStore();
-  const { ask, notify } = useFeedback();
+  const { notify } = useFeedback();
+  const confirm = useConfirm();
   const handOver = useHandOver();
   const records = (): SetupRecords => recordsOf(store.getState().logbook, setup);
 
@@ -50,10 +51,10 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
       count > 0 ? t('simulation.deletion.notes', { count }) : t('simulation.deletion.noNotes'),
       successor && t('simulation.deletion.successor', { name: successor.name }),
     ];
-    const isConfirmed = await ask({
+    const isConfirmed = await confirm({
       title: t('simulation.deletion.title', { name: setup.name }),
       message: consequences.filter(Boolean).join(' '),
-      answers: [{ label: t('common.delete'), value: true }],
+      confirmLabel: t('common.delete'),
     });
     if (!isConfirmed) return;
 
