@@ -1,5 +1,5 @@
 import { type ReactNode, useSyncExternalStore } from 'react';
-import { keysOf } from '../src/utils/collections';
+import { keysOf } from '../src/utils/keysOf';
 import { type StandIns, SWITCH_POSITIONS } from './standIns/standIns';
 
 interface Props {

@@ -1,11 +1,11 @@
+import { uniq } from 'es-toolkit';
 import { canBeAssembled } from '../../src/modules/jetting/carb';
-import { unique } from '../../src/utils/collections';
 import { sequence } from '../../src/utils/numbers';
 import { byRank, createJudge } from './judge';
 
 function* middlesOf({ reference: { carb }, parts }) {
-  for (const needle of unique([carb.needle, ...parts.needles])) {
-    for (const atomiser of unique([carb.atomiser, ...parts.atomisers])) {
+  for (const needle of uniq([carb.needle, ...parts.needles])) {
+    for (const atomiser of uniq([carb.atomiser, ...parts.atomisers])) {
       for (const clipPos of [1, 2, 3, 4, 5]) {
         const middle = { ...carb, needle, atomiser, clipPos };
         if (atomiser[1] === carb.atomiser[1] && canBeAssembled(middle)) yield middle;
@@ -23,11 +23,12 @@ export function exhaustiveSearch(request, { keepsIdle = () => true, matchesOnly 
   const { reference, parts } = request;
   const { carb } = reference;
   const { errorsOf, judge } = createJudge(request);
-  const idles = unique([carb.idleJet, ...parts.idleJets])
+  const idles = uniq([carb.idleJet, ...parts.idleJets])
     .flatMap((idleJet) =>
-      unique([carb.airScrewTurns, ...sequence({ min: 0.5, max: 3 }, 0.25)]).map(
-        (airScrewTurns) => ({ idleJet, airScrewTurns }),
-      ),
+      uniq([carb.airScrewTurns, ...sequence({ min: 0.5, max: 3 }, 0.25)]).map((airScrewTurns) => ({
+        idleJet,
+        airScrewTurns,
+      })),
     )
     .filter((idle) => {
       const [errorPct] = errorsOf({ ...carb, ...idle }, 0);
@@ -38,7 +39,7 @@ export function exhaustiveSearch(request, { keepsIdle = () => true, matchesOnly 
   for (const middle of middlesOf(request)) {
     if (matchesOnly && !errorsOf(middle, 70).slice(5).every(couldServe)) continue;
     for (const idle of idles) {
-      for (const mainJet of unique([carb.mainJet, ...parts.mainJets])) {
+      for (const mainJet of uniq([carb.mainJet, ...parts.mainJets])) {
         const build = judge({ ...middle, ...idle, mainJet });
         if (build?.isAnswer && (!best || byRank(build, best) < 0)) best = build;
       }

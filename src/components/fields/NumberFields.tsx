@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { NumberSpec } from '../../modules/forms/numberField';
-import { keysOf } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 import { Grid } from '../ui';
 import { NumberField } from './NumberField';
 

@@ -1,10 +1,10 @@
 import { Circle, DashPathEffect, Line, Path, Rect } from '@shopify/react-native-skia';
+import { sortBy } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 import { usePalette } from '../../context/theme';
 import { BAND_SPANS } from '../../modules/jetting/bands';
 import { CURVE_STEP_PCT, type GraphView } from '../../modules/jetting/curve';
 import { NEUTRAL_PCT } from '../../modules/jetting/deltas';
-import { sortBy } from '../../utils/collections';
 import { Drawing } from './Drawing';
 import { Gridlines } from './Gridlines';
 import { pathThrough } from './pathThrough';
@@ -32,7 +32,7 @@ export function GraphCanvas({ plot, curves, view, throttlePct }: Props): ReactNo
   // The bold line goes underneath, or it would hide a line that follows it.
   const lines = useMemo(
     () =>
-      sortBy(curves, ({ stroke }) => -STROKE_WIDTHS[stroke]).map(
+      sortBy(curves, [({ stroke }) => -STROKE_WIDTHS[stroke]]).map(
         ({ key, values, color, stroke }) => (
           <Path
             key={key}

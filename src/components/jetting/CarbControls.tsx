@@ -12,7 +12,7 @@ import {
 import { type ComparedPart, withFitted } from '../../modules/jetting/choices';
 import { seriesOf, type Size } from '../../modules/jetting/parts';
 import { selectParts } from '../../modules/preferences/partsListSlice';
-import { keysOf } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { Caption, CheckRow, Column, Grid, Heading, Row } from '../ui';
 import { ChoiceSheet } from './ChoiceSheet';

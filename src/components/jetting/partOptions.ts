@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { BAND_PROBES_PCT } from '../../modules/jetting/bands';
 import { type CarbDraft, withNeedle } from '../../modules/jetting/carb';
 import { needleMm2 } from '../../modules/jetting/metering';
@@ -13,7 +14,6 @@ import {
   type Size,
   SLIDES,
 } from '../../modules/jetting/parts';
-import { sortBy } from '../../utils/collections';
 import { sequence } from '../../utils/numbers';
 
 export const PARTS_OF_BAND = {
@@ -42,10 +42,9 @@ export function sizesOf(part: SteppedPart, { parts, series, lastGroove }: Offer)
       return CATALOGUE[LIST_OF[part]].filter((size) => isInBox(parts, part, size));
     case 'needle':
       // A needle's number says nothing of its shape, so they step from lean to rich.
-      return sortBy(
-        needlesOf(parts),
+      return sortBy(needlesOf(parts), [
         (needle) => -needleMm2(needle, series, BAND_PROBES_PCT.needle),
-      ).map((needle) => needle.name);
+      ]).map((needle) => needle.name);
     case 'clipPos':
       return sequence({ min: 1, max: lastGroove });
     case 'airScrewTurns':

@@ -1,7 +1,7 @@
+import { uniq } from 'es-toolkit';
 import { type ReactNode, useMemo } from 'react';
 import { useLocale } from '../../context/locale';
 import type { Track } from '../../modules/logbook/track';
-import { unique } from '../../utils/collections';
 import { Select } from '../fields/Select';
 
 interface Props {
@@ -18,7 +18,7 @@ export function TrackSelect({ tracks, name, noneLabel, onChange }: Props): React
   const { t } = useLocale();
   const options = useMemo(
     () =>
-      unique(['', ...tracks.map((track) => track.name), name]).map((value) => ({
+      uniq(['', ...tracks.map((track) => track.name), name]).map((value) => ({
         value,
         label: value || noneLabel,
       })),

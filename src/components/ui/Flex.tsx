@@ -1,7 +1,7 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../context/theme';
-import { mapValues } from '../../utils/collections';
 
 interface ColumnProps extends ViewProps {
   gap?: keyof typeof SPACE | 'none';

@@ -1,4 +1,5 @@
-import { keysOf, sortBy } from '../../utils/collections';
+import { sortBy } from 'es-toolkit';
+import { keysOf } from '../../utils/keysOf';
 import { toCsv } from '../../utils/toCsv';
 import type { Quantity } from '../../utils/units';
 import { deviceWallClock } from '../../utils/wallClock';
@@ -90,7 +91,7 @@ export function setupsCsv(logbook: Logbook, now: Date, locale: Locale): TextFile
       TRACK_SPECS[field].quantity,
     ]),
   ];
-  const rows = sortBy(Object.values(logbook.setups), (setup) => setup.createdAt).map((setup) =>
+  const rows = sortBy(Object.values(logbook.setups), ['createdAt']).map((setup) =>
     recordsOf(logbook, setup),
   );
   return csvFile(fileName('setups', now, 'csv'), columns, rows, locale);
@@ -127,7 +128,7 @@ export function runsCsv(logbook: Logbook, now: Date, locale: Locale): TextFile {
   return csvFile(
     fileName('runs', now, 'csv'),
     columns,
-    sortBy(Object.values(logbook.notes), (note) => note.createdAt),
+    sortBy(Object.values(logbook.notes), ['createdAt']),
     locale,
   );
 }

@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import { keysOf, mapValues } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 import { isWithin, type Range, withoutNoise } from '../../utils/numbers';
 import { parseDecimal } from '../../utils/parseDecimal';
 import { rangeOf } from '../../utils/schema';

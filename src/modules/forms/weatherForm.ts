@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
-import { keysOf, mapValues } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 import { roundTo } from '../../utils/numbers';
 import type { Locale } from '../i18n/locale';
 import { type Air, STANDARD_PRESSURE_HPA, stationPressureHpa } from '../weather/air';

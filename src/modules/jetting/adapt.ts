@@ -1,4 +1,4 @@
-import { minBy } from '../../utils/collections';
+import { minBy } from 'es-toolkit';
 import { changePct, clamp, withoutNoise } from '../../utils/numbers';
 import { type Carb, type Jetting, needleOf } from './carb';
 import { AIR_SCREW_STEP, MAIN_JET_RANGE, SCREW_RANGE } from './parts';

@@ -1,4 +1,4 @@
-import { unique } from '../../utils/collections';
+import { uniq } from 'es-toolkit';
 import { changePct, withoutNoise } from '../../utils/numbers';
 import { adapt, nearestMainJet, type Proposal } from './adapt';
 import { advise, type Build } from './advise';
@@ -60,7 +60,7 @@ function optionOf(kind: OptionKind, carb: Carb, { reference, airDensity }: Move)
     ...jetting,
     kind,
     worstErrorPct: Math.max(...errors.map(({ pct }) => Math.abs(pct))),
-    leanBands: unique(lean.map(({ x }) => bandAt(x))),
+    leanBands: uniq(lean.map(({ x }) => bandAt(x))),
   };
 }
 

@@ -1,4 +1,4 @@
-import { sortBy, unique } from '../../utils/collections';
+import { sortBy, uniq } from 'es-toolkit';
 import { BAND_PROBES_PCT } from './bands';
 import { canBeAssembled, type Carb, type CarbDraft, type Jetting, withNeedle } from './carb';
 import { type Delta, deltaPct, deltas } from './deltas';
@@ -18,10 +18,10 @@ export function withFitted(parts: Parts, fitted: CarbDraft): Parts {
   if (isShapeKnown && BOXED_PARTS.every(isAtHand)) return parts;
 
   return {
-    mainJets: unique(parts.mainJets.concat(mainJet ?? [])),
-    idleJets: unique([...parts.idleJets, idleJet]),
-    needles: unique([...parts.needles, needle]),
-    atomisers: unique([...parts.atomisers, atomiser]),
+    mainJets: uniq(parts.mainJets.concat(mainJet ?? [])),
+    idleJets: uniq([...parts.idleJets, idleJet]),
+    needles: uniq([...parts.needles, needle]),
+    atomisers: uniq([...parts.atomisers, atomiser]),
     // Of two needles with one name, the fitted one is found first.
     ownNeedles: ownNeedle ? [ownNeedle, ...ownNeedles] : ownNeedles,
   };
@@ -48,7 +48,7 @@ export function choicesFor(part: ComparedPart, jetting: Jetting, parts: Parts): 
         )
       : parts.atomisers.map((atomiser) => ({ ...carb, atomiser }));
   const tried = carbs.filter(canBeAssembled).map((each) => ({ ...jetting, carb: each }));
-  return sortBy(tried, (each) => deltaPct(each, jetting, BAND_PROBES_PCT.needle)).map((each) => ({
+  return sortBy(tried, [(each) => deltaPct(each, jetting, BAND_PROBES_PCT.needle)]).map((each) => ({
     carb: each.carb,
     effect: deltas(each, jetting),
   }));

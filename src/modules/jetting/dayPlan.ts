@@ -1,4 +1,4 @@
-import { sortBy, unique } from '../../utils/collections';
+import { uniq } from 'es-toolkit';
 import type { Hour } from '../weather/forecastHours';
 import { defaultOption, isLean } from './adaptation';
 import type { Carb, Jetting } from './carb';
@@ -51,9 +51,7 @@ export interface PartsToBring {
 /** The parts that the plan uses and that are not in the carburettor already. */
 export function partsToBring(spans: readonly Span[], fitted: Carb): PartsToBring[] {
   return BOXED_PARTS.map((part) => {
-    const sizes = unique(spans.map(({ carb }) => carb[part])).filter(
-      (size) => size !== fitted[part],
-    );
-    return { part, sizes: sortBy(sizes, (size) => size) };
+    const sizes = uniq(spans.map(({ carb }) => carb[part])).filter((size) => size !== fitted[part]);
+    return { part, sizes: sizes.sort() };
   }).filter(({ sizes }) => sizes.length > 0);
 }

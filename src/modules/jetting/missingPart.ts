@@ -1,4 +1,4 @@
-import { minBy } from '../../utils/collections';
+import { minBy } from 'es-toolkit';
 import { advise } from './advise';
 import type { AdviceRequest } from './advisor/target';
 import { BOXED_PARTS, type BoxedPart, CATALOGUE, LIST_OF } from './parts';

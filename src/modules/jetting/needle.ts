@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { keysOf } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 import { interpolate } from '../../utils/numbers';
 import catalogue from './needles.json';
 

@@ -1,5 +1,5 @@
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { unique } from '../../utils/collections';
 import { type AdaptOption, defaultOption, isLean } from './adaptation';
 import { carbFields, type Jetting, STANDARD_CARB, STANDARD_FUEL } from './carb';
 import { CATALOGUE, type Parts } from './parts';
@@ -36,9 +36,7 @@ export type Recommendation = z.infer<typeof rowSchema>;
 
 export const RECOMMENDATIONS: readonly Recommendation[] = z.array(rowSchema).parse(table);
 
-export const ENGINE_BRANDS: readonly string[] = unique(
-  RECOMMENDATIONS.map((row) => row.engineBrand),
-);
+export const ENGINE_BRANDS: readonly string[] = uniq(RECOMMENDATIONS.map((row) => row.engineBrand));
 
 export function recommendationsOf(engineBrand: string): Recommendation[] {
   return RECOMMENDATIONS.filter((row) => row.engineBrand === engineBrand);

@@ -1,4 +1,4 @@
-import { maxBy } from '../../utils/collections';
+import { maxBy } from 'es-toolkit';
 import type { Note } from './note';
 import type { OwnNeedle } from './ownNeedle';
 import type { Setup, WeatherRecord } from './setup';
@@ -43,7 +43,7 @@ export function recordsOf({ weather, tracks }: Logbook, setup: Setup): SetupReco
 
 /** The setup that takes over when the reference is gone: the most recently updated. */
 export function successorAmong(setups: readonly Setup[]): Setup | undefined {
-  return maxBy(setups, (setup) => setup.updatedAt);
+  return maxBy(setups, (setup) => Date.parse(setup.updatedAt));
 }
 
 /** `referenceId` if that setup exists, else its successor's. */

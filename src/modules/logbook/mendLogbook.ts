@@ -1,4 +1,4 @@
-import { sortBy } from '../../utils/collections';
+import { sortBy } from 'es-toolkit';
 import { type Logbook, recordsOf, validReferenceId } from './logbook';
 import type { Note } from './note';
 import type { Setup } from './setup';
@@ -32,7 +32,7 @@ function rebuiltSetup({ setupId: id, run, createdAt }: Note, { tracks }: Logbook
 export function mendLogbook(read: Logbook): Logbook {
   const setups = { ...read.setups };
   const strayNotes = Object.values(read.notes).filter((note) => !(note.setupId in read.setups));
-  for (const note of sortBy(strayNotes, ({ createdAt }) => createdAt)) {
+  for (const note of sortBy(strayNotes, [({ createdAt }) => createdAt])) {
     setups[note.setupId] = rebuiltSetup(note, read);
   }
 

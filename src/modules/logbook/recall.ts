@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy, sortBy } from '../../utils/collections';
+import { groupBy, sortBy } from 'es-toolkit';
 import { changePct } from '../../utils/numbers';
 import type { RootState } from '../store/store';
 import type { Note } from './note';
@@ -25,17 +25,16 @@ function isGood({ rating, feel, plug, piston }: Note): boolean {
 const selectGoodRunsByEngine = createSelector(
   [(state: RootState) => state.logbook.notes],
   (notes) => {
-    const bestFirst = sortBy(
-      Object.values(notes).filter(isGood),
+    const bestFirst = sortBy(Object.values(notes).filter(isGood), [
       (note) => `${note.rating} ${note.createdAt}`,
-    ).reverse();
+    ]).reverse();
     return groupBy(bestFirst, (note) => engineKey(note.run));
   },
 );
 
 /** The engine's good runs: the best-rated first, and of those the latest. */
 export function selectGoodRunsOf(state: RootState, engine: Engine): readonly Note[] {
-  return selectGoodRunsByEngine(state).get(engineKey(engine)) ?? NO_RUNS;
+  return selectGoodRunsByEngine(state)[engineKey(engine)] ?? NO_RUNS;
 }
 
 export function selectBaselineOf(state: RootState, engine: Engine): Note | undefined {
@@ -46,5 +45,5 @@ export function selectBaselineOf(state: RootState, engine: Engine): Note | undef
 export function whatWorked(goodRuns: readonly Note[], airDensity: number): Note[] {
   const wholePctAway = ({ run }: Note): number =>
     Math.floor(Math.abs(changePct(run.airDensity, airDensity)));
-  return sortBy(goodRuns, wholePctAway).slice(0, RECALLED_RUNS);
+  return sortBy(goodRuns, [wholePctAway]).slice(0, RECALLED_RUNS);
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy, sortBy } from '../../utils/collections';
+import { groupBy, sortBy } from 'es-toolkit';
 import { matcherFor } from '../../utils/text';
 import { type Logbook, recordsOf, type Table } from './logbook';
 import type { Note } from './note';
@@ -44,9 +44,9 @@ export function selectDraftOf({ logbook }: State, setup: Setup): SetupDraft {
 export const selectSetups = createSelector(
   [(state: State) => state.logbook.setups, (state: State) => state.logbook.referenceId],
   (setups, referenceId) =>
-    sortBy(Object.values(setups), ({ id, createdAt }) =>
-      id === referenceId ? '\uffff' : createdAt,
-    ).reverse(),
+    sortBy(Object.values(setups), [
+      ({ id, createdAt }) => (id === referenceId ? '\uffff' : createdAt),
+    ]).reverse(),
 );
 
 export const selectVisibleSetups = createSelector([selectSetups], (setups) =>
@@ -59,28 +59,30 @@ export function selectNote({ logbook }: State, id: string | undefined): Note | u
 
 const selectNotesBySetup = createSelector([(state: State) => state.logbook.notes], (notes) => {
   const bySetup = groupBy(Object.values(notes), (note) => note.setupId);
-  bySetup.forEach((group) => group.sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)));
+  Object.values(bySetup).forEach((group) =>
+    group.sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)),
+  );
   return bySetup;
 });
 
 /** A setup's notes, the newest first. */
 export function selectNotesOf(state: State, setupId: string): readonly Note[] {
-  return selectNotesBySetup(state).get(setupId) ?? NO_NOTES;
+  return selectNotesBySetup(state)[setupId] ?? NO_NOTES;
 }
 
 /** The latest record of each track that has been used, by name. */
 export const selectKnownTracks = createSelector(
   [(state: State) => state.logbook.tracks],
   (tracks) => {
-    const oldestFirst = sortBy(Object.values(tracks), (track) => track.updatedAt);
+    const oldestFirst = sortBy(Object.values(tracks), ['updatedAt']);
     const latest = new Map(oldestFirst.map((track) => [track.name.toLowerCase(), track]));
-    return sortBy([...latest.values()], (track) => track.name.toLowerCase());
+    return sortBy([...latest.values()], [(track) => track.name.toLowerCase()]);
   },
 );
 
 export const selectOwnNeedles = createSelector(
   [(state: State) => state.logbook.needles],
-  (needles) => sortBy(Object.values(needles), (needle) => needle.name),
+  (needles) => sortBy(Object.values(needles), ['name']),
 );
 
 /** Those in the box, and those that live on in a setup. */

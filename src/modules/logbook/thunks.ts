@@ -1,4 +1,4 @@
-import { minBy } from '../../utils/collections';
+import { minBy } from 'es-toolkit';
 import { sequence } from '../../utils/numbers';
 import { stampAfter } from '../../utils/stampAfter';
 import type { Needle } from '../jetting/needle';

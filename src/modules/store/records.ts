@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { keysOf } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 import { idSchema, timestampSchema } from '../../utils/schema';
 import type { Table } from '../logbook/logbook';
 import { noteSchema } from '../logbook/note';

@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { type ReactNode, useMemo, useState } from 'react';
 import { Caption, Card, Notice, Row, Segmented, Stat, Text } from '../../components/ui';
 import { OpenMeteoCredit } from '../../components/weather/OpenMeteoCredit';
@@ -8,7 +9,6 @@ import { partsToBring, planSpans } from '../../modules/jetting/dayPlan';
 import type { Setup } from '../../modules/logbook/setup';
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import type { Hour } from '../../modules/weather/forecastHours';
-import { unique } from '../../utils/collections';
 import { DensityChart } from './DensityChart';
 import { SpanRow } from './SpanRow';
 
@@ -26,7 +26,7 @@ export function Plan({ base, hours, onOpenHour }: Props): ReactNode {
   // Once one row swaps a needle, atomiser or idle jet, every row names them, or a swap back is missed.
   const isRebuilt = toBring.some(({ part }) => part !== 'mainJet');
 
-  const days = unique(spans.map((span) => span.day));
+  const days = uniq(spans.map((span) => span.day));
   const [chosenDay, setDay] = useState<string>();
   const day = days.find((each) => each === chosenDay) ?? days[0] ?? null;
   const daySpans = spans.filter((span) => span.day === day);

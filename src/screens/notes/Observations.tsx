@@ -4,7 +4,7 @@ import { useLocale } from '../../context/locale';
 import { NOTE_SPECS } from '../../modules/forms/noteForm';
 import { BANDS } from '../../modules/jetting/bands';
 import type { Note } from '../../modules/logbook/note';
-import { keysOf } from '../../utils/collections';
+import { keysOf } from '../../utils/keysOf';
 
 /** What was felt, read and measured on a run. */
 export function Observations({ note }: { note: Note }): ReactNode {

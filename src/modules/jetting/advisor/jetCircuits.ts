@@ -1,4 +1,5 @@
-import { firstIndexWhere, sortBy, unique } from '../../../utils/collections';
+import { uniq } from 'es-toolkit';
+import { firstIndexWhere } from '../../../utils/firstIndexWhere';
 import { isWithin } from '../../../utils/numbers';
 import { BAND_PROBES_PCT, BAND_SPANS } from '../bands';
 import { type Carb, needleOf } from '../carb';
@@ -77,7 +78,7 @@ export function createIdleCircuit(
   { reference: { carb }, parts }: AdviceRequest,
   target: Target,
 ): JetCircuit {
-  const screws = unique([
+  const screws = uniq([
     carb.airScrewTurns,
     ...AIR_SCREW_TURNS.filter((turns) => isWithin(turns, USEFUL_TURNS)),
   ]).map((airScrewTurns) => ({
@@ -121,7 +122,7 @@ export function createMainCircuit(
   target: Target,
 ): JetCircuit {
   const { carb } = reference;
-  const sizes = sortBy(parts.mainJets, (size) => size);
+  const sizes = [...parts.mainJets].sort((a, b) => a - b);
   const settings = sizes.map((mainJet) => ({
     change: { mainJet },
     flow: mainJetFlow(mainJet),

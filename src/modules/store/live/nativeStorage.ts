@@ -1,5 +1,5 @@
 import type { AsyncStorage } from '@react-native-async-storage/async-storage';
-import { chunk } from '../../../utils/collections';
+import { chunk } from 'es-toolkit';
 import type { KeyValueStorage } from '../keyValueStorage';
 
 /** SQLite on older Android takes at most 999 parameters in a query. */

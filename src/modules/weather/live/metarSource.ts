@@ -1,5 +1,5 @@
+import { minBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { minBy, sortBy } from '../../../utils/collections';
 import { type Box, boxesAround, greatCircleKm } from '../../../utils/geography';
 import { roundTo } from '../../../utils/numbers';
 import { saturationPressureHpa, stationPressureHpa } from '../air';
@@ -43,7 +43,7 @@ function nearestReport(rows: unknown[], place: Coordinates, now: Date): Report |
     .flatMap((row) => reportSchema.safeParse(row).data ?? [])
     .filter((report) => Math.abs(now.getTime() - report.obsTime * 1000) <= MAX_AGE_MS);
   const newestOfEach = new Map(
-    sortBy(usable, (report) => report.obsTime).map((report) => [report.icaoId, report]),
+    sortBy(usable, ['obsTime']).map((report) => [report.icaoId, report]),
   );
   return minBy([...newestOfEach.values()], (report) => greatCircleKm(place, report));
 }
