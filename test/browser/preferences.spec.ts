@@ -1,5 +1,5 @@
-import fr from '../../src/modules/i18n/locales/fr.json';
-import it from '../../src/modules/i18n/locales/it.json';
+import { fr } from '../../src/modules/i18n/locales/fr';
+import { it } from '../../src/modules/i18n/locales/it';
 import { aLog } from '../support/builders';
 import { expect, test } from './support/test';
 

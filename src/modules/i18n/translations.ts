@@ -1,8 +1,8 @@
 import type { Language } from './language';
-import en from './locales/en.json';
-import es from './locales/es.json';
-import fr from './locales/fr.json';
-import it from './locales/it.json';
+import { en } from './locales/en';
+import { es } from './locales/es';
+import { fr } from './locales/fr';
+import { it } from './locales/it';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
