@@ -4,6 +4,12 @@ import { launchOptions } from './scripts/launchOptions.mjs';
 const DEV_PORT = Number(process.env.TEST_PORT ?? 5830);
 const RELEASE_PORT = DEV_PORT + 1;
 
+const DEV_SERVER = { command: `npm run dev -- --port ${DEV_PORT} --strictPort`, port: DEV_PORT };
+const RELEASE_SERVER = {
+  command: `npm run build && npm run preview -- --port ${RELEASE_PORT} --strictPort`,
+  port: RELEASE_PORT,
+};
+
 const PHONE = { width: 390, height: 844 };
 const TABLET = { width: 1180, height: 820 };
 
@@ -37,11 +43,8 @@ export default defineConfig({
       use: { baseURL: `http://127.0.0.1:${RELEASE_PORT}/`, serviceWorkers: 'block' },
     },
   ],
-  webServer: [
-    { command: `npm run dev -- --port ${DEV_PORT} --strictPort`, port: DEV_PORT },
-    {
-      command: `npm run build && npm run preview -- --port ${RELEASE_PORT} --strictPort`,
-      port: RELEASE_PORT,
-    },
-  ].map((server) => ({ ...server, timeout: 300_000, reuseExistingServer: !process.env.CI })),
+  // `TEST_DEV_ONLY=1` spares the production build when no release test is to run.
+  webServer: (process.env.TEST_DEV_ONLY ? [DEV_SERVER] : [DEV_SERVER, RELEASE_SERVER]).map(
+    (server) => ({ ...server, timeout: 300_000, reuseExistingServer: !process.env.CI }),
+  ),
 });
