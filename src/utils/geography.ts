@@ -1,8 +1,14 @@
 import { clamp } from './numbers';
 
-interface Point {
+export interface Coordinates {
   lat: number;
   lon: number;
+}
+
+/** Where something is, as far as that is known. */
+export interface Place {
+  coordinates: Coordinates | null;
+  altitudeM: number | null;
 }
 
 export type Box = [south: number, west: number, north: number, east: number];
@@ -15,7 +21,7 @@ function radians(degrees: number): number {
 }
 
 /** By the haversine formula. */
-export function greatCircleKm(a: Point, b: Point): number {
+export function greatCircleKm(a: Coordinates, b: Coordinates): number {
   const haversine =
     Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
     Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lon - a.lon) / 2) ** 2;
@@ -23,7 +29,7 @@ export function greatCircleKm(a: Point, b: Point): number {
 }
 
 /** A square on the ground, `reachDeg` of latitude each way: two boxes where it crosses ±180°. */
-export function boxesAround({ lat, lon }: Point, reachDeg: number): Box[] {
+export function boxesAround({ lat, lon }: Coordinates, reachDeg: number): Box[] {
   const box = (west: number, east: number): Box => [
     clamp(lat - reachDeg, LATITUDES),
     west,
