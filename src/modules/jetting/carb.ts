@@ -1,6 +1,7 @@
+import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import type { Range } from '../../utils/numbers';
-import { findNeedle, type Needle, needleSchema } from './needle';
+import { findNeedle, type Needle, needleFields, needleSchema } from './needle';
 import {
   AIR_SCREW_STEP,
   ATOMISERS,
@@ -77,17 +78,16 @@ function findFitted({ needle, ownNeedle }: FittedNeedle): Needle | undefined {
   return findNeedle(needle, ownNeedle && [ownNeedle]);
 }
 
+/** A stored needle that the catalogue no longer lists counts as the standard one. */
 export function needleOf(carb: FittedNeedle): Needle {
-  const needle = findFitted(carb);
-  if (!needle) throw new Error(`Unknown needle ${carb.needle}`);
-  return needle;
+  return findFitted(carb) ?? needleOf(STANDARD_CARB);
 }
 
 /** The one way to change a needle, which keeps `ownNeedle` in step with the name. */
 export function withNeedle<T extends FittedNeedle>(carb: T, needle: Needle): T {
   const fitted = { ...carb, needle: needle.name };
   if (findNeedle(needle.name)) delete fitted.ownNeedle;
-  else fitted.ownNeedle = needleSchema.parse(needle);
+  else fitted.ownNeedle = omit(needle, ['disputed']);
   return fitted;
 }
 
@@ -103,6 +103,22 @@ export function canBeAssembled(carb: FittedNeedle & Pick<Carb, 'clipPos' | 'atom
 }
 
 export const carbSchema = z.object(carbFields).refine(canBeAssembled);
+
+/** For stored records, which must stay readable after a table of parts is corrected. */
+export const carbShapeSchema = z.object({
+  ...carbFields,
+  idleDiffuser: z
+    .string()
+    .regex(/^(B|CD)[1-9]\d{0,2}$/)
+    .nullable(),
+  needle: needleFields.name,
+  ownNeedle: z.object(needleFields).optional(),
+  atomiser: z.string().regex(/^[A-Z]{2}[1-9]\d{2}$/),
+  slideCutaway: z
+    .string()
+    .regex(/^\d{2}$/)
+    .nullable(),
+}) satisfies z.ZodType<Carb>;
 
 /** A carburettor being entered. A new setup has no main jet until the user chooses one. */
 export type CarbDraft = Omit<Carb, 'mainJet'> & { mainJet: number | null };

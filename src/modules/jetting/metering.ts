@@ -1,4 +1,4 @@
-import { diameterAtMm, type Needle } from './needle';
+import { diameterAtMm, lengthMmOf, type Needle, NEEDLE_LENGTHS_MM } from './needle';
 import { type AtomiserSeries, boreMm, seriesOf } from './parts';
 
 /** Estimates, resting on the measurements of EJAIS/jettingcalc. */
@@ -17,7 +17,8 @@ export function meteringDepthMm(
   series: AtomiserSeries,
   throttlePct: number,
 ): number {
-  const raiseMm = RAISE_MM[needle.grooves] ?? 0;
+  const shorterByMm = NEEDLE_LENGTHS_MM.K - lengthMmOf(needle);
+  const raiseMm = (RAISE_MM[needle.grooves] ?? 0) + shorterByMm;
   return CLOSED_DEPTH_MM + EXTRA_LENGTH_MM[series] - raiseMm - TRAVEL_MM_PER_PCT * throttlePct;
 }
 
@@ -26,6 +27,9 @@ export function needleMm2(needle: Needle, series: AtomiserSeries, throttlePct: n
   return diameterAtMm(needle, meteringDepthMm(needle, series, throttlePct)) ** 2;
 }
 
+/** Keeps the curve of a stored carburettor finite if its needle is too thick for its atomiser. */
+const LEAST_RING_MM2 = 0.01;
+
 /** The gap around the needle, as bore² − diameter². */
 export function ringMm2(
   needle: Needle,
@@ -33,7 +37,7 @@ export function ringMm2(
   throttlePct: number,
   series: AtomiserSeries = seriesOf(atomiser),
 ): number {
-  return boreMm(atomiser) ** 2 - needleMm2(needle, series, throttlePct);
+  return Math.max(boreMm(atomiser) ** 2 - needleMm2(needle, series, throttlePct), LEAST_RING_MM2);
 }
 
 /** A jet's number is its bore in 1/100 mm; this is that bore squared. */

@@ -5,6 +5,9 @@ import catalogue from './needles.json';
 
 export const MAX_NEEDLE_NAME_LENGTH = 12;
 
+/** The overall lengths of Dell'Orto's two families of needles. */
+export const NEEDLE_LENGTHS_MM = { K: 73.5, U: 68 };
+
 /** The ranges are wider than any K needle's, and narrow enough to catch a slipped decimal. */
 export const needleFields = {
   name: z.string().min(1).max(MAX_NEEDLE_NAME_LENGTH),
@@ -16,6 +19,8 @@ export const needleFields = {
   breakFromTipMm: z.number().min(1).max(55).nullable(),
   parallelTipMm: z.number().min(0).max(30).nullable(),
   grooves: z.number().int().min(3).max(5),
+  /** Overall. Without it, the needle is as long as a K. */
+  lengthMm: z.number().min(60).max(80).nullish(),
 };
 
 export type Needle = z.infer<z.ZodObject<typeof needleFields>> & {
@@ -46,10 +51,14 @@ export function diameterAtMm(needle: Needle, fromTipMm: number): number {
     : interpolate(breakDiameterMm, shankMm, (fromTipMm - breakMm) / (endMm - breakMm));
 }
 
-const NEEDLE_DIMENSIONS = keysOf(needleFields).filter((field) => field !== 'name');
+export function lengthMmOf(needle: Needle): number {
+  return needle.lengthMm ?? NEEDLE_LENGTHS_MM.K;
+}
+
+const PROFILE = keysOf(needleFields).filter((field) => field !== 'name' && field !== 'lengthMm');
 
 export function hasSameShape(a: Needle, b: Needle): boolean {
-  return NEEDLE_DIMENSIONS.every((dimension) => a[dimension] === b[dimension]);
+  return lengthMmOf(a) === lengthMmOf(b) && PROFILE.every((field) => a[field] === b[field]);
 }
 
 export function taperCount(needle: Needle): number {

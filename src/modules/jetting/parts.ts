@@ -56,6 +56,8 @@ export const CATALOGUE: Parts = {
   atomisers: ATOMISERS,
 };
 
+export const DEFAULT_BOX: Parts = { ...CATALOGUE, mainJets: COMMONLY_SOLD_MAIN_JETS };
+
 /** The parts of a carburettor that come out of the jet box. */
 export const BOXED_PARTS = ['mainJet', 'idleJet', 'needle', 'atomiser'] as const;
 export type BoxedPart = (typeof BOXED_PARTS)[number];

@@ -3,7 +3,7 @@ import { type Band, BANDS, bandWeights } from './bands';
 import { type Carb, type Jetting, needleOf, STANDARD_CARB, STANDARD_FUEL } from './carb';
 import { inSeries, jetMm2, ringMm2 } from './metering';
 import type { Needle } from './needle';
-import { AIR_SCREW_STEP, UNSIMULATED_DIFFUSER } from './parts';
+import { AIR_SCREW_STEP } from './parts';
 
 const FLOW_PER_GROOVE = 1.04;
 export const FLOW_PER_QUARTER_TURN = 0.98;
@@ -23,8 +23,9 @@ export function standardRingMm2(throttlePct: number): number {
 
 export function idleFlow({ idleJet, airScrewTurns, idleDiffuser, slideCutaway }: Carb): number {
   const quarterTurns = (airScrewTurns - STANDARD_CARB.airScrewTurns) / AIR_SCREW_STEP;
-  const isSimulated = idleDiffuser && idleDiffuser !== UNSIMULATED_DIFFUSER;
-  const diffuser = isSimulated ? Number(idleDiffuser.slice(1)) : STANDARD_DIFFUSER;
+  const diffuser = idleDiffuser?.startsWith('B')
+    ? Number(idleDiffuser.slice(1))
+    : STANDARD_DIFFUSER;
   const slide = slideCutaway ? Number(slideCutaway) : STANDARD_SLIDE;
   return (
     (idleJet / STANDARD_CARB.idleJet) ** 2 *
