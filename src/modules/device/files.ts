@@ -5,9 +5,11 @@ export interface TextFile {
 }
 
 export interface PickedFile {
+  name: string;
   /** Known before reading, so that an oversized file is refused at once. */
   sizeBytes: number;
   readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
 }
 
 export type Outcome = 'saved' | 'shared' | 'copied' | 'cancelled';
@@ -17,6 +19,8 @@ export interface Files {
   save(file: TextFile): Promise<Outcome>;
   /** Resolves to `null` when the user picks nothing. */
   pick(): Promise<PickedFile | null>;
+  /** Resolves to an empty list when the user picks nothing. */
+  pickMany(): Promise<PickedFile[]>;
   /** Through the share sheet, or as a download in the browser. */
   shareFile(file: TextFile): Promise<Outcome>;
   /** Through the share sheet, or the clipboard in a browser that has none. */

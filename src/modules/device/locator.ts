@@ -1,8 +1,4 @@
-import type { Coordinates } from '../weather/weather';
-
-export interface Position extends Coordinates {
-  altitudeM: number | null;
-}
+import type { Coordinates, Place } from '../../utils/geography';
 
 export type LocationFailure = 'permissionDenied' | 'noPosition';
 
@@ -17,5 +13,5 @@ export class LocationError extends Error {
 
 export interface Locator {
   /** Asks for permission where needed. Rejects with a `LocationError`. */
-  locate(): Promise<Position>;
+  locate(): Promise<Place & { coordinates: Coordinates }>;
 }

@@ -1,20 +1,8 @@
-import {
-  CachesDirectoryPath,
-  exists,
-  mkdir,
-  readFile,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
-import {
-  errorCodes,
-  isErrorWithCode,
-  keepLocalCopy,
-  pick,
-  saveDocuments,
-} from '@react-native-documents/picker';
+import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
 import Share, { type ShareOptions } from 'react-native-share';
-import type { Files, Outcome, TextFile } from '../files';
+import type { Files, Outcome, PickedFile, TextFile } from '../files';
+import { toPickedFiles } from './nativePickedFiles';
 
 /** One folder, emptied before each use, so that copies of the log do not pile up in the cache. */
 const OUTBOX = `${CachesDirectoryPath}/outbox`;
@@ -45,14 +33,9 @@ async function openShareSheet(options: ShareOptions): Promise<Outcome> {
   return success ? 'shared' : 'cancelled';
 }
 
-async function readPicked(uri: string): Promise<string> {
-  const [copy] = await keepLocalCopy({
-    files: [{ uri, fileName: 'picked' }],
-    destination: 'cachesDirectory',
-  });
-  if (copy.status === 'error') throw new Error(copy.copyError);
-  const path = decodeURI(copy.localUri).replace(/^file:\/\//, '');
-  return readFile(path, 'utf8').finally(() => void unlink(path));
+async function pickFiles({ multiple }: { multiple: boolean }): Promise<PickedFile[]> {
+  const documents = await unlessCancelled(pick({ allowMultiSelection: multiple }));
+  return documents ? toPickedFiles(documents) : [];
 }
 
 export const nativeFiles: Files = {
@@ -66,10 +49,9 @@ export const nativeFiles: Files = {
     return saved ? 'saved' : 'cancelled';
   },
 
-  async pick() {
-    const picked = await unlessCancelled(pick());
-    return picked && { sizeBytes: picked[0].size ?? 0, readText: () => readPicked(picked[0].uri) };
-  },
+  pick: async () => (await pickFiles({ multiple: false }))[0] ?? null,
+
+  pickMany: () => pickFiles({ multiple: true }),
 
   shareFile: async (file) => openShareSheet({ url: await cachedUri(file), type: file.mimeType }),
 

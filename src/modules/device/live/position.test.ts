@@ -5,7 +5,10 @@ it('falls back to a coarse position, and takes a height of exactly 0 for none', 
     enableHighAccuracy
       ? onFailed({ code: 3 })
       : onFound({ coords: { latitude: 45, longitude: 10, altitude: 0 } });
-  expect(await askForPosition(getPosition)).toEqual({ lat: 45, lon: 10, altitudeM: null });
+  expect(await askForPosition(getPosition)).toEqual({
+    coordinates: { lat: 45, lon: 10 },
+    altitudeM: null,
+  });
 });
 
 it('does not ask again after a refusal', async () => {

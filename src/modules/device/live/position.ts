@@ -1,4 +1,4 @@
-import { LocationError, type Position } from '../locator';
+import { LocationError, type Locator } from '../locator';
 
 /** The W3C call, which the browser and the native library share. */
 type GetPosition = (
@@ -11,14 +11,13 @@ type GetPosition = (
 
 const PERMISSION_DENIED = 1;
 
-function ask(getPosition: GetPosition, enableHighAccuracy: boolean): Promise<Position> {
+function ask(getPosition: GetPosition, enableHighAccuracy: boolean): ReturnType<Locator['locate']> {
   return new Promise((resolve, reject) => {
     getPosition(
       // A fix without a height reports exactly 0 on both phone platforms.
       ({ coords }) =>
         resolve({
-          lat: coords.latitude,
-          lon: coords.longitude,
+          coordinates: { lat: coords.latitude, lon: coords.longitude },
           altitudeM: coords.altitude || null,
         }),
       ({ code }) =>
@@ -29,7 +28,7 @@ function ask(getPosition: GetPosition, enableHighAccuracy: boolean): Promise<Pos
 }
 
 /** Satellites first, for their altitude. Under an awning, the network's position will do. */
-export function askForPosition(getPosition: GetPosition): Promise<Position> {
+export function askForPosition(getPosition: GetPosition): ReturnType<Locator['locate']> {
   return ask(getPosition, true).catch((error: unknown) => {
     if (error instanceof LocationError && error.failure === 'permissionDenied') throw error;
     return ask(getPosition, false);
