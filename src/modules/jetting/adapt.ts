@@ -7,7 +7,7 @@ import { FLOW_PER_QUARTER_TURN } from './richness';
 /** The needle band must be off by more than this before the clip moves. */
 const CLIP_THRESHOLD_PCT = 4;
 
-export interface Proposal {
+export interface Correction {
   carb: Carb;
   idealMainJet: number;
   /** The enabled sizes either side of the ideal one, smaller first. */
@@ -39,7 +39,7 @@ export function adapt(
   reference: Jetting,
   targetDensity: number,
   enabledJets: readonly number[],
-): Proposal {
+): Correction {
   const { carb } = reference;
   const densityRatio = targetDensity / reference.airDensity;
 

@@ -1,7 +1,8 @@
 import { uniq } from 'es-toolkit';
 import { changePct, withoutNoise } from '../../utils/numbers';
-import { adapt, nearestMainJet, type Proposal } from './adapt';
-import { advise, type Build } from './advise';
+import { adapt, nearestMainJet, type Correction as Proposal } from './adapt';
+import { advise } from './advise';
+import type { Build } from './build';
 import { type Band, bandAt } from './bands';
 import type { Carb, Jetting } from './carb';
 import { CHECKED_THROTTLES_PCT, deltaPct, NEUTRAL_PCT } from './deltas';

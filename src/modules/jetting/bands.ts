@@ -3,6 +3,10 @@ import { clamp, type Range } from '../../utils/numbers';
 export const BANDS = ['idle', 'needle', 'main'] as const;
 export type Band = (typeof BANDS)[number];
 
+export function byBand<T>(valueOf: (band: Band) => T): Record<Band, T> {
+  return { idle: valueOf('idle'), needle: valueOf('needle'), main: valueOf('main') };
+}
+
 /** The throttle openings, in %, that each circuit governs. */
 export const BAND_SPANS: Record<Band, Range> = {
   idle: { min: 0, max: 20 },

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import type { Range } from '../../utils/numbers';
+import type { Band } from './bands';
 import { findNeedle, type Needle, needleFields, needleSchema } from './needle';
 import {
   AIR_SCREW_STEP,
@@ -71,6 +72,13 @@ export const STANDARD_CARB: Carb = {
 };
 
 export const STANDARD_FUEL: Fuel = { fuelDensity: 0.74, oilMixPct: 4 };
+
+/** The settings that make up each band's circuit. */
+export const SETTINGS_OF_BAND = {
+  idle: ['airScrewTurns', 'idleJet', 'idleDiffuser', 'slideCutaway'],
+  needle: ['needle', 'clipPos', 'clipShim', 'atomiser'],
+  main: ['mainJet'],
+} as const satisfies Record<Band, (keyof Carb)[]>;
 
 export type FittedNeedle = Pick<Carb, 'needle' | 'ownNeedle'>;
 

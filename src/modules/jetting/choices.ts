@@ -29,7 +29,7 @@ export function withFitted(parts: Parts, fitted: CarbDraft): Parts {
 
 export type ComparedPart = 'needle' | 'atomiser';
 
-export interface Choice {
+export interface Swap {
   carb: Carb;
   /** What fitting it would do to the present curve. */
   effect: Delta[];
@@ -39,7 +39,7 @@ export interface Choice {
  * Every needle or atomiser of the box that could go in, lean to rich in the needle band. On a needle
  * with too few grooves the clip goes in the last one, and the effect includes that.
  */
-export function choicesFor(part: ComparedPart, jetting: Jetting, parts: Parts): Choice[] {
+export function choicesFor(part: ComparedPart, jetting: Jetting, parts: Parts): Swap[] {
   const { carb } = jetting;
   const carbs =
     part === 'needle'

@@ -10,6 +10,9 @@ export const CHECKED_THROTTLES_PCT: readonly number[] = sequence({ min: 0, max: 
 /** A difference within this many % either way counts as none. */
 export const NEUTRAL_PCT = 2;
 
+/** From here on, a difference is shown as more than `NEUTRAL_PCT`. */
+export const NEUTRAL_EDGE_PCT = NEUTRAL_PCT + 0.05;
+
 export type Mixture = 'lean' | 'neutral' | 'rich';
 
 export interface Delta {

@@ -40,6 +40,11 @@ export function ringMm2(
   return Math.max(boreMm(atomiser) ** 2 - needleMm2(needle, series, throttlePct), LEAST_RING_MM2);
 }
 
+/** The gap at full throttle, with the needle hung this much higher. */
+export function liftedRingMm2(needle: Needle, atomiser: string, liftMm: number): number {
+  return ringMm2(needle, atomiser, 100 + liftMm / TRAVEL_MM_PER_PCT);
+}
+
 /** A jet's number is its bore in 1/100 mm; this is that bore squared. */
 export function jetMm2(size: number): number {
   return (size / 100) ** 2;

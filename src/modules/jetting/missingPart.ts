@@ -1,6 +1,5 @@
 import { minBy } from 'es-toolkit';
-import { advise } from './advise';
-import type { AdviceRequest } from './advisor/target';
+import { type AdviceRequest, advise } from './advise';
 import { BOXED_PARTS, type BoxedPart, CATALOGUE, LIST_OF } from './parts';
 
 export interface MissingPart {

@@ -72,6 +72,11 @@ export const LIST_OF = {
 /** A jet's number, or a needle's or an atomiser's name. */
 export type Size = number | string;
 
+export interface Part {
+  part: BoxedPart;
+  size: Size;
+}
+
 export function isInBox(parts: Parts, part: BoxedPart, size: Size): boolean {
   return parts[LIST_OF[part]].some((each) => each === size);
 }

@@ -5,7 +5,7 @@ import { inSeries, jetMm2, ringMm2 } from './metering';
 import type { Needle } from './needle';
 import { AIR_SCREW_STEP } from './parts';
 
-const FLOW_PER_GROOVE = 1.04;
+export const FLOW_PER_GROOVE = 1.04;
 export const FLOW_PER_QUARTER_TURN = 0.98;
 /** An estimate: only its direction is known. So is the diffuser's linear term. */
 const FLOW_PER_SLIDE_SIZE = 0.97;
@@ -15,13 +15,18 @@ const STANDARD_SLIDE = 50;
 const STANDARD_NEEDLE = needleOf(STANDARD_CARB);
 const STANDARD_JET_MM2 = jetMm2(STANDARD_CARB.mainJet);
 
-export function standardRingMm2(throttlePct: number): number {
+function standardRingMm2(throttlePct: number): number {
   return ringMm2(STANDARD_NEEDLE, STANDARD_CARB.atomiser, throttlePct);
 }
 
 // Each flow below is relative to the standard carburettor's.
 
-export function idleFlow({ idleJet, airScrewTurns, idleDiffuser, slideCutaway }: Carb): number {
+export function idleFlow({
+  idleJet,
+  airScrewTurns,
+  idleDiffuser,
+  slideCutaway,
+}: Pick<Carb, 'idleJet' | 'airScrewTurns' | 'idleDiffuser' | 'slideCutaway'>): number {
   const quarterTurns = (airScrewTurns - STANDARD_CARB.airScrewTurns) / AIR_SCREW_STEP;
   const diffuser = idleDiffuser?.startsWith('B')
     ? Number(idleDiffuser.slice(1))
@@ -35,8 +40,14 @@ export function idleFlow({ idleJet, airScrewTurns, idleDiffuser, slideCutaway }:
   );
 }
 
-export function clipFlow({ clipPos, clipShim }: Pick<Carb, 'clipPos' | 'clipShim'>): number {
-  return FLOW_PER_GROOVE ** (clipPos + (clipShim ? 0.5 : 0) - STANDARD_CARB.clipPos);
+type Clip = Pick<Carb, 'clipPos' | 'clipShim'>;
+
+export function groovesRaised({ clipPos, clipShim }: Clip): number {
+  return clipPos + (clipShim ? 0.5 : 0) - STANDARD_CARB.clipPos;
+}
+
+export function clipFlow(clip: Clip): number {
+  return FLOW_PER_GROOVE ** groovesRaised(clip);
 }
 
 export function mainJetFlow(mainJet: number): number {
@@ -46,6 +57,10 @@ export function mainJetFlow(mainJet: number): number {
 /** The needle band's gap. The clip stays out of it, which keeps 4 % a groove with any needle. */
 export function ringFlow(needle: Needle, atomiser: string, throttlePct: number): number {
   return ringMm2(needle, atomiser, throttlePct) / standardRingMm2(throttlePct);
+}
+
+export function needleFlow(carb: Carb, throttlePct: number): number {
+  return clipFlow(carb) * ringFlow(needleOf(carb), carb.atomiser, throttlePct);
 }
 
 /**
@@ -61,7 +76,7 @@ export function mainRingFlow(needle: Needle, atomiser: string, throttlePct: numb
 
 const BAND_FLOWS: Record<Band, (carb: Carb, throttlePct: number) => number> = {
   idle: idleFlow,
-  needle: (carb, x) => clipFlow(carb) * ringFlow(needleOf(carb), carb.atomiser, x),
+  needle: needleFlow,
   main: (carb, x) => mainJetFlow(carb.mainJet) * mainRingFlow(needleOf(carb), carb.atomiser, x),
 };
 
@@ -74,12 +89,17 @@ export function airAndFuelFactor({ airDensity, fuel }: Omit<Jetting, 'carb'>): n
   );
 }
 
-/** Compares setups with each other. It is no air/fuel ratio, and 1.0 does not mean "correct". */
-export function richness(jetting: Jetting, throttlePct: number): number {
+/** The three circuits together. */
+export function flowAt(carb: Carb, throttlePct: number): number {
   const weights = bandWeights(throttlePct);
   let flow = 0;
   for (const band of BANDS) {
-    if (weights[band] > 0) flow += weights[band] * BAND_FLOWS[band](jetting.carb, throttlePct);
+    if (weights[band] > 0) flow += weights[band] * BAND_FLOWS[band](carb, throttlePct);
   }
-  return flow * airAndFuelFactor(jetting);
+  return flow;
+}
+
+/** Compares setups with each other. It is no air/fuel ratio, and 1.0 does not mean "correct". */
+export function richness(jetting: Jetting, throttlePct: number): number {
+  return flowAt(jetting.carb, throttlePct) * airAndFuelFactor(jetting);
 }

@@ -1,0 +1,111 @@
+import { partition } from 'es-toolkit';
+import { firstIndexWhere } from '../../../utils/firstIndexWhere';
+import { withoutNoise } from '../../../utils/numbers';
+import { bandWeights } from '../bands';
+import { type Carb, fitsAtomiser, needleOf, withNeedle } from '../carb';
+import { CHECKED_THROTTLES_PCT, NEUTRAL_EDGE_PCT } from '../deltas';
+import type { Needle } from '../needle';
+import { needlesOf, type Parts, seriesOf } from '../parts';
+import { clipFlow, ringFlow } from '../richness';
+import type { Target } from '../target';
+
+/** A needle, atomiser and groove, judged where no jet has a say: from 25 to 70 % of throttle. */
+export interface NeedleSetting {
+  needle: Needle;
+  atomiser: string;
+  clipPos: number;
+  /** Its flow over the least that is not lean, where that is smallest. Under 1 is lean. */
+  margin: number;
+  /** The furthest that it is off the target, either way. */
+  errorPct: number;
+  /** The furthest that it is above the target. */
+  richPct: number;
+}
+
+export interface NeedleCircuit {
+  /** The atomisers of the reference's series that take this needle, smallest first. */
+  atomisersFor(needle: Needle): string[];
+  /** One for each groove, leanest first. */
+  settingsOf(needle: Needle, atomiser: string): NeedleSetting[];
+  /** Every setting in the box that is not lean, closest first, worked out as far as it is read. */
+  safeSettings(): Generator<NeedleSetting>;
+}
+
+const OWN_THROTTLES_PCT = CHECKED_THROTTLES_PCT.filter((x) => bandWeights(x).needle === 1);
+const GROOVES = [1, 2, 3, 4, 5];
+
+/** Safe settings are listed in rounds, each up to this error. */
+const ROUNDS_PCT = [NEUTRAL_EDGE_PCT, 4, 7, 12, 25, Infinity];
+
+const ringFlows = new WeakMap<Needle, Record<string, number[]>>();
+
+function ringFlowsOf(needle: Needle, atomiser: string): number[] {
+  const known = ringFlows.get(needle) ?? {};
+  ringFlows.set(needle, known);
+  return (known[atomiser] ??= OWN_THROTTLES_PCT.map((x) => ringFlow(needle, atomiser, x)));
+}
+
+export function isSafe({ margin }: NeedleSetting): boolean {
+  return margin >= 1;
+}
+
+export function withNeedleSetting(carb: Carb, { needle, atomiser, clipPos }: NeedleSetting): Carb {
+  const moved = { ...carb, atomiser, clipPos };
+  return needle === needleOf(carb) ? moved : withNeedle(moved, needle);
+}
+
+export function createNeedleCircuit(target: Target, parts: Parts): NeedleCircuit {
+  const { atomiser: fitted, clipShim } = target.reference.carb;
+  const openings = target.openings.filter(({ weights }) => weights.needle === 1);
+  const atomisers = parts.atomisers.filter((each) => seriesOf(each) === seriesOf(fitted)).sort();
+  const clips = GROOVES.map((clipPos) => ({ clipPos, flow: clipFlow({ clipPos, clipShim }) }));
+
+  function atomisersFor(needle: Needle): string[] {
+    return atomisers.slice(firstIndexWhere(atomisers, (each) => fitsAtomiser(needle, each)));
+  }
+
+  function settingsOf(needle: Needle, atomiser: string): NeedleSetting[] {
+    // The clip scales the whole band alike, so the extremes are found once for all grooves.
+    const flows = ringFlowsOf(needle, atomiser);
+    let margin = Infinity;
+    let lowest = Infinity;
+    let highest = 0;
+    openings.forEach(({ wantedFlow, leastFlow }, index) => {
+      const flow = flows[index] ?? 0;
+      margin = Math.min(margin, flow / leastFlow);
+      lowest = Math.min(lowest, flow / wantedFlow);
+      highest = Math.max(highest, flow / wantedFlow);
+    });
+    return clips.slice(0, needle.grooves).map(({ clipPos, flow }) => {
+      const richPct = (flow * highest - 1) * 100;
+      const errorPct = withoutNoise(Math.max(richPct, (1 - flow * lowest) * 100));
+      return { needle, atomiser, clipPos, margin: flow * margin, errorPct, richPct };
+    });
+  }
+
+  function* safeSettings(): Generator<NeedleSetting> {
+    const queues = needlesOf(parts).map((needle) => {
+      const all = atomisersFor(needle);
+      const firstSafe = firstIndexWhere(all, (each) => settingsOf(needle, each).some(isSafe));
+      return { needle, untried: all.slice(firstSafe), reachedPct: 0 };
+    });
+    let waiting: NeedleSetting[] = [];
+    for (const limitPct of ROUNDS_PCT) {
+      for (const queue of queues) {
+        // Once an atomiser is too rich on its leanest groove, so is every larger one.
+        while (queue.reachedPct <= limitPct) {
+          const atomiser = queue.untried.shift();
+          if (!atomiser) break;
+          const settings = settingsOf(queue.needle, atomiser);
+          queue.reachedPct = settings[0]?.richPct ?? 0;
+          waiting.push(...settings.filter(isSafe));
+        }
+      }
+      const [due, later] = partition(waiting, ({ errorPct }) => errorPct <= limitPct);
+      waiting = later;
+      yield* due.sort((a, b) => a.errorPct - b.errorPct || b.margin - a.margin);
+    }
+  }
+
+  return { atomisersFor, settingsOf, safeSettings };
+}
