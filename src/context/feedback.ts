@@ -1,15 +1,23 @@
 import { createRequiredContext } from './createRequiredContext';
 
+export interface Reply<Answer> {
+  label: string;
+  value: Answer;
+  /** It deletes or overwrites something, so a tap that was meant for something else must miss it. */
+  isDestructive?: boolean;
+}
+
 export interface Question<Answer> {
   title: string;
   message: string;
   /** The first is the main one. */
-  answers: { label: string; value: Answer }[];
+  answers: Reply<Answer>[];
   /** Names the way out, where "Cancel" would be unclear. */
   cancelLabel?: string;
 }
 
-export interface Confirmation extends Omit<Question<never>, 'answers'> {
+export interface Confirmation
+  extends Omit<Question<never>, 'answers'>, Pick<Reply<never>, 'isDestructive'> {
   confirmLabel: string;
 }
 
@@ -32,6 +40,7 @@ export const [FeedbackContext, useFeedback] = createRequiredContext<Feedback>('F
 /** Asks a yes-or-no question. */
 export function useConfirm(): (confirmation: Confirmation) => Promise<boolean> {
   const { ask } = useFeedback();
-  return async ({ confirmLabel, ...question }) =>
-    (await ask({ ...question, answers: [{ label: confirmLabel, value: true }] })) !== null;
+  return async ({ confirmLabel, isDestructive, ...question }) =>
+    (await ask({ ...question, answers: [{ label: confirmLabel, value: true, isDestructive }] })) !==
+    null;
 }

@@ -1,28 +1,27 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import type { NumberText } from '../../modules/forms/numberField';
 import { NumberInput, type NumberInputProps } from './NumberInput';
-import { useShownError } from './useShownError';
+import { type FieldNames, useField } from './useField';
 
-interface Props extends Pick<NumberInputProps, 'label' | 'hint' | 'spec'> {
-  name: string;
+interface Props
+  extends
+    FieldNames,
+    Pick<NumberInputProps, 'label' | 'hint' | 'spec' | 'isNarrow' | 'end' | 'placeholder'> {
   /** After the user, not the app, has changed it. */
   onEdited?: () => void;
 }
 
 /** A `NumberInput` for one field of the surrounding form. */
-export function NumberField({ name, onEdited, ...props }: Props): ReactNode {
-  const { field, fieldState } = useController<Record<string, NumberText>>({ name });
+export function NumberField({ name, next, onEdited, ...props }: Props): ReactNode {
+  const { onChange, ...field } = useField<NumberText>({ name, next });
   return (
     <NumberInput
       {...props}
-      value={field.value}
+      {...field}
       onChange={(value) => {
-        field.onChange(value);
+        onChange(value);
         onEdited?.();
       }}
-      onBlur={field.onBlur}
-      error={useShownError(fieldState)}
     />
   );
 }

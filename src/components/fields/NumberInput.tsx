@@ -5,7 +5,10 @@ import { numberError, type NumberSpec, type NumberText } from '../../modules/for
 import { rangeOf } from '../../utils/schema';
 import { Input, type InputProps } from './Input';
 
-export interface NumberInputProps extends Pick<InputProps, 'label' | 'hint' | 'error' | 'onBlur'> {
+export interface NumberInputProps extends Pick<
+  InputProps,
+  'label' | 'hint' | 'error' | 'isNarrow' | 'end' | 'placeholder' | 'ref' | 'onBlur' | 'onNext'
+> {
   spec: NumberSpec;
   value: NumberText;
   onChange: (value: NumberText) => void;
@@ -31,7 +34,6 @@ export function NumberInput({
       {...props}
       unit={locale.format.unit(spec.quantity).symbol}
       keyboardType={keyboardFor(spec)}
-      returnKeyType="done"
       autoCorrect={false}
       value={value.text}
       onChangeText={(text) => onChange({ text, exact: null })}

@@ -1,6 +1,8 @@
-import type { ComponentProps, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type ReactNode, type RefObject, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, type View } from 'react-native';
 import { COLUMN_WIDTH, SPACE } from '../../context/theme';
+import { ScrollerContext } from '../ui/Reveal';
+import { useScroller } from './useScroller';
 
 const styles = StyleSheet.create({
   content: {
@@ -20,7 +22,14 @@ export const PAGE_PROPS = {
   keyboardShouldPersistTaps: 'handled',
 } as const;
 
-/** A scrolling column, centred on a wide window. */
-export function Page(props: ComponentProps<typeof ScrollView>): ReactNode {
-  return <ScrollView {...PAGE_PROPS} {...props} />;
+/** A scrolling column, centred on a wide window. A `Reveal` inside it can scroll it. */
+export function Page(props: ScrollViewProps): ReactNode {
+  const scrollView = useRef<ScrollView>(null);
+  const contentView = useRef<View>(null) as RefObject<View>;
+  const scroller = useScroller(scrollView, contentView);
+  return (
+    <ScrollerContext value={scroller}>
+      <ScrollView {...PAGE_PROPS} {...props} ref={scrollView} innerViewRef={contentView} />
+    </ScrollerContext>
+  );
 }

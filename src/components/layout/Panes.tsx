@@ -1,9 +1,9 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../context/theme';
 import { useIsTyping } from '../../context/useIsTyping';
 import { useLayout } from '../../context/useLayout';
-import { PAGE_PROPS } from './Page';
+import { Page, PAGE_PROPS } from './Page';
 
 interface Props extends PropsWithChildren {
   pinned: ReactNode;
@@ -21,8 +21,7 @@ export function Panes({ pinned, isPinnedLast, children }: Props): ReactNode {
   const besideContent = isPinnedLast ? styles.lastContent : styles.firstContent;
 
   const pane = pinned ? (
-    <ScrollView
-      {...PAGE_PROPS}
+    <Page
       alwaysBounceVertical={false}
       style={isSplit ? styles.beside : [styles.above, isTyping && styles.hidden]}
       contentContainerStyle={[
@@ -31,7 +30,7 @@ export function Panes({ pinned, isPinnedLast, children }: Props): ReactNode {
       ]}
     >
       {pinned}
-    </ScrollView>
+    </Page>
   ) : null;
 
   return (

@@ -5,7 +5,7 @@ import { Text } from './Text';
 
 interface Props {
   label: string;
-  tone?: 'primary' | 'text' | 'rich' | 'lean';
+  tone?: 'primary' | 'text' | 'rich' | 'lean' | 'caution';
 }
 
 export function Badge({ label, tone = 'primary' }: Props): ReactNode {
@@ -30,4 +30,5 @@ const useStyles = makeStyles((palette) => ({
   text: { backgroundColor: palette.inset },
   rich: { backgroundColor: palette.richFill },
   lean: { backgroundColor: palette.leanFill },
+  caution: { backgroundColor: palette.cautionFill },
 }));

@@ -1,9 +1,10 @@
 import { mapValues } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { type FlexStyle, StyleSheet, View, type ViewProps } from 'react-native';
 import { SPACE } from '../../context/theme';
 
-interface ColumnProps extends ViewProps {
+export interface ColumnProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof SPACE | 'none';
   /** Takes the room that its siblings leave. */
   fill?: boolean;

@@ -3,17 +3,20 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row } from './Flex';
 
 interface Props extends PropsWithChildren {
+  columns?: 2 | 3;
   /** Below this width for each, at normal text size, the children stand one under another. */
   minWidth?: number;
 }
 
-/** Two to a row where they fit. */
-export function Grid({ minWidth = 128, children }: Props): ReactNode {
+const CELLS = { 2: { width: '40%', minWidth: 128 }, 3: { width: '28%', minWidth: 104 } } as const;
+
+/** Two or three to a row where they fit. */
+export function Grid({ columns = 2, minWidth, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
   const cell = {
     flexGrow: 1,
-    width: '40%',
-    minWidth: Math.min(minWidth * fontScale, 256),
+    width: CELLS[columns].width,
+    minWidth: Math.min((minWidth ?? CELLS[columns].minWidth) * fontScale, 256),
   } as const;
   return (
     <Row wrap align="flex-start">

@@ -1,7 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { makeStyles, RADIUS, SPACE } from '../../context/theme';
-import { Column, Row } from './Flex';
+import { Row } from './Flex';
 import { Icon } from './Icon';
+import { Reveal } from './Reveal';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -14,26 +15,41 @@ const LOOKS = {
 interface Props extends PropsWithChildren {
   message: string;
   kind?: keyof typeof LOOKS;
+  /** A short line in the kind's own colour, for inside a card. */
+  isCompact?: boolean;
+  /**
+   * Whether it scrolls into view when it appears on an open page. Only a full caution does so
+   * unasked: the others follow steppers, which must not move under the finger.
+   */
+  reveals?: boolean;
 }
 
 /** A message in the page. Its children are the buttons that answer it. */
-export function Notice({ message, kind = 'info', children }: Props): ReactNode {
+export function Notice({ message, kind = 'info', isCompact, reveals, children }: Props): ReactNode {
   const styles = useStyles();
   const { icon, tone, role } = LOOKS[kind];
   useAnnouncement(role === 'alert' ? message : undefined);
   return (
-    <Column gap="sm" style={[styles.notice, styles[kind]]}>
+    <Reveal
+      onlyIfNew
+      when={reveals ?? (kind === 'caution' && !isCompact)}
+      gap="sm"
+      style={[styles.notice, styles[kind], isCompact && styles.compact]}
+    >
       <Row align="flex-start">
         <Icon name={icon} tone={tone} />
-        <Text role={role}>{message}</Text>
+        <Text role={role} variant={isCompact ? 'strong' : 'body'} tone={isCompact ? tone : 'text'}>
+          {message}
+        </Text>
       </Row>
       {children ? <Row wrap>{children}</Row> : null}
-    </Column>
+    </Reveal>
   );
 }
 
 const useStyles = makeStyles((palette) => ({
   notice: { padding: SPACE.md, borderRadius: RADIUS.md, borderWidth: 1 },
+  compact: { paddingHorizontal: 10, paddingVertical: SPACE.sm, borderWidth: 0 },
   info: { backgroundColor: palette.inset, borderColor: palette.line },
   caution: { backgroundColor: palette.cautionFill, borderColor: palette.cautionLine },
   lean: { backgroundColor: palette.leanFill, borderColor: palette.lean },

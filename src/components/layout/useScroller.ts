@@ -1,0 +1,48 @@
+import { type RefObject, useEffect, useMemo, useRef } from 'react';
+import type { ScrollView, View } from 'react-native';
+import { SPACE } from '../../context/theme';
+import type { Scroller } from '../ui/Reveal';
+
+interface Span {
+  top: number;
+  bottom: number;
+}
+
+function measure(view: Pick<View, 'measureInWindow'>): Promise<Span> {
+  return new Promise((resolve) => {
+    view.measureInWindow((_left, top, _width, height) => resolve({ top, bottom: top + height }));
+  });
+}
+
+/** The shortest scroll that shows a view, or its top if it is taller than the frame. */
+function distanceToShow(view: Span, frame: Span): number {
+  const toTop = view.top - frame.top - SPACE.xs;
+  if (view.top < frame.top) return toTop;
+  return view.bottom > frame.bottom ? Math.min(toTop, view.bottom - frame.bottom + SPACE.md) : 0;
+}
+
+export function useScroller(
+  scrollView: RefObject<ScrollView | null>,
+  contentView: RefObject<View | null>,
+): Scroller {
+  const hasOpened = useRef(false);
+  useEffect(() => {
+    hasOpened.current = true;
+    return () => void (hasOpened.current = false);
+  }, []);
+
+  return useMemo(() => {
+    async function show(view: View): Promise<void> {
+      const frameView = scrollView.current?.getNativeScrollRef();
+      if (!frameView || !contentView.current) return;
+      const [target, frame, content] = await Promise.all([
+        measure(view),
+        measure(frameView),
+        measure(contentView.current),
+      ]);
+      const distance = distanceToShow(target, frame);
+      if (distance !== 0) scrollView.current?.scrollTo({ y: frame.top - content.top + distance });
+    }
+    return { hasOpened: () => hasOpened.current, show: (view) => void show(view) };
+  }, [scrollView, contentView]);
+}
