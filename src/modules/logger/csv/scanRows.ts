@@ -1,0 +1,64 @@
+import { range } from 'es-toolkit';
+import Papa from 'papaparse';
+import { LoggerError } from '../loggerError';
+import type { Pace } from '../pace';
+import { rawText, type Table } from './table';
+
+interface Scan {
+  /** The row of the head after which to start. */
+  afterRow: number;
+  columns: number[];
+  /** Only `columns` are filled in, and the array is used again for the next row. */
+  onRow: (cells: string[]) => void;
+}
+
+const CHUNK_BYTES = 8192;
+
+/** Cuts out only the wanted cells: a run needs about five of a logger's dozens of columns. */
+function cellPicker(delimiter: string, columns: number[]): (line: string) => string[] {
+  const width = Math.max(...columns) + 1;
+  const isWanted = range(width).map((column) => columns.includes(column));
+  const cells = isWanted.map(() => '');
+  return (line) => {
+    for (let column = 0, start = 0; column < width; column++) {
+      const closingQuote = line[start] === '"' ? line.indexOf('"', start + 1) : -1;
+      let end = line.indexOf(delimiter, closingQuote < 0 ? start : closingQuote);
+      if (end < 0) end = line.length;
+      if (isWanted[column]) {
+        cells[column] =
+          closingQuote < 0 ? line.slice(start, end) : line.slice(start + 1, closingQuote);
+      }
+      start = end + 1;
+    }
+    return cells;
+  };
+}
+
+/** None if a quote is left open. */
+function countCells(line: string, delimiter: string): number {
+  const { data, errors } = Papa.parse<string[]>(line, { delimiter });
+  return errors.length > 0 ? 0 : (data[0]?.length ?? 0);
+}
+
+/** Walks the rows of figures a chunk at a time, and refuses a file that ends within a row. */
+export async function scanRows(table: Table, scan: Scan, pace: Pace): Promise<void> {
+  const { bytes, delimiter, newline } = table;
+  const pickCells = cellPicker(delimiter, scan.columns);
+  let lastLine = '';
+  let rest = '';
+
+  for (let at = table.rowEnds[scan.afterRow] ?? Infinity; at < bytes.length; at += CHUNK_BYTES) {
+    await pace(at / bytes.length);
+    const lines = (rest + rawText(bytes, at, CHUNK_BYTES)).split(newline);
+    rest = lines.pop() ?? '';
+    if (rest.length > CHUNK_BYTES) throw new LoggerError('damaged');
+    lines.forEach((line) => scan.onRow(pickCells(line)));
+    lastLine = lines.pop() ?? lastLine;
+  }
+
+  if (rest.trim() === '') return;
+  const cells = pickCells(rest);
+  const width = Math.max(cells.length, countCells(lastLine, delimiter));
+  if (countCells(rest, delimiter) < width) throw new LoggerError('cutOff');
+  scan.onRow(cells);
+}
