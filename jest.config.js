@@ -1,10 +1,14 @@
 const SEED = '<rootDir>/test/support/seed.js';
 
+/** The phone's adapters run with their real libraries, over stand-ins for the native modules. */
+const NATIVE_ADAPTERS = '<rootDir>/src/modules/device/live/native';
+
 /** Modules and utils run under plain Node, which also proves that they need no React Native. */
 const logic = {
   displayName: 'logic',
   testEnvironment: 'node',
   testMatch: ['<rootDir>/{src,test}/**/*.test.ts'],
+  testPathIgnorePatterns: [NATIVE_ADAPTERS],
   setupFiles: [SEED],
   // Strict as in a browser, where writing to a frozen record throws instead of doing nothing.
   transform: { '\\.[jt]s$': ['babel-jest', { plugins: ['@babel/plugin-transform-strict-mode'] }] },
@@ -13,6 +17,7 @@ const logic = {
 const UNCOMPILED = [
   '@?react-native',
   '@react-navigation',
+  '@dr.pogodin',
   '@gorhom',
   '@shopify',
   '@reduxjs',
@@ -31,7 +36,7 @@ const app = (platform) => ({
   haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  testMatch: ['<rootDir>/src/**/*.test.tsx', `${NATIVE_ADAPTERS}*.test.ts`],
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/react-native-skia/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/test/support/nativeSetup.js'],
   transform: { '\\.mjs$': 'babel-jest' },

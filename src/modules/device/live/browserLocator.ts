@@ -1,7 +1,7 @@
 import type { Locator } from '../locator';
-import { askForPosition } from './position';
+import { askSatellitesFirst } from './position';
 
 export const browserLocator: Locator = {
   locate: () =>
-    askForPosition((...request) => navigator.geolocation.getCurrentPosition(...request)),
+    askSatellitesFirst((...request) => navigator.geolocation.getCurrentPosition(...request)),
 };
