@@ -4,6 +4,7 @@ export interface TextFile {
   text: string;
 }
 
+/** Can be read until the next pick. */
 export interface PickedFile {
   name: string;
   /** Known before reading, so that an oversized file is refused at once. */

@@ -1,30 +1,57 @@
-import { CachesDirectoryPath, exists, mkdir, unlink, writeFile } from '@dr.pogodin/react-native-fs';
-import { errorCodes, isErrorWithCode, pick, saveDocuments } from '@react-native-documents/picker';
+import { readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+  saveDocuments,
+  type SaveDocumentsResponse,
+} from '@react-native-documents/picker';
 import Share, { type ShareOptions } from 'react-native-share';
 import type { Files, Outcome, PickedFile, TextFile } from '../files';
+import { discard, emptyCacheFolder } from './nativeCache';
 import { toPickedFiles } from './nativePickedFiles';
 
-/** One folder, emptied before each use, so that copies of the log do not pile up in the cache. */
-const OUTBOX = `${CachesDirectoryPath}/outbox`;
+/** The second of two quick taps finds the sheet open, which is no failure either. */
+const CANCELLED_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
 
-async function emptyOutbox(): Promise<void> {
-  if (await exists(OUTBOX)) await unlink(OUTBOX);
-}
+/** How the picker answers on Android when it cannot look up the name of the file that it saved. */
+const METADATA_ERROR = 'Could not read file metadata';
 
 /** The system's sheets take a file's address, not its text. */
-async function cachedUri({ name, text }: TextFile): Promise<string> {
-  await emptyOutbox();
-  await mkdir(OUTBOX);
-  await writeFile(`${OUTBOX}/${name}`, text, 'utf8');
-  return encodeURI(`file://${OUTBOX}/${name}`);
+async function writeInto(folder: string, { name, text }: TextFile): Promise<string> {
+  await writeFile(`${folder}/${name}`, text, 'utf8');
+  return `file://${encodeURI(folder)}/${encodeURIComponent(name)}`;
 }
 
 async function unlessCancelled<T>(picking: Promise<T>): Promise<T | null> {
   try {
     return await picking;
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+    if (isErrorWithCode(error) && CANCELLED_CODES.includes(error.code)) return null;
     throw error;
+  }
+}
+
+async function assertWritten({ uri, error }: SaveDocumentsResponse): Promise<void> {
+  if (!error) return;
+  if (!error.startsWith(METADATA_ERROR)) throw new Error(error);
+  // That error also replaces the one for a file into which nothing was written.
+  const contents = await readFile(uri, 'base64').catch(() => null);
+  if (contents === '') throw new Error('The saved file is empty');
+}
+
+async function openSaveSheet(file: TextFile): Promise<Outcome> {
+  const folder = await emptyCacheFolder('saving');
+  try {
+    const sourceUris = [await writeInto(folder, file)];
+    const saved = await unlessCancelled(
+      saveDocuments({ sourceUris, copy: true, fileName: file.name, mimeType: file.mimeType }),
+    );
+    if (!saved) return 'cancelled';
+    await assertWritten(saved[0]);
+    return 'saved';
+  } finally {
+    await discard(folder);
   }
 }
 
@@ -38,22 +65,29 @@ async function pickFiles({ multiple }: { multiple: boolean }): Promise<PickedFil
   return documents ? toPickedFiles(documents) : [];
 }
 
+let isSaving = false;
+
 export const nativeFiles: Files = {
   async save(file) {
-    const sourceUris = [await cachedUri(file)];
-    const saved = await unlessCancelled(
-      saveDocuments({ sourceUris, copy: true, fileName: file.name, mimeType: file.mimeType }),
-    );
-    await emptyOutbox();
-    if (saved?.[0].error) throw new Error(saved[0].error);
-    return saved ? 'saved' : 'cancelled';
+    // A second save would delete the file that the open sheet is about to copy.
+    if (isSaving) return 'cancelled';
+    isSaving = true;
+    try {
+      return await openSaveSheet(file);
+    } finally {
+      isSaving = false;
+    }
   },
 
   pick: async () => (await pickFiles({ multiple: false }))[0] ?? null,
 
   pickMany: () => pickFiles({ multiple: true }),
 
-  shareFile: async (file) => openShareSheet({ url: await cachedUri(file), type: file.mimeType }),
+  async shareFile(file) {
+    // The file stays until the next share: the other app may read it after the sheet has closed.
+    const url = await writeInto(await emptyCacheFolder('sharing'), file);
+    return openShareSheet({ url, type: file.mimeType });
+  },
 
   shareText: (message) => openShareSheet({ message }),
 };
