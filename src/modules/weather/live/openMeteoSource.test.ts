@@ -1,4 +1,5 @@
 import { loopbackServer } from '../../../../test/support/loopbackServer';
+import { wallClockIn } from '../../../utils/wallClock';
 import { createOpenMeteoSource } from './openMeteoSource';
 
 const NOW = new Date('2026-06-05T08:05:00Z');
@@ -66,6 +67,65 @@ it('fetches three days in one request, in UTC, without the hours that lack a val
     },
   ]);
 });
+
+// The service labels every hour by the one offset of its reply: no label is skipped or repeated.
+test.each([
+  {
+    change: 'go forward, asked the day before',
+    day: '2026-03-29',
+    offsetS: 3600,
+    firstHour: '2026-03-28T23:00:00Z',
+    clocks: ['00:00', '01:00', '03:00', '04:00', '05:00'],
+  },
+  {
+    change: 'go forward, asked afterwards',
+    day: '2026-03-29',
+    offsetS: 7200,
+    firstHour: '2026-03-28T22:00:00Z',
+    clocks: ['23:00', '00:00', '01:00', '03:00', '04:00'],
+  },
+  {
+    change: 'go back, asked the day before',
+    day: '2026-10-25',
+    offsetS: 7200,
+    firstHour: '2026-10-24T22:00:00Z',
+    clocks: ['00:00', '01:00', '02:00', '02:00', '03:00'],
+  },
+  {
+    change: 'go back, asked afterwards',
+    day: '2026-10-25',
+    offsetS: 3600,
+    firstHour: '2026-10-24T23:00:00Z',
+    clocks: ['01:00', '02:00', '02:00', '03:00', '04:00'],
+  },
+])(
+  'keeps each hour with its air when the clocks $change',
+  async ({ day, offsetS, firstHour, clocks }) => {
+    const temperatures = [12, 11, 10, 9, 8];
+    const hourly = {
+      time: temperatures.map((_, hour) => `${day}T0${hour}:00`),
+      temperature_2m: temperatures,
+      relative_humidity_2m: temperatures.map(() => 80),
+      surface_pressure: temperatures.map(() => 1002),
+    };
+    server.reply = () => ({
+      body: {
+        elevation: 130,
+        timezone: 'Europe/Rome',
+        utc_offset_seconds: offsetS,
+        hourly_units: UNITS,
+        hourly,
+      },
+    });
+
+    const { hours, timeZone, utcOffsetS } = await source().fetchForecast(45.4, 10.5, signal);
+    expect(hours.map(({ time, tempC }) => [Date.parse(time), tempC])).toEqual(
+      temperatures.map((tempC, hour) => [Date.parse(firstHour) + hour * 3_600_000, tempC]),
+    );
+    const clockAt = wallClockIn(timeZone, utcOffsetS);
+    expect(hours.map(({ time }) => clockAt(Date.parse(time)).time)).toEqual(clocks);
+  },
+);
 
 test.each([
   ['an error', { status: 400, body: { error: true, reason: 'Latitude' } }, 'refused'],

@@ -17,7 +17,7 @@ const unitsSchema = z.object({
   surface_pressure: z.literal('hPa'),
 });
 
-/** The service's times are local, and carry no offset. */
+/** Every time in a reply is at its one `utc_offset_seconds`, even past a change of the clocks. */
 const localTimeSchema = z
   .string()
   .transform((time) => Date.parse(`${time}Z`))
