@@ -1,6 +1,6 @@
 /* global jest */
 import { NativeModules, Platform } from 'react-native';
-import { CACHE, contentsOf, disk } from './disk';
+import { CACHE, disk } from './disk';
 
 const isIos = Platform.OS === 'ios';
 

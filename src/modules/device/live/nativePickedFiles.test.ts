@@ -35,14 +35,14 @@ it('keeps several files apart and in order, even under one name', async () => {
   expect(await Promise.all(files.map((file) => file.readText()))).toEqual(['heat', 'final']);
 });
 
-test.each([0, 1, 131_071, 131_072, 131_073, 1_000_000])(
+test.each([0, 1, 65_535, 65_536, 65_537, 1_000_000])(
   'reads %i bytes of any value exactly, in small pieces',
   async (length) => {
     const bytes = Uint8Array.from({ length }, (_, index) => index % 257);
     const file = await pickOne('session.zip', bytes);
     expect(file.sizeBytes).toBe(length);
     expect(Buffer.compare(await file.readBytes(), bytes)).toBe(0);
-    expect(fileSystem.read.mock.calls.length).toBeGreaterThanOrEqual(length / 131_072);
+    expect(fileSystem.read.mock.calls.length).toBeGreaterThanOrEqual(length / 65_536);
   },
 );
 

@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import type { PickedFile } from '../files';
 import { discard, emptyCacheFolder } from './nativeCache';
 
-const CHUNK_BYTES = 128 * 1024;
+const CHUNK_BYTES = 64 * 1024;
 
 /** How the picker answers for an empty file on Android. */
 const EMPTY_FILE_ERROR = 'No data was copied';
