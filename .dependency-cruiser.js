@@ -8,8 +8,43 @@ const oneWay = LAYERS.map((layer, index) => ({
   to: { path: `^src/(${[...LAYERS.slice(index + 1), 'App'].join('|')})` },
 }));
 
+/** Each may import only those before it, types included. */
+const MODULES = [
+  'device',
+  'weather',
+  'jetting',
+  'logger',
+  'i18n',
+  'circuits',
+  'logbook',
+  'preferences',
+  'pit',
+  'history',
+  'wording',
+  'forms',
+  'formats',
+  'store',
+  'backup',
+];
+
+const modulesOneWay = MODULES.map((folder, index) => ({
+  name: `${folder}-imports-earlier-modules`,
+  from: { path: `^src/modules/${folder}/`, pathNot: TESTS },
+  to: {
+    path: '^src/modules/',
+    pathNot: `^src/modules/(${MODULES.slice(0, index + 1).join('|')})/`,
+  },
+}));
+
 const rules = [
   ...oneWay,
+  ...modulesOneWay,
+  {
+    name: 'every-module-has-its-place',
+    comment: 'Add a new folder to MODULES.',
+    from: {},
+    to: { path: '^src/modules/[^/]+/', pathNot: `^src/modules/(${MODULES.join('|')})/` },
+  },
   {
     name: 'screens-stand-alone',
     comment: 'What two screens share belongs in components.',

@@ -5,18 +5,28 @@ import type { BoxedPart } from '../modules/jetting/parts';
 /** Routes carry ids, never records, so that every screen survives a reload in a browser. */
 export type Routes = {
   Simulation: undefined;
-  /** Edits a setup, or starts a new one from a recommendation, from a run, or from nothing. */
+  /** Edits a setup, or starts one from a recommendation, from a run, for an engine, or from nothing. */
   Setup:
-    { setupId?: string; engineBrand?: string; engineModel?: string; noteId?: string } | undefined;
-  Adapt: { baseId?: string; forecastHour?: string } | undefined;
-  Tune: { setupId: string; noteId?: string };
+    | { setupId?: string; brand?: string; model?: string; runId?: string; engineId?: string }
+    | undefined;
+  /** For the current engine. A forecast hour is a what-if. */
+  Adapt: { forecastHour?: string } | undefined;
+  /** A setup, or a run to fix. */
+  Tune: { setupId?: string; runId?: string };
   Notes: { setupId: string };
-  Note: { setupId: string; noteId?: string };
+  /** Edits a run, adds a note to a setup, or with neither logs a run of the current engine. */
+  Run: { runId?: string; setupId?: string } | undefined;
+  Logbook: { engineId?: string; trackId?: string } | undefined;
+  Import: undefined;
+  Engines: undefined;
+  Engine: { engineId: string };
+  Tracks: undefined;
+  Track: { trackId?: string } | undefined;
   Recommendations: undefined;
   DayPlan: undefined;
   Preferences: undefined;
   Parts: { part?: BoxedPart } | undefined;
-  Needle: undefined;
+  Needle: { needleId?: string } | undefined;
   Backup: undefined;
   About: undefined;
 };
@@ -25,14 +35,20 @@ export const PATHS: PathConfigMap<Routes> = {
   Simulation: '',
   Setup: 'setup/:setupId?',
   Adapt: 'adapt',
-  Tune: 'tune/:setupId',
+  Tune: 'tune/:setupId?',
   Notes: 'notes/:setupId',
-  Note: 'note/:setupId/:noteId?',
+  Run: 'run/:runId?',
+  Logbook: 'logbook',
+  Import: 'import',
+  Engines: 'engines',
+  Engine: 'engine/:engineId',
+  Tracks: 'tracks',
+  Track: 'track/:trackId?',
   Recommendations: 'recommendations',
   DayPlan: 'day-plan',
   Preferences: 'preferences',
   Parts: 'parts',
-  Needle: 'needle',
+  Needle: 'needle/:needleId?',
   Backup: 'backup',
   About: 'about',
 };

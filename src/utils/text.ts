@@ -7,7 +7,7 @@ export function shorten(text: string, maxLength: number): string {
     .trimEnd()}…`;
 }
 
-function withoutCaseOrAccents(text: string): string {
+export function withoutCaseOrAccents(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -26,4 +26,18 @@ export function matcherFor(query: string): (text: string) => boolean {
 /** The parts that are there, with a dot between them. */
 export function dotted(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
+}
+
+/** `name`, or `name (2)` and so on while that is taken, cut to leave room for the number. */
+export function freeName(
+  name: string,
+  maxLength: number,
+  isTaken: (name: string) => boolean,
+  suffix = '',
+): string {
+  for (let count = 1; ; count++) {
+    const ending = count === 1 ? suffix : `${suffix} (${count})`;
+    const candidate = shorten(name, maxLength - ending.length) + ending;
+    if (!isTaken(candidate)) return candidate;
+  }
 }

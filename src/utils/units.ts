@@ -1,6 +1,9 @@
 export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
 
+export const AIR_UNITS = ['density', 'rad', 'densityAltitude'] as const;
+export const PRESSURE_UNITS = ['hPa', 'inHg', 'mmHg'] as const;
+
 export interface Unit {
   symbol: string;
   /** The most decimals worth showing. */

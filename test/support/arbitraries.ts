@@ -10,8 +10,7 @@ import {
   MAIN_JETS,
   SLIDES,
 } from '../../src/modules/jetting/parts';
-import { createWeather } from '../../src/modules/weather/weather';
-import { aTrack, OWN_NEEDLE } from './builders';
+import { anAir, aTrack, OWN_NEEDLE } from './builders';
 
 /** Evenly spread over the range, in steps of 0.001. */
 export function anyBetween(min: number, max: number) {
@@ -79,20 +78,23 @@ export const anyName = fc
 
 export const anyDraft = fc.record({
   name: anyName,
-  engineBrand: fc.constantFrom('TM', 'Pavesi'),
-  engineModel: fc.constantFrom('KZ10C', 'K9'),
+  engine: fc.record({
+    brand: fc.constantFrom('TM', 'Pavesi'),
+    model: fc.constantFrom('KZ10C', 'K9'),
+  }),
   fuel: anyFuel,
   carb: fc.oneof(
     anyCarb,
     anyCarb.map((carb) => withNeedle(carb, OWN_NEEDLE)),
   ),
-  weather: anyConditions.map((conditions) => createWeather(conditions)),
+  air: anyConditions.map(anAir),
+  lapTimeS: fc.option(anyBetween(30, 90)),
+  maxSpeedKmh: fc.option(anyBetween(80, 170)),
   track: fc.option(
     fc
       .record({
         name: anyName,
         lengthM: anyBetween(200, 3000),
-        maxSpeedKmh: fc.option(anyBetween(80, 170)),
       })
       .map(aTrack),
   ),

@@ -5,76 +5,93 @@ import {
   STANDARD_FUEL,
 } from '../../src/modules/jetting/carb';
 import { COMMONLY_SOLD_MAIN_JETS } from '../../src/modules/jetting/parts';
-import type { NoteDraft } from '../../src/modules/logbook/note';
+import { modelName } from '../../src/modules/logbook/engine';
+import { BLANK_RUN, type RunDraft } from '../../src/modules/logbook/run';
+import { addRun } from '../../src/modules/logbook/runEdits';
+import { selectEngines } from '../../src/modules/logbook/selectors';
 import type { Setup, SetupDraft } from '../../src/modules/logbook/setup';
-import { saveSetup } from '../../src/modules/logbook/thunks';
-import type { Track } from '../../src/modules/logbook/track';
+import { saveSetup } from '../../src/modules/logbook/setupEdits';
+import type { TrackDraft } from '../../src/modules/logbook/track';
 import { createStore } from '../../src/modules/store/store';
-import { type Conditions, createWeather } from '../../src/modules/weather/weather';
+import type { Conditions } from '../../src/modules/weather/air';
+import { airOfConditions, type AirOrigin } from '../../src/modules/weather/airValue';
 
-/** The baseline day: 20 °C, 50 %, 1013 hPa. */
-export function aWeather(conditions: Partial<Conditions> = {}) {
-  return createWeather({
-    tempC: 20,
-    humidityPct: 50,
-    pressureHpa: 1013,
-    altitudeM: 0,
-    ...conditions,
-  });
+/** The baseline day, typed in: 20 °C, 50 %, 1013 hPa, at sea level. */
+export function anAir({
+  tempC = 20,
+  humidityPct = 50,
+  pressureHpa = 1013,
+  altitudeM = 0,
+  ...origin
+}: Partial<Conditions & AirOrigin & { altitudeM: number }> = {}) {
+  const place = { coordinates: null, altitudeM };
+  return airOfConditions({ tempC, humidityPct, pressureHpa }, { place, ...origin });
 }
 
-export function aJetting(carb: Partial<Carb> = {}, airDensity = aWeather().airDensity): Jetting {
+export function aJetting(carb: Partial<Carb> = {}, airDensity = anAir().density): Jetting {
   return { carb: { ...STANDARD_CARB, ...carb }, fuel: STANDARD_FUEL, airDensity };
 }
 
-export function aTrack(track: Partial<Track> = {}): Track {
+export function aTrack(track: Partial<TrackDraft> = {}): TrackDraft {
   return {
     name: 'South Garda',
     lengthM: 1200,
-    lapTimeS: null,
-    maxSpeedKmh: null,
-    lat: 45.4255,
-    lon: 10.506,
+    coordinates: { lat: 45.4255, lon: 10.506 },
     altitudeM: 130,
     ...track,
   };
 }
 
-export function aDraft({
-  carb,
-  ...draft
-}: Partial<Omit<SetupDraft, 'carb'>> & { carb?: Partial<Carb> } = {}): SetupDraft {
+type DraftFields = Partial<Omit<SetupDraft, 'carb'>> & { carb?: Partial<Carb> };
+
+export function aDraft({ carb, ...draft }: DraftFields = {}): SetupDraft {
   return {
     name: 'Baseline',
-    engineBrand: 'TM',
-    engineModel: 'KZ10C',
+    engine: { brand: 'TM', model: 'KZ10C' },
     fuel: STANDARD_FUEL,
     carb: { ...STANDARD_CARB, ...carb },
-    weather: aWeather(),
+    air: anAir(),
     track: null,
+    lapTimeS: null,
+    maxSpeedKmh: null,
     ...draft,
   };
 }
 
-export function aNote(setup: Setup, note: Partial<NoteDraft> = {}): NoteDraft {
-  const { engineBrand, engineModel, carb, fuel, airDensity } = setup;
+/** Saves a setup. Setups whose engines have one name share that engine. */
+export const addSetup =
+  (fields: DraftFields = {}) =>
+  (dispatch, getState) => {
+    const draft = aDraft(fields);
+    const name = draft.engine.name ?? modelName(draft.engine);
+    const engine = selectEngines(getState()).find((each) => each.name === name);
+    return dispatch(saveSetup({ ...draft, engine: engine ?? draft.engine }));
+  };
+
+/** A run with the setup's engine, track, parts, fuel and air. */
+export function aRun(
+  { id, engineId, trackId, carb, fuel, air }: Setup,
+  run: Partial<Omit<RunDraft, 'carb'>> & { carb?: Partial<Carb> } = {},
+): RunDraft {
   return {
-    setupId: setup.id,
+    ...BLANK_RUN,
+    setupId: id,
+    engineId,
+    trackId,
+    fuel,
+    air,
+    ranAt: '2026-06-05T08:00:00.000Z',
     text: 'Clean all the way up',
-    session: '',
-    rating: null,
-    run: { engineBrand, engineModel, carb, fuel, airDensity, conditions: null, trackName: null },
-    feel: { idle: null, needle: null, main: null },
-    plug: null,
-    piston: null,
-    surface: null,
-    bestLapS: null,
-    peakExhaustC: null,
-    peakWaterC: null,
-    peakRpm: null,
-    ...note,
+    ...run,
+    carb: { ...carb, ...run.carb },
   };
 }
+
+/** Adds such a run to the setup with this id. */
+export const addRunOn =
+  (setupId: string, run: Parameters<typeof aRun>[1] = {}) =>
+  (dispatch, getState) =>
+    dispatch(addRun(aRun(getState().logbook.setups[setupId], run)));
 
 /** A clock that moves a second with each reading, and ids that count up. */
 export function clockAndIds(start = '2026-06-05T08:00:00Z', idPrefix = 'id') {
@@ -106,9 +123,14 @@ export const CLUB_BOX = {
 };
 
 /** A log of these setups, with the ids `id-1`, `id-2`, …, after any further actions. */
-export function aLog(drafts: Parameters<typeof aDraft>[0][], ...actions) {
-  const store = createStore(clockAndIds());
-  for (const action of [...drafts.map((draft) => saveSetup(aDraft(draft))), ...actions])
-    store.dispatch(action);
+export function aLog(drafts: DraftFields[], ...actions) {
+  const { now, newId } = clockAndIds(undefined, 'other');
+  const setupIds = [];
+  const store = createStore({ now, newId: () => setupIds.pop() ?? newId() });
+  drafts.forEach((draft, index) => {
+    setupIds.push(`id-${index + 1}`);
+    store.dispatch(addSetup(draft));
+  });
+  for (const action of actions) store.dispatch(action);
   return store.getState();
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
-import { describeNeedle } from '../../modules/i18n/describeJetting';
+import { describeNeedle } from '../../modules/wording/describeJetting';
 import { type Carb, needleOf, STANDARD_FUEL } from '../../modules/jetting/carb';
 import { type Choice, choicesFor, type ComparedPart } from '../../modules/jetting/choices';
 import { caveatOf } from '../../modules/jetting/differences';

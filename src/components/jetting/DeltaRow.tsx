@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS } from '../../context/theme';
-import { NO_VALUE } from '../../modules/i18n/describeJetting';
+import { NO_VALUE } from '../../modules/wording/describeJetting';
 import { type Delta, DELTA_THROTTLES_PCT, mixtureOf } from '../../modules/jetting/deltas';
 import { roundTo } from '../../utils/numbers';
 import { Caption, Row, Text } from '../ui';

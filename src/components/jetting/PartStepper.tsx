@@ -1,6 +1,6 @@
 import { memo, type ReactNode, useMemo } from 'react';
 import { useLocale } from '../../context/locale';
-import { describeValue } from '../../modules/i18n/describeJetting';
+import { describeValue } from '../../modules/wording/describeJetting';
 import { nearestMainJet } from '../../modules/jetting/adapt';
 import { STANDARD_CARB } from '../../modules/jetting/carb';
 import type { Size } from '../../modules/jetting/parts';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/locale';
-import { describeHandwork, describeValue } from '../../modules/i18n/describeJetting';
+import { describeHandwork, describeValue } from '../../modules/wording/describeJetting';
 import type { Carb } from '../../modules/jetting/carb';
 import { type CarbSetting, caveatOf } from '../../modules/jetting/differences';
 import { dotted } from '../../utils/text';

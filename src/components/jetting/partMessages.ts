@@ -1,4 +1,4 @@
-import { describeNeedle } from '../../modules/i18n/describeJetting';
+import { describeNeedle } from '../../modules/wording/describeJetting';
 import type { Locale } from '../../modules/i18n/locale';
 import { type CarbDraft, fitsAtomiser, needleOf } from '../../modules/jetting/carb';
 import {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/locale';
-import { describeCarb } from '../../modules/i18n/describeJetting';
-import { describeDensityChange } from '../../modules/i18n/describeWeather';
+import { describeCarb } from '../../modules/wording/describeJetting';
+import { describeDensityChange } from '../../modules/wording/describeWeather';
 import type { Note } from '../../modules/logbook/note';
 import { changePct } from '../../utils/numbers';
 import { dotted } from '../../utils/text';

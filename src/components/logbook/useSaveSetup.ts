@@ -1,7 +1,7 @@
 import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
-import { describeChanges } from '../../modules/i18n/describeJetting';
+import { describeChanges } from '../../modules/wording/describeJetting';
 import type { Jetting } from '../../modules/jetting/carb';
 import { changedFactors } from '../../modules/jetting/differences';
 import { copyName } from '../../modules/logbook/names';

@@ -6,7 +6,7 @@ import {
   uneditedWeather,
   type WeatherForm,
 } from '../../modules/forms/weatherForm';
-import { describeHeight, describeOrigin } from '../../modules/i18n/describeWeather';
+import { describeHeight, describeOrigin } from '../../modules/wording/describeWeather';
 import { dotted } from '../../utils/text';
 import { Caption, Column } from '../ui';
 import { OpenMeteoCredit } from './OpenMeteoCredit';

@@ -1,6 +1,6 @@
 import { dotted } from '../../utils/text';
-import { describeValue } from '../i18n/describeJetting';
-import { describeAir } from '../i18n/describeWeather';
+import { describeValue } from '../wording/describeJetting';
+import { describeAir } from '../wording/describeWeather';
 import type { Locale } from '../i18n/locale';
 import { CARB_SETTINGS } from '../jetting/differences';
 import type { SetupRecords } from '../logbook/logbook';

@@ -1,56 +1,55 @@
-import { maxBy } from 'es-toolkit';
-import type { Note } from './note';
-import type { OwnNeedle } from './ownNeedle';
-import type { Setup, WeatherRecord } from './setup';
-import type { TrackRecord } from './track';
+import { mapValues } from 'es-toolkit';
+import type { z } from 'zod';
+import { keysOf } from '../../utils/keysOf';
+import type { Thunk } from '../../utils/thunk';
+import { engineSchema, renewalSchema } from './engine';
+import { fitmentSchema } from './fitment';
+import { ownNeedleSchema } from './ownNeedle';
+import { runSchema } from './run';
+import { setupSchema } from './setup';
+import { trackSchema } from './track';
+
+/** The one list of tables. State, storage and backups all follow it. */
+export const TABLE_SCHEMAS = {
+  engines: engineSchema,
+  tracks: trackSchema,
+  needles: ownNeedleSchema,
+  setups: setupSchema,
+  runs: runSchema,
+  renewals: renewalSchema,
+  fitments: fitmentSchema,
+};
+export type TableName = keyof typeof TABLE_SCHEMAS;
+export const TABLE_NAMES = keysOf(TABLE_SCHEMAS);
+
+export type RecordOf<Name extends TableName> = z.infer<(typeof TABLE_SCHEMAS)[Name]>;
 
 /** Records by their id. */
 export type Table<T> = Record<string, T>;
 
-export interface Logbook {
-  setups: Table<Setup>;
-  weather: Table<WeatherRecord>;
-  tracks: Table<TrackRecord>;
-  notes: Table<Note>;
-  needles: Table<OwnNeedle>;
-  /** One id, so that two references cannot exist. `null` only while there is no setup. */
-  referenceId: string | null;
+export type Tables = { [Name in TableName]: Table<RecordOf<Name>> };
+
+export interface Logbook extends Tables {
+  /** Its reference is the log's, so two references cannot exist. `null` only with no setup. */
+  currentEngineId: string | null;
 }
 
 export const EMPTY_LOGBOOK: Logbook = {
-  setups: {},
-  weather: {},
-  tracks: {},
-  notes: {},
-  needles: {},
-  referenceId: null,
+  ...mapValues(TABLE_SCHEMAS, () => ({})),
+  currentEngineId: null,
 };
 
-/** A setup with the records that it owns. */
-export interface SetupRecords {
-  setup: Setup;
-  weather: WeatherRecord | null;
-  track: TrackRecord | null;
+export interface LogState {
+  logbook: Logbook;
 }
 
-export function recordsOf({ weather, tracks }: Logbook, setup: Setup): SetupRecords {
-  return {
-    setup,
-    weather: weather[setup.weatherId] ?? null,
-    track: setup.trackId === null ? null : (tracks[setup.trackId] ?? null),
-  };
+export type LogThunk<Result = void> = Thunk<LogState, Result>;
+
+/** An id may come from a browser's address bar, so only the table's own keys count. */
+export function recordIn<T>(table: Table<T>, id: string | null | undefined): T | undefined {
+  return id != null && Object.hasOwn(table, id) ? table[id] : undefined;
 }
 
-/** The setup that takes over when the reference is gone: the most recently updated. */
-export function successorAmong(setups: readonly Setup[]): Setup | undefined {
-  return maxBy(setups, (setup) => Date.parse(setup.updatedAt));
-}
-
-/** `referenceId` if that setup exists, else its successor's. */
-export function validReferenceId({
-  setups,
-  referenceId,
-}: Pick<Logbook, 'setups' | 'referenceId'>): string | null {
-  if (referenceId !== null && referenceId in setups) return referenceId;
-  return successorAmong(Object.values(setups))?.id ?? null;
+export function referenceIdOf({ engines, currentEngineId }: Logbook): string | null {
+  return recordIn(engines, currentEngineId)?.referenceId ?? null;
 }

@@ -1,7 +1,7 @@
-import { shorten } from '../../utils/text';
+import { freeName } from '../../utils/text';
 import type { Locale } from '../i18n/locale';
 import { TRANSLATIONS } from '../i18n/translations';
-import { MAX_NAME_LENGTH } from './setup';
+import { MAX_NAME_LENGTH } from './record';
 
 function inAnyLanguage(word: 'adapted' | 'copy'): string {
   return Object.values(TRANSLATIONS)
@@ -16,11 +16,7 @@ const GENERATED_SUFFIX = new RegExp(
 
 function withSuffix(name: string, suffix: string, takenNames: readonly string[]): string {
   const base = name.replace(GENERATED_SUFFIX, '');
-  for (let count = 1; ; count++) {
-    const ending = count === 1 ? ` ${suffix}` : ` ${suffix} (${count})`;
-    const candidate = shorten(base, MAX_NAME_LENGTH - ending.length) + ending;
-    if (!takenNames.includes(candidate)) return candidate;
-  }
+  return freeName(base, MAX_NAME_LENGTH, (each) => takenNames.includes(each), ` ${suffix}`);
 }
 
 export function adaptedName(

@@ -1,9 +1,6 @@
 import type { z } from 'zod';
-import { idSchema, timestampSchema } from '../../utils/schema';
-import { needleSchema } from '../jetting/needle';
+import { needleFields } from '../jetting/needle';
+import { versionedSchema } from './record';
 
-export const ownNeedleSchema = needleSchema.safeExtend({
-  id: idSchema,
-  updatedAt: timestampSchema,
-});
+export const ownNeedleSchema = versionedSchema.extend(needleFields);
 export type OwnNeedle = z.infer<typeof ownNeedleSchema>;

@@ -1,108 +1,85 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy, sortBy } from 'es-toolkit';
-import { matcherFor } from '../../utils/text';
-import { type Logbook, recordsOf, type Table } from './logbook';
-import type { Note } from './note';
-import { engineName, type Setup, type SetupDraft, type WeatherRecord } from './setup';
-import type { TrackRecord } from './track';
+import { orderBy, sortBy } from 'es-toolkit';
+import { withoutCaseOrAccents } from '../../utils/text';
+import { type Fuel, STANDARD_FUEL } from '../jetting/carb';
+import { type Engine, type EngineModel, modelKey } from './engine';
+import { type LogState, recordIn, referenceIdOf, type Table } from './logbook';
+import type { Setup, SetupDraft } from './setup';
+import type { Track } from './track';
 
-interface State {
-  logbook: Logbook;
+type Id = string | null | undefined;
+
+function byName<T extends { name: string }>(table: Table<T>): T[] {
+  return sortBy(Object.values(table), [({ name }) => withoutCaseOrAccents(name)]);
 }
 
-const NO_NOTES: readonly Note[] = [];
-
-/** An id may come from a browser's address bar, so only the table's own keys count. */
-function recordIn<T>(table: Table<T>, id: string | null | undefined): T | undefined {
-  return id != null && Object.hasOwn(table, id) ? table[id] : undefined;
+export function selectEngine({ logbook }: LogState, id: Id): Engine | undefined {
+  return recordIn(logbook.engines, id);
 }
 
-export function selectSetup({ logbook }: State, id: string | null | undefined): Setup | undefined {
+export function selectCurrentEngine(state: LogState): Engine | undefined {
+  return selectEngine(state, state.logbook.currentEngineId);
+}
+
+export const selectEngines = createSelector([(state: LogState) => state.logbook.engines], byName);
+
+export function selectEnginesOfModel(state: LogState, model: EngineModel): Engine[] {
+  return selectEngines(state).filter((engine) => modelKey(engine) === modelKey(model));
+}
+
+export function selectTrack({ logbook }: LogState, id: Id): Track | undefined {
+  return recordIn(logbook.tracks, id);
+}
+
+export const selectTracks = createSelector([(state: LogState) => state.logbook.tracks], byName);
+
+export const selectOwnNeedles = createSelector(
+  [(state: LogState) => state.logbook.needles],
+  byName,
+);
+
+export function selectSetup({ logbook }: LogState, id: Id): Setup | undefined {
   return recordIn(logbook.setups, id);
 }
 
-export function selectReference(state: State): Setup | undefined {
-  return selectSetup(state, state.logbook.referenceId);
+export function selectReferenceId({ logbook }: LogState): string | null {
+  return referenceIdOf(logbook);
 }
 
-export function selectWeatherOf({ logbook }: State, setup: Setup): WeatherRecord | null {
-  return recordsOf(logbook, setup).weather;
+/** The log's reference, which is the current engine's. */
+export function selectReference(state: LogState): Setup | undefined {
+  return selectSetup(state, selectReferenceId(state));
 }
 
-export function selectTrackOf({ logbook }: State, setup: Setup): TrackRecord | null {
-  return recordsOf(logbook, setup).track;
+export function selectReferenceOf(state: LogState, engineId: Id): Setup | undefined {
+  return selectSetup(state, selectEngine(state, engineId)?.referenceId);
 }
 
-/** The setup as an editor starts from it. A new object on every call. */
-export function selectDraftOf({ logbook }: State, setup: Setup): SetupDraft {
-  const { name, engineBrand, engineModel, fuel, carb, airDensity } = setup;
-  const { weather, track } = recordsOf(logbook, setup);
-  return { name, engineBrand, engineModel, fuel, carb, weather: weather ?? { airDensity }, track };
+/** The fuel that the engine's answers and new runs use. */
+export function selectFuelOf(state: LogState, engineId: Id): Fuel {
+  return (
+    selectEngine(state, engineId)?.fuel ?? selectReferenceOf(state, engineId)?.fuel ?? STANDARD_FUEL
+  );
 }
 
 /** The reference first, then the newest. */
 export const selectSetups = createSelector(
-  [(state: State) => state.logbook.setups, (state: State) => state.logbook.referenceId],
+  [(state: LogState) => state.logbook.setups, selectReferenceId],
   (setups, referenceId) =>
-    sortBy(Object.values(setups), [
-      ({ id, createdAt }) => (id === referenceId ? '\uffff' : createdAt),
-    ]).reverse(),
+    orderBy(Object.values(setups), [({ id }) => id === referenceId, 'createdAt'], ['desc']),
 );
 
 export const selectVisibleSetups = createSelector([selectSetups], (setups) =>
   setups.filter((setup) => setup.visible),
 );
 
-export function selectNote({ logbook }: State, id: string | undefined): Note | undefined {
-  return recordIn(logbook.notes, id);
+export function selectSetupNames({ logbook }: LogState): string[] {
+  return Object.values(logbook.setups).map((setup) => setup.name);
 }
 
-const selectNotesBySetup = createSelector([(state: State) => state.logbook.notes], (notes) => {
-  const bySetup = groupBy(Object.values(notes), (note) => note.setupId);
-  Object.values(bySetup).forEach((group) =>
-    group.sort((a, b) => (a.createdAt > b.createdAt ? -1 : 1)),
-  );
-  return bySetup;
-});
-
-/** A setup's notes, the newest first. */
-export function selectNotesOf(state: State, setupId: string): readonly Note[] {
-  return selectNotesBySetup(state)[setupId] ?? NO_NOTES;
+/** The setup as an editor starts from it. A new object on every call. */
+export function selectDraftOf(state: LogState, setup: Setup): SetupDraft {
+  const { name, fuel, carb, air, lapTimeS, maxSpeedKmh } = setup;
+  const track = selectTrack(state, setup.trackId) ?? null;
+  return { name, engine: { id: setup.engineId }, fuel, carb, air, track, lapTimeS, maxSpeedKmh };
 }
-
-/** The latest record of each track that has been used, by name. */
-export const selectKnownTracks = createSelector(
-  [(state: State) => state.logbook.tracks],
-  (tracks) => {
-    const oldestFirst = sortBy(Object.values(tracks), ['updatedAt']);
-    const latest = new Map(oldestFirst.map((track) => [track.name.toLowerCase(), track]));
-    return sortBy([...latest.values()], [(track) => track.name.toLowerCase()]);
-  },
-);
-
-export const selectOwnNeedles = createSelector(
-  [(state: State) => state.logbook.needles],
-  (needles) => sortBy(Object.values(needles), ['name']),
-);
-
-/** Those in the box, and those that live on in a setup. */
-export const selectOwnNeedlesEverywhere = createSelector(
-  [selectOwnNeedles, selectSetups],
-  (inBox, setups) => [...inBox, ...setups.flatMap(({ carb }) => carb.ownNeedle ?? [])],
-);
-
-export function selectSetupNames(state: State): string[] {
-  return selectSetups(state).map((setup) => setup.name);
-}
-
-/** The setups whose name, engine or track holds every word of the query. */
-export const selectSetupsMatching = createSelector(
-  [selectSetups, (state: State) => state.logbook.tracks, (_state: State, query: string) => query],
-  (setups, tracks, query) => {
-    if (query.trim() === '') return setups;
-    const matches = matcherFor(query);
-    return setups.filter((setup) =>
-      matches(`${setup.name} ${engineName(setup)} ${tracks[setup.id]?.name ?? ''}`),
-    );
-  },
-);

@@ -1,21 +1,24 @@
 import { z } from 'zod';
-import { idSchema, timestampSchema } from '../../utils/schema';
-import { conditionsSchema, coordinatesSchema } from '../weather/weather';
+import { withoutCaseOrAccents } from '../../utils/text';
+import { placeSchema } from '../weather/place';
+import { type FieldsOf, versionedSchema } from './record';
 
 export const MAX_TRACK_NAME_LENGTH = 60;
 
 export const lapTimeSchema = z.number().min(10).max(600);
+export const speedSchema = z.number().min(10).max(300);
 
-export const trackSchema = z.object({
+/** A track is also a `Place`. */
+export const trackSchema = versionedSchema.extend({
   name: z.string().min(1).max(MAX_TRACK_NAME_LENGTH),
-  lengthM: z.number().min(200).max(3000),
-  lapTimeS: lapTimeSchema.nullable(),
-  maxSpeedKmh: z.number().min(10).max(300).nullable(),
-  lat: coordinatesSchema.shape.lat.nullable(),
-  lon: coordinatesSchema.shape.lon.nullable(),
-  altitudeM: conditionsSchema.shape.altitudeM.nullable(),
+  lengthM: z.number().min(200).max(3000).nullable(),
+  ...placeSchema.shape,
 });
 export type Track = z.infer<typeof trackSchema>;
 
-export const trackRecordSchema = trackSchema.extend({ id: idSchema, updatedAt: timestampSchema });
-export type TrackRecord = z.infer<typeof trackRecordSchema>;
+/** A track as a form holds it. It has an id where it was picked from the log. */
+export type TrackDraft = FieldsOf<Track> & { id?: string };
+
+export function isSameTrackName(a: string, b: string): boolean {
+  return withoutCaseOrAccents(a.trim()) === withoutCaseOrAccents(b.trim());
+}

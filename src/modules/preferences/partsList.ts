@@ -1,24 +1,20 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../utils/schema';
-import { CATALOGUE } from '../jetting/parts';
+import { DEFAULT_BOX } from '../jetting/parts';
 
-/**
- * The parts that the user owns. It is a record apart from the other preferences, so that choosing
- * a language on a new device does not make the default list newer than the one in a backup.
- */
+/** The jet box: the parts that pickers offer and answers use. */
 export const partsListSchema = z.object({
   /** Main and idle jets share the list, since their sizes do not overlap. */
   enabledJets: z.array(z.number().int()),
   enabledNeedles: z.array(z.string()),
   enabledAtomisers: z.array(z.string()),
-  /** `null` until the user changes it. */
-  updatedAt: timestampSchema.nullable(),
+  /** Until the user has gone through it, it says what is sold and not what they own. */
+  isEdited: z.boolean(),
 });
 export type PartsList = z.infer<typeof partsListSchema>;
 
 export const DEFAULT_PARTS_LIST: PartsList = {
-  enabledJets: [...CATALOGUE.idleJets, ...CATALOGUE.mainJets],
-  enabledNeedles: [...CATALOGUE.needles],
-  enabledAtomisers: [...CATALOGUE.atomisers],
-  updatedAt: null,
+  enabledJets: [...DEFAULT_BOX.idleJets, ...DEFAULT_BOX.mainJets],
+  enabledNeedles: [...DEFAULT_BOX.needles],
+  enabledAtomisers: [...DEFAULT_BOX.atomisers],
+  isEdited: false,
 };

@@ -1,9 +1,13 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { stampAfter } from '../../utils/stampAfter';
+import type { Thunk } from '../../utils/thunk';
 import { type BoxedPart, CATALOGUE, isInBox, type Parts, type Size } from '../jetting/parts';
+import type { LogState } from '../logbook/logbook';
 import { selectOwnNeedles } from '../logbook/selectors';
-import type { AppThunk, RootState } from '../store/store';
 import { DEFAULT_PARTS_LIST, type PartsList } from './partsList';
+
+export interface PartsState extends LogState {
+  partsList: PartsList;
+}
 
 export const partsListSlice = createSlice({
   name: 'partsList',
@@ -14,8 +18,8 @@ export const partsListSlice = createSlice({
 });
 
 /** Of one part, enables these sizes and no others. */
-export function enableOnly(part: BoxedPart, sizes: readonly Size[]): AppThunk {
-  return (dispatch, getState, { now }) => {
+export function enableOnly(part: BoxedPart, sizes: readonly Size[]): Thunk<PartsState> {
+  return (dispatch, getState) => {
     const box = selectParts(getState());
     const isEnabled = (each: BoxedPart) => (size: Size) =>
       each === part ? sizes.includes(size) : isInBox(box, each, size);
@@ -27,7 +31,7 @@ export function enableOnly(part: BoxedPart, sizes: readonly Size[]): AppThunk {
         ],
         enabledNeedles: CATALOGUE.needles.filter(isEnabled('needle')),
         enabledAtomisers: CATALOGUE.atomisers.filter(isEnabled('atomiser')),
-        updatedAt: stampAfter(getState().partsList.updatedAt, now()),
+        isEdited: true,
       }),
     );
   };
@@ -35,7 +39,7 @@ export function enableOnly(part: BoxedPart, sizes: readonly Size[]): AppThunk {
 
 /** The user's jet box: the enabled parts in the catalogue's order, then their own needles. */
 export const selectParts = createSelector(
-  [(state: RootState) => state.partsList, selectOwnNeedles],
+  [(state: PartsState) => state.partsList, selectOwnNeedles],
   ({ enabledJets, enabledNeedles, enabledAtomisers }, ownNeedles): Required<Parts> => ({
     mainJets: CATALOGUE.mainJets.filter((size) => enabledJets.includes(size)),
     idleJets: CATALOGUE.idleJets.filter((size) => enabledJets.includes(size)),

@@ -4,30 +4,30 @@ import {
   createAction,
   type Middleware,
   type Store,
-  type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
 } from '@reduxjs/toolkit';
-import { lastBackupSlice } from '../backup/lastBackupSlice';
-import { logbookSlice } from '../logbook/logbookSlice';
+import type { Thunk, ThunkServices } from '../../utils/thunk';
+import { logbookReducer } from '../logbook/logbookSlice';
+import { airNowSlice, forecastSlice, venueSlice } from '../pit/venueSlice';
 import { partsListSlice } from '../preferences/partsListSlice';
 import { preferencesSlice } from '../preferences/preferencesSlice';
-import type { Services } from '../services';
-import { forecastSlice } from '../weather/forecastSlice';
+import { lastBackupSlice } from './lastBackupSlice';
 import { storageSlice } from './storageSlice';
 
 const slices = combineSlices(
-  logbookSlice,
+  { logbook: logbookReducer },
   preferencesSlice,
   partsListSlice,
+  venueSlice,
+  airNowSlice,
   forecastSlice,
   lastBackupSlice,
   storageSlice,
 );
 
 export type RootState = ReturnType<typeof slices>;
-export type ThunkServices = Pick<Services, 'now' | 'newId'>;
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, ThunkServices, UnknownAction>;
+export type AppThunk<Result = void> = Thunk<RootState, Result>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

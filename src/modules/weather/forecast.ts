@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { timestampSchema } from '../../utils/schema';
+import { idSchema, timestampSchema } from '../../utils/schema';
+import { coordinatesSchema } from './place';
 
 const forecastHourSchema = z.object({
   time: timestampSchema,
@@ -19,3 +20,10 @@ export const forecastSchema = z.object({
   fetchedAt: timestampSchema,
 });
 export type Forecast = z.infer<typeof forecastSchema>;
+
+/** A forecast with the position that it was fetched for, and the track that was chosen then. */
+export const placedForecastSchema = forecastSchema.extend({
+  coordinates: coordinatesSchema.nullable(),
+  trackId: idSchema.nullable(),
+});
+export type PlacedForecast = z.infer<typeof placedForecastSchema>;

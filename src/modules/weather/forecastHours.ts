@@ -1,8 +1,7 @@
+import { HOUR_MS } from '../../utils/time';
 import { type WallClock, wallClockIn } from '../../utils/wallClock';
-import type { Forecast, ForecastHour } from './forecast';
-import { createWeather, type Weather, weatherSchema } from './weather';
-
-const HOUR_MS = 3_600_000;
+import { type Air, airOfConditions, airSchema } from './airValue';
+import type { ForecastHour, PlacedForecast } from './forecast';
 
 export interface Hour {
   /** When it begins, in UTC. */
@@ -10,7 +9,7 @@ export interface Hour {
   /** When it begins and ends on the track's clocks. */
   start: WallClock;
   end: WallClock;
-  weather: Weather;
+  air: Air;
 }
 
 export function hasPassed({ time }: ForecastHour, now: Date): boolean {
@@ -18,25 +17,29 @@ export function hasPassed({ time }: ForecastHour, now: Date): boolean {
 }
 
 /** The forecast from the current hour on, less any hour that is outside the app's ranges. */
-export function comingHours(forecast: Forecast, now: Date): Hour[] {
-  const { altitudeM, fetchedAt } = forecast;
+export function comingHours(forecast: PlacedForecast, now: Date): Hour[] {
+  const { coordinates, altitudeM, trackId, fetchedAt } = forecast;
   const clockAt = wallClockIn(forecast.timeZone, forecast.utcOffsetS);
   return forecast.hours
     .filter((hour) => !hasPassed(hour, now))
-    .map(({ time, ...air }) => ({
+    .map(({ time, ...conditions }) => ({
       time,
       start: clockAt(Date.parse(time)),
       end: clockAt(Date.parse(time) + HOUR_MS),
-      weather: createWeather(
-        { ...air, altitudeM },
-        { source: 'forecast', fetchedAt, observedAt: time, station: null },
-      ),
+      air: airOfConditions(conditions, {
+        source: 'forecast',
+        readAt: time,
+        fetchedAt,
+        place: { coordinates, altitudeM },
+        trackId,
+        reported: { pressureHpa: conditions.pressureHpa, atM: altitudeM },
+      }),
     }))
-    .filter(({ weather }) => weatherSchema.safeParse(weather).success);
+    .filter(({ air }) => airSchema.safeParse(air).success);
 }
 
 /** The forecast's hour that holds this moment. */
-export function hourAt(forecast: Forecast, moment: Date): Hour | undefined {
+export function hourAt(forecast: PlacedForecast, moment: Date): Hour | undefined {
   const begun = forecast.hours.filter(({ time }) => Date.parse(time) <= moment.getTime());
   return comingHours({ ...forecast, hours: begun }, moment)[0];
 }

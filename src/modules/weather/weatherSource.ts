@@ -1,11 +1,13 @@
+import type { Conditions } from './air';
+import type { Station } from './airValue';
 import type { Forecast } from './forecast';
-import type { Conditions, Station } from './weather';
 
 export const WEATHER_SERVICES = ['station', 'model'] as const;
 export type WeatherService = (typeof WEATHER_SERVICES)[number];
 
 /** What a service reports. The pressure is the one at `altitudeM`, never QNH. */
 export interface Reading extends Conditions {
+  altitudeM: number;
   fetchedAt: string;
   observedAt: string;
   station: Station | null;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ComparisonCard } from '../../components/graph/ComparisonCard';
 import { Caption, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { describePart } from '../../modules/i18n/describeJetting';
+import { describePart } from '../../modules/wording/describeJetting';
 import { isImplausible, isLean } from '../../modules/jetting/adaptation';
 import type { Setup } from '../../modules/logbook/setup';
 import { describeLeanness } from './describeLeanness';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Badge, Card, RadioRow } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { describeCarb } from '../../modules/i18n/describeJetting';
+import { describeCarb } from '../../modules/wording/describeJetting';
 import { isLean } from '../../modules/jetting/adaptation';
 import type { Carb } from '../../modules/jetting/carb';
 import type { ChosenAdaptation } from './useAdaptation';

@@ -4,7 +4,7 @@ import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { useNow } from '../../context/useNow';
 import type { Venue } from '../../modules/forms/venueForm';
-import { describeForecast } from '../../modules/i18n/describeWeather';
+import { describeForecast } from '../../modules/wording/describeWeather';
 import { hourAt } from '../../modules/weather/forecastHours';
 
 /** Offers the day plan's forecast for this hour, for when no weather can be fetched. */

@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { Card, Column, IconButton, Row, Text, Caption } from '../../components/ui';
 import { WeatherOrigin } from '../../components/weather/WeatherOrigin';
 import { useLocale } from '../../context/locale';
-import { describeAir } from '../../modules/i18n/describeWeather';
+import { describeAir } from '../../modules/wording/describeWeather';
 import type { Air } from '../../modules/weather/air';
 import { useTargetForm } from './useTargetForm';
 

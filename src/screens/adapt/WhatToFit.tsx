@@ -13,7 +13,7 @@ import {
   Text,
 } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { describeDensityChange } from '../../modules/i18n/describeWeather';
+import { describeDensityChange } from '../../modules/wording/describeWeather';
 import { type Adaptation, type AdaptOption, isLean } from '../../modules/jetting/adaptation';
 import {
   CARB_SETTINGS,

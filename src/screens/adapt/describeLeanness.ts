@@ -1,4 +1,4 @@
-import { describeBands, describePart } from '../../modules/i18n/describeJetting';
+import { describeBands, describePart } from '../../modules/wording/describeJetting';
 import type { Locale } from '../../modules/i18n/locale';
 import { type Adaptation, type AdaptOption, isLean } from '../../modules/jetting/adaptation';
 

@@ -11,7 +11,7 @@ import { useLocale } from '../../context/locale';
 import { useIsOnline, useServices } from '../../context/services';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { useNow } from '../../context/useNow';
-import { describeForecast } from '../../modules/i18n/describeWeather';
+import { describeForecast } from '../../modules/wording/describeWeather';
 import { selectKnownTracks, selectReference, selectSetup } from '../../modules/logbook/selectors';
 import { fetchForecast, hasCoordinates, HERE } from '../../modules/weather/fetchWeather';
 import { comingHours, hasPassed } from '../../modules/weather/forecastHours';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Caption, Column, Divider, Row, Text, Touchable } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS, SPACE, TOUCH_SIZE } from '../../context/theme';
-import { describeCarb } from '../../modules/i18n/describeJetting';
+import { describeCarb } from '../../modules/wording/describeJetting';
 import type { Carb } from '../../modules/jetting/carb';
 import type { Span } from '../../modules/jetting/dayPlan';
 import type { Hour } from '../../modules/weather/forecastHours';

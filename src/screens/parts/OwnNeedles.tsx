@@ -3,7 +3,7 @@ import { Button, Caption, Card, Column, IconButton, Row, Text } from '../../comp
 import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppSelector, useAppStore } from '../../context/store';
-import { describeNeedle } from '../../modules/i18n/describeJetting';
+import { describeNeedle } from '../../modules/wording/describeJetting';
 import { needleDeleted } from '../../modules/logbook/logbookSlice';
 import type { OwnNeedle } from '../../modules/logbook/ownNeedle';
 import { selectOwnNeedles, selectSetups } from '../../modules/logbook/selectors';

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { Chip } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
-import { describeNeedle } from '../../modules/i18n/describeJetting';
+import { describeNeedle } from '../../modules/wording/describeJetting';
 import { findNeedle } from '../../modules/jetting/needle';
 import type { Size } from '../../modules/jetting/parts';
 

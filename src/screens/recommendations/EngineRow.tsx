@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Badge, ListRow } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { describeCarb } from '../../modules/i18n/describeJetting';
+import { describeCarb } from '../../modules/wording/describeJetting';
 import type { Recommendation } from '../../modules/jetting/recommendations';
 import { selectBaselineOf } from '../../modules/logbook/recall';
 

@@ -6,7 +6,7 @@ import { Button, Caption, Card, Column, Row, Sheet, Stat } from '../../component
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
-import { describeValue } from '../../modules/i18n/describeJetting';
+import { describeValue } from '../../modules/wording/describeJetting';
 import type { Recommendation } from '../../modules/jetting/recommendations';
 import { selectBaselineOf } from '../../modules/logbook/recall';
 import { engineName } from '../../modules/logbook/setup';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Caption, Card, Row, Stat, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { NO_VALUE } from '../../modules/i18n/describeJetting';
+import { NO_VALUE } from '../../modules/wording/describeJetting';
 import {
   type Air,
   airDensity,

@@ -6,7 +6,7 @@ import { Grid, Stat } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
 import { BLANK, type NumberSpec, readNumber } from '../../modules/forms/numberField';
-import { NO_VALUE } from '../../modules/i18n/describeJetting';
+import { NO_VALUE } from '../../modules/wording/describeJetting';
 import { oilMl } from '../../modules/jetting/premix';
 
 const PETROL_SPEC: NumberSpec = { schema: z.number().min(0.1).max(250), quantity: 'volume' };

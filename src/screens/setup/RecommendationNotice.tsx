@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { Button, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { describeBands, describeSwaps } from '../../modules/i18n/describeJetting';
+import { describeBands, describeSwaps } from '../../modules/wording/describeJetting';
 import { isLean } from '../../modules/jetting/adaptation';
 import type { RecommendationState } from './useRecommendation';
 

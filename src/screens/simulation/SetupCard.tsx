@@ -19,7 +19,7 @@ import {
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { RADIUS, SPACE, TOUCH_SIZE, usePalette } from '../../context/theme';
-import { describePart } from '../../modules/i18n/describeJetting';
+import { describePart } from '../../modules/wording/describeJetting';
 import { deltas } from '../../modules/jetting/deltas';
 import { caveatOf } from '../../modules/jetting/differences';
 import { BOXED_PARTS, isInBox } from '../../modules/jetting/parts';

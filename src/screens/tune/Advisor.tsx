@@ -3,7 +3,7 @@ import { EmptyBoxNotice } from '../../components/jetting/EmptyBoxNotice';
 import { Column, Notice, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { describePart } from '../../modules/i18n/describeJetting';
+import { describePart } from '../../modules/wording/describeJetting';
 import { advise } from '../../modules/jetting/advise';
 import { type Wish, wishedBands } from '../../modules/jetting/advisor/wish';
 import { BANDS } from '../../modules/jetting/bands';

@@ -14,7 +14,7 @@ import { Button, IconButton, Notice, Segmented } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
 import { useLayout } from '../../context/useLayout';
-import { describeCarb } from '../../modules/i18n/describeJetting';
+import { describeCarb } from '../../modules/wording/describeJetting';
 import { NO_WISH } from '../../modules/jetting/advisor/wish';
 import { canBeAssembled } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';

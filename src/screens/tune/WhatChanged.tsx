@@ -4,7 +4,7 @@ import { DeltaRow } from '../../components/jetting/DeltaRow';
 import { SetupSelect } from '../../components/logbook/SetupSelect';
 import { Caption, Card, Column, Divider, Row, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { describeValue } from '../../modules/i18n/describeJetting';
+import { describeValue } from '../../modules/wording/describeJetting';
 import type { Jetting } from '../../modules/jetting/carb';
 import {
   caveatOf,

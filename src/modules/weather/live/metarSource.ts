@@ -1,9 +1,8 @@
 import { minBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { type Box, boxesAround, greatCircleKm } from '../../../utils/geography';
+import { type Box, boxesAround, type Coordinates, greatCircleKm } from '../../../utils/geography';
 import { roundTo } from '../../../utils/numbers';
 import { saturationPressureHpa, stationPressureHpa } from '../air';
-import type { Coordinates } from '../weather';
 import { WeatherError } from '../weatherError';
 import type { Reading, WeatherSource } from '../weatherSource';
 import { withDeadline } from '../withDeadline';

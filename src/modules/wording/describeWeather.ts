@@ -3,7 +3,7 @@ import { dotted } from '../../utils/text';
 import type { Air } from '../weather/air';
 import type { StoredForecast } from '../weather/forecastSlice';
 import type { Weather } from '../weather/weather';
-import type { Locale } from './locale';
+import type { Locale } from '../i18n/locale';
 
 export function describeAir({ tempC, humidityPct, pressureHpa }: Air, { format }: Locale): string {
   return dotted(

@@ -10,7 +10,7 @@ import {
 } from '../jetting/differences';
 import type { MissingPart } from '../jetting/missingPart';
 import type { Needle } from '../jetting/needle';
-import type { Locale } from './locale';
+import type { Locale } from '../i18n/locale';
 
 const QUARTERS = ['', '¼', '½', '¾'];
 export const NO_VALUE = '–';

@@ -1,0 +1,93 @@
+import { dayOf } from '../../utils/time';
+import type { Carb } from '../jetting/carb';
+import { isSameCarb } from '../jetting/differences';
+import type { Fitment, Fitting } from '../logbook/fitment';
+import { type LogState, type LogThunk, recordIn } from '../logbook/logbook';
+import { logChanged } from '../logbook/logbookSlice';
+import type { Run, RunDraft } from '../logbook/run';
+import { newRun } from '../logbook/runEdits';
+
+const NOTHING_KNOWN: Omit<Fitment, 'id'> = {
+  fitted: null,
+  isInDoubt: false,
+  unlogged: [],
+  advised: null,
+};
+
+export function selectFitment({ logbook }: LogState, engineId: string): Omit<Fitment, 'id'> {
+  return recordIn(logbook.fitments, engineId) ?? NOTHING_KNOWN;
+}
+
+/** What is in the carburettor, only if the user confirmed it today and nothing has put it in doubt. */
+export function selectCertainFitting(state: LogState, engineId: string, now: Date): Fitting | null {
+  const { fitted, isInDoubt } = selectFitment(state, engineId);
+  return fitted && !isInDoubt && dayOf(fitted.at) === dayOf(now) ? fitted : null;
+}
+
+/** Today's fittings since the last logged run, oldest first. */
+export function selectUnloggedFittings(state: LogState, engineId: string, now: Date): Fitting[] {
+  return selectFitment(state, engineId).unlogged.filter(({ at }) => dayOf(at) === dayOf(now));
+}
+
+function changeFitment(id: string, fields: Partial<Fitment>): LogThunk {
+  return (dispatch, getState) => {
+    if (!recordIn(getState().logbook.engines, id)) return;
+    const fitment = { ...selectFitment(getState(), id), ...fields, id };
+    dispatch(logChanged({ put: { fitments: [fitment] } }));
+  };
+}
+
+/** The user says that these parts are in the carburettor now. */
+export function confirmFitted(engineId: string, carb: Carb): LogThunk {
+  return (dispatch, getState, { now }) => {
+    const moment = now();
+    const fitted = { carb, at: moment.toISOString() };
+    const others = selectUnloggedFittings(getState(), engineId, moment).filter(
+      (earlier) => !isSameCarb(earlier.carb, carb),
+    );
+    dispatch(changeFitment(engineId, { fitted, isInDoubt: false, unlogged: [...others, fitted] }));
+  };
+}
+
+/**
+ * These parts have been on screen for the engine, unconfirmed. The user may have fitted them, so
+ * whatever else was fitted is no longer certain.
+ */
+export function noteAdvised(engineId: string, carb: Carb): LogThunk {
+  return (dispatch, getState, { now }) => {
+    const { fitted, isInDoubt } = selectFitment(getState(), engineId);
+    dispatch(
+      changeFitment(engineId, {
+        advised: { carb, at: now().toISOString() },
+        isInDoubt: isInDoubt || (fitted !== null && !isSameCarb(fitted.carb, carb)),
+      }),
+    );
+  };
+}
+
+function fitmentAfter({ engineId: id, carb, ranAt }: Run, state: LogState): Fitment {
+  const fitment = selectFitment(state, id);
+  const { fitted, advised, isInDoubt } = fitment;
+  const unlogged = fitment.unlogged.filter(({ at }) => at > ranAt);
+  if (fitted && ranAt < fitted.at) return { ...fitment, id, unlogged };
+
+  const isUnchanged = fitted && isSameCarb(fitted.carb, carb) && dayOf(fitted.at) === dayOf(ranAt);
+  // Advice that was seen after the run may have been fitted since.
+  const hasLaterAdvice = advised !== null && advised.at > ranAt;
+  return {
+    id,
+    fitted: isUnchanged ? fitted : { carb, at: ranAt },
+    isInDoubt: hasLaterAdvice && (isInDoubt || !isSameCarb(advised.carb, carb)),
+    unlogged,
+    advised,
+  };
+}
+
+/** Saves a run whose parts the user has confirmed. Unless others went in since, they are fitted. */
+export function logRun(draft: RunDraft): LogThunk<Run> {
+  return (dispatch, getState, services) => {
+    const run = newRun(draft, services);
+    dispatch(logChanged({ put: { runs: [run], fitments: [fitmentAfter(run, getState())] } }));
+    return run;
+  };
+}
