@@ -1,7 +1,9 @@
 import adapt from './adapt.json';
+import advice from './advice.json';
 import air from './air.json';
 import common from './common.json';
 import data from './data.json';
+import dayPlan from './dayPlan.json';
 import engines from './engines.json';
 import graph from './graph.json';
 import help from './help.json';
@@ -17,9 +19,11 @@ import tune from './tune.json';
 
 export const en = {
   ...adapt,
+  ...advice,
   ...air,
   ...common,
   ...data,
+  ...dayPlan,
   ...engines,
   ...graph,
   ...help,
