@@ -1,4 +1,5 @@
 import { memo, type ReactNode } from 'react';
+import type { Tone } from '../../context/theme';
 import { Text } from '../ui';
 
 /** Axes keep their place as text grows, so their labels may grow only a little. */
@@ -13,6 +14,7 @@ interface Props {
   /** Which part of the label sits at `x`. */
   align?: keyof typeof SHIFTS;
   width?: number;
+  tone?: Tone;
 }
 
 export const AxisLabel = memo(function AxisLabel({
@@ -20,13 +22,14 @@ export const AxisLabel = memo(function AxisLabel({
   x,
   y,
   align = 'center',
-  width = 48,
+  width = 56,
+  tone = 'muted',
 }: Props): ReactNode {
   return (
     <Text
       aria-hidden
       variant="axis"
-      tone="muted"
+      tone={tone}
       numberOfLines={1}
       selectable={false}
       maxFontSizeMultiplier={MAX_TEXT_SCALE}

@@ -1,30 +1,20 @@
-import { Canvas } from '@shopify/react-native-skia';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { isEqual } from 'es-toolkit';
+import { memo, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/locale';
-import { Caption, Card } from '../ui';
+import { DrawingMessage } from './DrawingMessage';
+import type { Shape } from './shapes';
+import { SkiaCanvas } from './SkiaCanvas';
 
-export function DrawingMessage({ text }: { text: string }): ReactNode {
-  return (
-    <View style={[StyleSheet.absoluteFill, styles.message]}>
-      <Card>
-        <Caption centred>{text}</Caption>
-      </Card>
-    </View>
-  );
+function Unavailable(): ReactNode {
+  return <DrawingMessage text={useLocale().t('graph.unavailable')} />;
 }
 
-/** A Skia canvas that fills its parent. Without WebGL it says so, and the screen lives on. */
-export function Drawing({ children }: PropsWithChildren): ReactNode {
-  const { t } = useLocale();
+/** Draws over the whole of its parent. Where Skia cannot run it says so, and the screen lives on. */
+export const Drawing = memo(function Drawing({ shapes }: { shapes: readonly Shape[] }): ReactNode {
   return (
-    <ErrorBoundary fallback={<DrawingMessage text={t('graph.unavailable')} />}>
-      <Canvas style={StyleSheet.absoluteFill}>{children}</Canvas>
+    <ErrorBoundary FallbackComponent={Unavailable}>
+      <SkiaCanvas shapes={shapes} />
     </ErrorBoundary>
   );
-}
-
-const styles = StyleSheet.create({
-  message: { alignItems: 'center', justifyContent: 'center', paddingLeft: 52, paddingRight: 12 },
-});
+}, isEqual);

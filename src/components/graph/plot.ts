@@ -1,7 +1,6 @@
 import { type ScaleLinear, scaleLinear } from 'd3-scale';
 import type { Jetting } from '../../modules/jetting/carb';
 import type { Range } from '../../utils/numbers';
-import type { Size } from '../hooks/useSize';
 
 export interface LineStyle {
   color: string;
@@ -14,51 +13,54 @@ export interface GraphLine extends LineStyle {
   jetting: Jetting;
 }
 
-export const STROKE_WIDTHS = { bold: 4.5, plain: 2.25, dashed: 2 };
+export type Scale = ScaleLinear<number, number>;
 
-/** Where values land inside a chart. */
-export interface Plot {
+export interface Frame {
   left: number;
   right: number;
+  top: number;
   bottom: number;
-  x: ScaleLinear<number, number>;
-  y: ScaleLinear<number, number>;
-  yTicks: number[];
 }
 
-const MARGIN = { left: 46, right: 6, top: 28, bottom: 22 };
-const MIN_TICK_SPACING = 22;
-
-/** As many round values as there is room for. */
-function roomyTicks(y: ScaleLinear<number, number>): number[] {
-  const isRoomy = ([first = 0, second]: number[]): boolean =>
-    second === undefined || y(first) - y(second) >= MIN_TICK_SPACING;
-  const choices = [5, 4, 3, 2].map((count) => y.ticks(count)).filter((ticks) => ticks.length > 1);
-  return choices.find(isRoomy) ?? choices.at(-1) ?? [];
+/** Where values land inside a chart. */
+export interface Plot extends Frame {
+  x: Scale;
+  y: Scale;
 }
 
-/** Fits the values with a little air, over at least `minSpan` so that noise never looks large. */
-export function createPlot(
-  { width, height }: Size,
-  across: Range,
-  values: readonly number[],
-  minSpan: number,
-): Plot {
-  const min = values.reduce((a, b) => Math.min(a, b));
-  const max = values.reduce((a, b) => Math.max(a, b));
-  const middle = (min + max) / 2;
-  const reach = Math.max((max - min) * 1.08, minSpan) / 2;
+/** The room that the axes' labels take around a plot. */
+export const MARGIN = { left: 46, right: 6, row: 22 };
 
-  const { left, top } = MARGIN;
-  const right = width - MARGIN.right;
-  const bottom = height - MARGIN.bottom;
-  const y = scaleLinear([middle - reach, middle + reach], [bottom - 6, top]);
+export function createPlot(frame: Frame, across: Range, up: Range): Plot {
   return {
-    left,
-    right,
-    bottom,
-    x: scaleLinear([across.min, across.max], [left, right]),
-    y,
-    yTicks: roomyTicks(y),
+    ...frame,
+    x: scaleLinear([across.min, across.max], [frame.left, frame.right]),
+    y: scaleLinear([up.min, up.max], [frame.bottom, frame.top]),
   };
+}
+
+export function extentOf(values: readonly number[]): Range {
+  let min = values[0] ?? 0;
+  let max = min;
+  for (const value of values) {
+    if (value < min) min = value;
+    if (value > max) max = value;
+  }
+  return { min, max };
+}
+
+/** Grows a range about its middle by a share of itself, and to at least `minSpan`. */
+export function widen({ min, max }: Range, share: number, minSpan: number): Range {
+  const extra = Math.max((max - min) * share, minSpan - (max - min)) / 2;
+  return { min: min - extra, max: max + extra };
+}
+
+/** As many round values as fit `spacing` apart, and two where the range holds two. */
+export function roomyTicks(scale: Scale, spacing: number, isWhole = false): number[] {
+  const choices = [8, 5, 4, 3, 2]
+    .map((count) => scale.ticks(count).filter((tick) => !isWhole || Number.isInteger(tick)))
+    .filter((ticks) => ticks.length > 1);
+  const isRoomy = ([first = 0, second = 0]: number[]): boolean =>
+    Math.abs(scale(first) - scale(second)) >= spacing;
+  return choices.find(isRoomy) ?? choices.at(-1) ?? [];
 }

@@ -1,107 +1,63 @@
-import { Circle, DashPathEffect, Line, Path } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AxisLabel } from '../../components/graph/AxisLabel';
-import { Drawing } from '../../components/graph/Drawing';
-import { pathThrough, type Point } from '../../components/graph/pathThrough';
-import { Gridlines } from '../../components/graph/Gridlines';
-import { createPlot, type Plot } from '../../components/graph/plot';
-import { Swatch } from '../../components/graph/Swatch';
-import { useSize } from '../../components/hooks/useSize';
-import { Caption, Heading, Row } from '../../components/ui';
+import { Chart } from '../../components/graph/Chart';
+import { extentOf } from '../../components/graph/plot';
+import { Heading } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { usePalette } from '../../context/theme';
-import type { Setup } from '../../modules/logbook/setup';
-import type { Hour } from '../../modules/weather/forecastHours';
 
-const DAY_HOURS = { min: 0, max: 23 };
-const HOUR_TICKS = [0, 6, 12, 18];
-const MIN_SPAN = 0.05;
+const MIN_SPAN_KG_M3 = 0.05;
+
+const HOURS = {
+  format: (hour: number) => `${String(hour).padStart(2, '0')}:00`,
+  minSpan: 1,
+  isWhole: true,
+};
 
 interface Props {
-  hours: readonly Hour[];
-  base: Setup;
+  points: readonly { hour: number; airDensity: number }[];
+  reference: { name: string; airDensity: number };
 }
 
-function Chart({ plot, hours, base }: Props & { plot: Plot }): ReactNode {
-  const { format } = useLocale();
-  const palette = usePalette();
-  const { x, y, left, right, bottom, yTicks } = plot;
-  const points = hours.map(({ start, weather }): Point => [
-    x(parseInt(start.time, 10)),
-    y(weather.airDensity),
-  ]);
-  const baseY = y(base.airDensity);
-
-  return (
-    <>
-      <Drawing>
-        <Gridlines plot={plot} color={palette.line} />
-        <Line
-          p1={{ x: left, y: baseY }}
-          p2={{ x: right, y: baseY }}
-          color={palette.text}
-          strokeWidth={2}
-        >
-          <DashPathEffect intervals={[6, 5]} />
-        </Line>
-        <Path
-          path={pathThrough(points)}
-          color={palette.edited}
-          style="stroke"
-          strokeWidth={2.5}
-          strokeJoin="round"
-        />
-        {points.map(([cx, cy], index) => (
-          <Circle key={index} cx={cx} cy={cy} r={3} color={palette.edited} />
-        ))}
-      </Drawing>
-      {yTicks.map((tick) => (
-        <AxisLabel key={tick} text={format.fixed(tick, 2)} x={left - 6} y={y(tick)} align="right" />
-      ))}
-      {HOUR_TICKS.map((tick) => (
-        <AxisLabel
-          key={tick}
-          text={`${String(tick).padStart(2, '0')}:00`}
-          x={x(tick)}
-          y={bottom + 13}
-        />
-      ))}
-    </>
-  );
-}
-
-/** Air density through one day, beside the air that the base was jetted for. */
-export function DensityChart({ hours, base }: Props): ReactNode {
+/** Air density through one day, beside the air that the reference was jetted for. */
+export function DensityChart({ points, reference }: Props): ReactNode {
   const { t, format } = useLocale();
   const palette = usePalette();
-  const [size, onLayout] = useSize();
-  const densities = hours.map(({ weather }) => weather.airDensity);
-  const summary = t('dayPlan.densityRange', {
-    min: format.amount('airDensity', Math.min(...densities)),
-    max: format.measure('airDensity', Math.max(...densities)),
-  });
+  const { fromMetric, decimals, symbol } = format.unit('airDensity');
+  const level = fromMetric(reference.airDensity);
+  const { min, max } = extentOf(points.map(({ airDensity }) => airDensity));
 
   return (
     <>
-      <Row spread wrap gap="xs">
-        <Heading>{t('factors.airDensity')}</Heading>
-        <Row shrink>
-          <Swatch color={palette.text} stroke="dashed" />
-          <Caption>{base.name}</Caption>
-        </Row>
-      </Row>
-      <View accessible role="img" aria-label={summary} onLayout={onLayout} style={styles.chart}>
-        {size && (
-          <Chart
-            plot={createPlot(size, DAY_HOURS, [...densities, base.airDensity], MIN_SPAN)}
-            hours={hours}
-            base={base}
-          />
-        )}
-      </View>
+      <Heading>{t('graph.density.title')}</Heading>
+      <Chart
+        summary={t('graph.density.summary', {
+          min: format.amount('airDensity', min),
+          max: format.measure('airDensity', max),
+          name: reference.name,
+          reference: format.measure('airDensity', reference.airDensity),
+        })}
+        height={160}
+        x={HOURS}
+        y={{
+          format: (value) => format.fixed(value, Math.max(decimals - 1, 0)),
+          minSpan: Math.abs(fromMetric(reference.airDensity + MIN_SPAN_KG_M3) - level),
+          unit: symbol,
+        }}
+        lines={[
+          {
+            label: reference.name,
+            points: points.map(({ hour }) => [hour, level]),
+            color: palette.text,
+            stroke: 'dashed',
+          },
+          {
+            label: t('graph.density.forecast'),
+            points: points.map(({ hour, airDensity }) => [hour, fromMetric(airDensity)]),
+            color: palette.edited,
+            hasDots: true,
+          },
+        ]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: 170, marginTop: -16 } });

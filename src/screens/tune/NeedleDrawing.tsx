@@ -1,9 +1,8 @@
-import { DashPathEffect, Line, Path, RoundedRect } from '@shopify/react-native-skia';
 import { scaleLinear } from 'd3-scale';
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Drawing } from '../../components/graph/Drawing';
-import { pathThrough, type Point } from '../../components/graph/pathThrough';
+import { pathThrough, type Point, type Shape, uprightAt } from '../../components/graph/shapes';
 import { useSize } from '../../components/hooks/useSize';
 import { usePalette } from '../../context/theme';
 import { type Carb, needleOf } from '../../modules/jetting/carb';
@@ -53,38 +52,24 @@ export const NeedleDrawing = memo(function NeedleDrawing({
     return pathThrough([...side(1).reverse(), ...side(-1)]);
   }
 
+  const wall = (sign: number): string =>
+    pathThrough([mouth, width].map((end) => [end, AXIS + sign * (boreRadius + WALL / 2)]));
+
+  const shapes: Shape[] = [
+    { path: wall(1) + wall(-1), color: palette.outline, strokeWidth: WALL },
+    { path: outline(needle, atomiser), color: palette.brass },
+    {
+      path: outline(needleOf(other), other.atomiser),
+      color: palette.text,
+      strokeWidth: 1.25,
+      dash: [5, 4],
+    },
+    { path: uprightAt(mouth, 0, HEIGHT), color: palette.edited, strokeWidth: 3 },
+  ];
+
   return (
-    <View aria-hidden onLayout={onLayout} style={{ height: HEIGHT }}>
-      {size && (
-        <Drawing>
-          {[AXIS - boreRadius - WALL, AXIS + boreRadius].map((y) => (
-            <RoundedRect
-              key={y}
-              x={mouth}
-              y={y}
-              width={width - mouth}
-              height={WALL}
-              r={2}
-              color={palette.outline}
-            />
-          ))}
-          <Path path={outline(needle, atomiser)} color={palette.brass} />
-          <Path
-            path={outline(needleOf(other), other.atomiser)}
-            color={palette.text}
-            style="stroke"
-            strokeWidth={1.25}
-          >
-            <DashPathEffect intervals={[5, 4]} />
-          </Path>
-          <Line
-            p1={{ x: mouth, y: 0 }}
-            p2={{ x: mouth, y: HEIGHT }}
-            color={palette.edited}
-            strokeWidth={3}
-          />
-        </Drawing>
-      )}
+    <View onLayout={onLayout} style={{ height: HEIGHT }}>
+      {size && <Drawing shapes={shapes} />}
     </View>
   );
 });
