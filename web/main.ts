@@ -11,9 +11,6 @@ const { now } = device;
 // The station service sends no CORS headers, so a browser reaches it only through a proxy.
 const metarProxy = document.querySelector<HTMLMetaElement>('meta[name="metar-proxy"]')?.content;
 
-// Asks the browser not to evict the log when the disk runs low.
-if (import.meta.env.PROD) void navigator.storage?.persist();
-
 void mount(
   {
     ...device,
