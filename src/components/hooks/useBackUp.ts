@@ -1,7 +1,7 @@
 import { useServices } from '../../context/services';
 import { useAppStore } from '../../context/store';
 import { backupFile } from '../../modules/backup/backupFile';
-import { backupMade } from '../../modules/backup/lastBackupSlice';
+import { backupMade } from '../../modules/store/lastBackupSlice';
 import { useHandOver } from './useHandOver';
 
 /** Backs up what is in memory, so it works while storage fails. Resolves to whether it did. */

@@ -1,67 +1,91 @@
+import { z } from 'zod';
 import { parseJson } from '../../utils/parseJson';
+import { idSchema, timestampSchema } from '../../utils/schema';
 import type { PickedFile } from '../device/files';
-import { FORMAT_VERSION, TABLE_NAMES, type TableName } from '../store/records';
-import { type Air, airDensity } from '../weather/air';
-import { type Backup, backupSchema, headerSchema } from './backupFile';
+import type { Contents } from '../formats/integrity';
+import { keyOf } from '../formats/rawData';
+import { FORMAT_VERSION, readContents } from '../formats/readContents';
+import { hasTooManyValues, MAX_BACKUP_BYTES } from './backupSize';
 
-export const MAX_BACKUP_MB = 20;
+export interface Backup extends Pick<Contents, 'logbook' | 'preferences' | 'partsList'> {
+  exportedAt: string;
+  isSharedSetup: boolean;
+}
 
 export interface Refusal {
   cause: 'unreadable' | 'tooLarge' | 'truncated' | 'foreign' | 'newer' | 'damaged';
-  /** The place of the damage, as `setups.3.carb.mainJet`. */
-  path?: string;
+  /** Of the damaged record, where it has one. */
+  name?: string;
 }
 
-function isDensityOf(air: Air, density: number): boolean {
-  return Math.abs(airDensity(air) - density) < 0.0005;
+const signatureSchema = z.object({ format: z.literal('spillo'), version: z.number().int().min(1) });
+
+/** Every list in a file is a table, and every other value a single record. */
+const fileSchema = z.looseObject({
+  exportedAt: timestampSchema,
+  preferences: z.looseObject({}).nullable(),
+});
+
+const identifiedSchema = z.object({ id: idSchema });
+const namedSchema = z.object({ name: z.string().min(1).max(60) });
+
+class DamagedFileError extends Error {
+  constructor(readonly record: unknown) {
+    super();
+  }
 }
 
-/** The first record that is valid in itself but at odds with the others. */
-function firstMisfit(backup: Backup): string | undefined {
-  const setups = new Map(backup.setups.map((setup) => [setup.id, setup]));
-  const repeats = TABLE_NAMES.map((table): [TableName, number] => {
-    const seen = new Set<string>();
-    return [table, backup[table].findIndex(({ id }, index) => seen.add(id).size <= index)];
-  });
-  const misfits: [TableName, number][] = [
-    ...repeats,
-    [
-      'weather',
-      backup.weather.findIndex(
-        (air) =>
-          !isDensityOf(air, air.airDensity) || setups.get(air.id)?.airDensity !== air.airDensity,
-      ),
-    ],
-    ['tracks', backup.tracks.findIndex(({ id }) => setups.get(id)?.trackId !== id)],
-    [
-      'notes',
-      backup.notes.findIndex(
-        ({ setupId, run }) =>
-          !setups.has(setupId) || (run.conditions && !isDensityOf(run.conditions, run.airDensity)),
-      ),
-    ],
-  ];
-  return misfits.find(([, index]) => index >= 0)?.join('.');
+function contentsOf(file: Record<string, unknown>, version: number): Contents {
+  const records = new Map<string, unknown>();
+  for (const [name, value] of Object.entries(file)) {
+    if (!Array.isArray(value)) {
+      if (value !== null) records.set(name, value);
+      continue;
+    }
+    for (const record of value) {
+      const id = identifiedSchema.safeParse(record).data?.id;
+      if (id === undefined || records.has(keyOf(name, id))) throw new DamagedFileError(record);
+      records.set(keyOf(name, id), record);
+    }
+  }
+  return readContents(
+    Array.from(records, ([key, data]) => ({ key, version, data })),
+    {
+      unreadable(key) {
+        throw new DamagedFileError(records.get(key));
+      },
+      // An earlier Spillo wrote such records itself, so they are no reason to refuse its file.
+      partlyUsed() {},
+    },
+  ).contents;
 }
 
 export function parseBackup(fileText: string): Backup | Refusal {
   // Trimming also drops a byte-order mark.
   const text = fileText.trim();
+  if (!/^(\{\s*("|$)|$)/.test(text)) return { cause: 'foreign' };
+  if (hasTooManyValues(text)) return { cause: 'tooLarge' };
   const json = parseJson(text);
-  if (json === undefined) return { cause: /^(\{\s*("|$)|$)/.test(text) ? 'truncated' : 'foreign' };
+  if (json === undefined) return { cause: 'truncated' };
 
-  const header = headerSchema.safeParse(json);
-  if (!header.success) return { cause: 'foreign' };
-  if (header.data.version > FORMAT_VERSION) return { cause: 'newer' };
+  const version = signatureSchema.safeParse(json).data?.version;
+  if (version === undefined) return { cause: 'foreign' };
+  if (version > FORMAT_VERSION) return { cause: 'newer' };
+  const file = fileSchema.safeParse(json).data;
+  if (!file) return { cause: 'damaged' };
 
-  const backup = backupSchema.safeParse(json);
-  if (!backup.success) return { cause: 'damaged', path: backup.error.issues[0]?.path.join('.') };
-  const path = firstMisfit(backup.data);
-  return path === undefined ? backup.data : { cause: 'damaged', path };
+  try {
+    const { logbook, preferences, partsList } = contentsOf(file, version);
+    const { exportedAt } = file;
+    return { logbook, preferences, partsList, exportedAt, isSharedSetup: !preferences };
+  } catch (error) {
+    if (!(error instanceof DamagedFileError)) throw error;
+    return { cause: 'damaged', name: namedSchema.safeParse(error.record).data?.name };
+  }
 }
 
-/** Checks the whole file. Nothing of a refused one is used. */
+/** Stops at the first fault. Nothing of a refused file is used. */
 export async function readBackup(file: PickedFile): Promise<Backup | Refusal> {
-  if (file.sizeBytes > MAX_BACKUP_MB * 1_000_000) return { cause: 'tooLarge' };
+  if (file.sizeBytes > MAX_BACKUP_BYTES) return { cause: 'tooLarge' };
   return parseBackup(await file.readText());
 }

@@ -1,15 +1,22 @@
+import { uniq } from 'es-toolkit';
 import { dotted } from '../../utils/text';
 import { describeValue } from '../wording/describeJetting';
 import { describeAir } from '../wording/describeWeather';
 import type { Locale } from '../i18n/locale';
 import { CARB_SETTINGS } from '../jetting/differences';
-import type { SetupRecords } from '../logbook/logbook';
-import { engineName } from '../logbook/setup';
+import { modelName } from '../logbook/engine';
+import type { LogState } from '../logbook/logbook';
+import { selectEngine, selectTrack } from '../logbook/selectors';
+import type { Setup } from '../logbook/setup';
 
 /** A setup as plain text, for a message to an engine builder. */
-export function setupText({ setup, weather, track }: SetupRecords, locale: Locale): string {
+export function setupText(state: LogState, setup: Setup, locale: Locale): string {
   const { t, format } = locale;
-  const { carb, fuel } = setup;
+  const { carb, fuel, air } = setup;
+  const { altitudeM } = air.place;
+  const engine = selectEngine(state, setup.engineId);
+  const engineNames = engine ? uniq([engine.name, modelName(engine)]) : [];
+  const track = selectTrack(state, setup.trackId);
   const line = (label: string, value: string): string => t('common.labelled', { label, value });
 
   const carbLines = CARB_SETTINGS.filter(
@@ -24,14 +31,19 @@ export function setupText({ setup, weather, track }: SetupRecords, locale: Local
   });
 
   const paragraphs = [
-    [setup.name, dotted(engineName(setup), track?.name, format.date(setup.updatedAt))],
+    [setup.name, dotted(...engineNames, track?.name, format.date(setup.updatedAt))],
     ['Dell’Orto VHSH 30', ...carbLines],
     [
       line(t('factors.fuelDensity'), format.measure('fuelDensity', fuel.fuelDensity)),
       line(t('factors.oilMixPct'), format.measure('percent', fuel.oilMixPct)),
-      line(t('factors.airDensity'), format.measure('airDensity', setup.airDensity)),
-      ...(weather
-        ? [dotted(describeAir(weather, locale), format.measure('length', weather.altitudeM))]
+      line(t('factors.airDensity'), format.measure('airDensity', air.density)),
+      ...(air.conditions
+        ? [
+            dotted(
+              describeAir(air.conditions, locale),
+              altitudeM !== null && format.measure('length', altitudeM),
+            ),
+          ]
         : []),
     ],
   ];

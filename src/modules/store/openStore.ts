@@ -2,6 +2,7 @@ import type { Services } from '../services';
 import { decodeEntries } from './decodeEntries';
 import { createPersistence } from './persistence';
 import { TOMBSTONE } from './records';
+import { whenSaved } from './saving';
 import { type AppStore, createStore } from './store';
 
 /**
@@ -18,10 +19,15 @@ export async function openStore(
     if (text === TOMBSTONE) deletedKeys.push(key);
     else entries.set(key, text);
   }
-  const { state, damage } = decodeEntries(entries);
+  const decoded = decodeEntries(entries);
 
   // A tombstone that cannot be swept does no harm, and the next launch tries again.
   if (deletedKeys.length > 0) await storage.removeMany(deletedKeys).catch(() => undefined);
 
-  return createStore(services, state, [createPersistence(services, entries.keys(), damage)]);
+  const store = createStore(services, decoded.state, [
+    createPersistence(services, entries, decoded),
+  ]);
+  // An upgrade is one batch like any other. While it cannot be written, the log is open all the same.
+  if (decoded.isUpgrade) await store.dispatch(whenSaved());
+  return store;
 }

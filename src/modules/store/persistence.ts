@@ -1,10 +1,11 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import type { Services } from '../services';
-import type { Damage } from './decodeEntries';
+import type { Decoded } from './decodeEntries';
 import { changedEntries, KEPT, TOMBSTONE } from './records';
 import {
   saveFailed,
   type SaveFailure,
+  saveRetried,
   saveSucceeded,
   unreadableAcknowledged,
 } from './storageSlice';
@@ -21,11 +22,11 @@ function failureOf(error: unknown): SaveFailure {
 /** After each action, writes the records that it changed, and only those, in one batch. */
 export function createPersistence(
   { storage, newId }: Pick<Services, 'storage' | 'newId'>,
-  keysAtLaunch: Iterable<string>,
-  { unreadable, uncopied, unmended }: Damage,
+  atLaunch: Map<string, string>,
+  { damaged, unwritten }: Decoded,
 ): Middleware<object, RootState> {
   // Damaged records and their copies are no part of the state, yet "Delete all data" means them too.
-  const storedKeys = [...keysAtLaunch];
+  const storedKeys = [...atLaunch.keys()];
 
   return (store) => {
     const queue = createWriteQueue(storage, {
@@ -36,23 +37,27 @@ export function createPersistence(
     });
 
     function keepCopy(key: string): void {
-      const text = unreadable.get(key);
-      if (text === undefined || !uncopied.delete(key)) return;
+      const text = damaged.get(key);
+      if (text === undefined || !damaged.delete(key)) return;
       const copyKey = `${KEPT}/${newId()}/${key}`;
       storedKeys.push(copyKey);
       queue.put(copyKey, text);
     }
 
     // The first action also writes what was mended at launch.
-    const opened = store.getState();
-    let queued: RootState = { ...opened, logbook: { ...opened.logbook, ...unmended } };
+    let queued = store.getState();
 
     return (next) => (action) => {
       const result = next(action);
 
-      if (unreadableAcknowledged.match(action)) [...uncopied].forEach(keepCopy);
+      for (const [key, text] of unwritten) {
+        keepCopy(key);
+        queue.put(key, text);
+      }
+      unwritten.clear();
+      if (unreadableAcknowledged.match(action)) [...damaged.keys()].forEach(keepCopy);
       if (allDataDeleted.match(action)) {
-        uncopied.clear();
+        damaged.clear();
         for (const key of storedKeys) queue.put(key, TOMBSTONE);
       }
       for (const [key, text] of changedEntries(queued, store.getState())) {
@@ -60,8 +65,8 @@ export function createPersistence(
         queue.put(key, text);
       }
       queued = store.getState();
-      void queue.flush();
-      return result;
+      const written = queue.flush();
+      return saveRetried.match(action) ? written : result;
     };
   };
 }

@@ -1,60 +1,27 @@
-import { z } from 'zod';
 import { keysOf } from '../../utils/keysOf';
-import { idSchema, timestampSchema } from '../../utils/schema';
-import type { Table } from '../logbook/logbook';
-import { noteSchema } from '../logbook/note';
-import { ownNeedleSchema } from '../logbook/ownNeedle';
-import { setupSchema, weatherRecordSchema } from '../logbook/setup';
-import { trackRecordSchema } from '../logbook/track';
-import { partsListSchema } from '../preferences/partsList';
-import { preferencesSchema } from '../preferences/preferences';
-import { storedForecastSchema } from '../weather/forecastSlice';
-import type { RootState } from './store';
-
-/** Of stored records and of backups. docs/data.md says what raising it takes. */
-export const FORMAT_VERSION = 1;
+import type { SingleName } from '../formats/integrity';
+import { keyOf } from '../formats/rawData';
+import { FORMAT_VERSION } from '../formats/readContents';
+import { type Table, TABLE_NAMES } from '../logbook/logbook';
+import { EMPTY_STATE, type RootState } from './store';
 
 /** Stands for a deleted record, so that deletions travel in the same atomic batch as writes. */
 export const TOMBSTONE = 'null';
 
-/** Copies of unreadable records are kept under `kept/<id>/<their key>`. */
+/** Copies of damaged records are kept under `kept/<id>/<their key>`. */
 export const KEPT = 'kept';
 
-export const envelopeSchema = z.object({ version: z.number().int().min(1), data: z.unknown() });
-
-/** Each record of these is stored under `<table>/<id>`. */
-export const TABLE_SCHEMAS = {
-  setups: setupSchema,
-  weather: weatherRecordSchema,
-  tracks: trackRecordSchema,
-  notes: noteSchema,
-  needles: ownNeedleSchema,
-};
-export type TableName = keyof typeof TABLE_SCHEMAS;
-export const TABLE_NAMES = keysOf(TABLE_SCHEMAS);
-
-/** Each of these is one record, stored under its name. */
-export const SINGLE_SCHEMAS = {
-  referenceId: idSchema,
-  preferences: preferencesSchema,
-  partsList: partsListSchema,
-  forecast: storedForecastSchema,
-  lastBackupAt: timestampSchema,
-};
-
-function singlesOf(state: RootState): Record<keyof typeof SINGLE_SCHEMAS, unknown> {
-  const { logbook, preferences, partsList, forecast, lastBackupAt } = state;
-  return {
-    referenceId: logbook.referenceId,
-    preferences: preferences.updatedAt && preferences,
-    partsList: partsList.updatedAt && partsList,
-    forecast,
-    lastBackupAt,
-  };
+function singlesOf(state: RootState): Record<SingleName, unknown> {
+  const { logbook, preferences, partsList, venue, airNow, forecast, lastBackupAt } = state;
+  const { currentEngineId } = logbook;
+  return { currentEngineId, preferences, partsList, venue, airNow, forecast, lastBackupAt };
 }
 
+/** These are not stored, so that a default that was never changed follows the app's. */
+const UNSET = singlesOf(EMPTY_STATE);
+
 function serialise(data: unknown): string {
-  return data === null ? TOMBSTONE : JSON.stringify({ version: FORMAT_VERSION, data });
+  return JSON.stringify({ version: FORMAT_VERSION, data });
 }
 
 /** The text to store under each key whose record differs between two states. */
@@ -65,12 +32,13 @@ export function changedEntries(before: RootState, after: RootState): Map<string,
     const was: Table<unknown> = before.logbook[name];
     const is: Table<unknown> = after.logbook[name];
     if (was === is) continue;
-    for (const id in is) if (is[id] !== was[id]) changed.set(`${name}/${id}`, serialise(is[id]));
-    for (const id in was) if (!(id in is)) changed.set(`${name}/${id}`, TOMBSTONE);
+    for (const id in is) if (is[id] !== was[id]) changed.set(keyOf(name, id), serialise(is[id]));
+    for (const id in was) if (!(id in is)) changed.set(keyOf(name, id), TOMBSTONE);
   }
 
   const [was, is] = [singlesOf(before), singlesOf(after)];
-  for (const key of keysOf(is)) if (is[key] !== was[key]) changed.set(key, serialise(is[key]));
+  for (const key of keysOf(is).filter((each) => is[each] !== was[each]))
+    changed.set(key, is[key] === UNSET[key] ? TOMBSTONE : serialise(is[key]));
 
   return changed;
 }

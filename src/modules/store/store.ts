@@ -31,11 +31,13 @@ export type AppThunk<Result = void> = Thunk<RootState, Result>;
 export type AppDispatch = ThunkDispatch<RootState, ThunkServices, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
+export const EMPTY_STATE: RootState = slices(undefined, { type: 'init' });
+
 /** What a backup holds. */
 export type UserData = Pick<RootState, 'logbook' | 'preferences' | 'partsList'>;
 
 export const allDataDeleted = createAction('allDataDeleted');
-export const dataRestored = createAction<UserData>('dataRestored');
+export const dataRestored = createAction<Partial<RootState>>('dataRestored');
 
 function reducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
   if (dataRestored.match(action)) return slices({ ...state, ...action.payload }, action);

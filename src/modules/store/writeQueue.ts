@@ -2,7 +2,7 @@ import type { KeyValueStorage } from './keyValueStorage';
 
 export interface WriteQueue {
   put(key: string, text: string): void;
-  /** Writes all that is waiting, unless a write is under way: that one carries on with it. */
+  /** Resolves once all that is waiting has been written, or a write has failed. */
   flush(): Promise<void>;
 }
 
@@ -17,7 +17,7 @@ export function createWriteQueue(
   { onSaved, onFailed }: Outcomes,
 ): WriteQueue {
   let waiting = new Map<string, string>();
-  let isWriting = false;
+  let writing: Promise<void> | undefined;
 
   async function writeBatch(): Promise<void> {
     const batch = waiting;
@@ -30,21 +30,24 @@ export function createWriteQueue(
     }
   }
 
+  async function writeAll(): Promise<void> {
+    try {
+      while (waiting.size > 0) await writeBatch();
+      onSaved();
+    } catch (error) {
+      onFailed(error);
+    } finally {
+      writing = undefined;
+    }
+  }
+
   return {
     put(key, text) {
       waiting.set(key, text);
     },
     async flush() {
-      if (isWriting || waiting.size === 0) return;
-      isWriting = true;
-      try {
-        while (waiting.size > 0) await writeBatch();
-        onSaved();
-      } catch (error) {
-        onFailed(error);
-      } finally {
-        isWriting = false;
-      }
+      if (waiting.size > 0) writing ??= writeAll();
+      await writing;
     },
   };
 }

@@ -1,0 +1,54 @@
+import { uniq } from 'es-toolkit';
+import { applyChange } from '../logbook/change';
+import type { Logbook, Table } from '../logbook/logbook';
+import type { Versioned } from '../logbook/record';
+import { settle } from '../logbook/settle';
+
+/** The first revision of a record that stands in for a lost one. */
+const REBUILT = 'rebuilt';
+
+const UNKNOWN = '?';
+const NEVER = new Date(0).toISOString();
+
+/** Until the user edits it, any real version of the record is later. */
+export function isRebuilt({ revisions }: Versioned): boolean {
+  return revisions.at(-1) === REBUILT;
+}
+
+function standInsFor(
+  ids: readonly (string | null)[],
+  table: Table<unknown>,
+): (Versioned & { name: string })[] {
+  return uniq(ids)
+    .filter((id): id is string => id !== null && !(id in table))
+    .map((id, index) => ({
+      id,
+      revisions: [REBUILT],
+      createdAt: NEVER,
+      updatedAt: NEVER,
+      name: index === 0 ? UNKNOWN : `${UNKNOWN} (${index + 1})`,
+    }));
+}
+
+/** Gives each lost engine and track a blank stand-in, so that its setups and runs stay in reach. */
+export function mendLogbook(logbook: Logbook, before: Logbook = logbook): Logbook {
+  const atTracks = [...Object.values(logbook.setups), ...Object.values(logbook.runs)];
+  const engineIds = [...atTracks, ...Object.values(logbook.renewals)].map((each) => each.engineId);
+  const trackIds = atTracks.map((each) => each.trackId);
+
+  const engines = standInsFor(engineIds, logbook.engines).map((engine) => ({
+    ...engine,
+    brand: UNKNOWN,
+    model: UNKNOWN,
+    fuel: null,
+    limitHours: { piston: null, bottomEnd: null },
+    referenceId: null,
+  }));
+  const tracks = standInsFor(trackIds, logbook.tracks).map((track) => ({
+    ...track,
+    lengthM: null,
+    coordinates: null,
+    altitudeM: null,
+  }));
+  return settle(applyChange(logbook, { put: { engines, tracks } }), before);
+}
