@@ -1,148 +1,187 @@
-import { adapt } from '../src/modules/jetting/adapt';
+import { answer } from '../src/modules/jetting/answer';
 import { type Carb, STANDARD_CARB, STANDARD_FUEL } from '../src/modules/jetting/carb';
-import { COMMONLY_SOLD_MAIN_JETS } from '../src/modules/jetting/parts';
-import { referenceChosen, visibilityToggled } from '../src/modules/logbook/logbookSlice';
-import { type NoteDraft, runOf } from '../src/modules/logbook/note';
-import { jettingOf, type SetupDraft } from '../src/modules/logbook/setup';
-import { saveNote, saveSetup } from '../src/modules/logbook/thunks';
-import type { Track } from '../src/modules/logbook/track';
+import { DEFAULT_BOX } from '../src/modules/jetting/parts';
+import { editEngine, saveRenewal } from '../src/modules/logbook/engineEdits';
+import { logChanged } from '../src/modules/logbook/logbookSlice';
+import { newRun } from '../src/modules/logbook/runEdits';
+import { type EngineChoice, jettingOf, type Setup } from '../src/modules/logbook/setup';
+import { saveSetup, showOnly } from '../src/modules/logbook/setupEdits';
+import type { TrackDraft } from '../src/modules/logbook/track';
+import { saveTrack } from '../src/modules/logbook/trackEdits';
+import { logRun } from '../src/modules/pit/fitted';
 import { changedEntries } from '../src/modules/store/records';
 import { createStore, type RootState } from '../src/modules/store/store';
-import { stationPressureHpa } from '../src/modules/weather/air';
-import { createWeather } from '../src/modules/weather/weather';
-import { roundTo, sequence } from '../src/utils/numbers';
-import { type Random, seededRandom } from './seededRandom';
+import { airDensity, stationPressureHpa } from '../src/modules/weather/air';
+import { airOfConditions } from '../src/modules/weather/airValue';
+import { sequence } from '../src/utils/numbers';
+import { MINUTE_MS } from '../src/utils/time';
+import { RUNS_PER_WEEKEND, sampleWeekend } from './sampleWeekend';
+import { seededRandom } from './seededRandom';
 
-// Every setup, run and lap time here is made up. None of it is jetting advice.
+// Every setup, run, lap time and service limit here is made up. None of it is advice.
 
-function track(name: string, lengthM: number, lat: number, lon: number, altitudeM: number): Track {
-  return { name, lengthM, lat, lon, altitudeM, lapTimeS: null, maxSpeedKmh: null };
+function track(
+  name: string,
+  lengthM: number,
+  lat: number,
+  lon: number,
+  altitudeM: number,
+): TrackDraft {
+  return { name, lengthM, coordinates: { lat, lon }, altitudeM };
 }
 
 const LONATO = track('South Garda', 1200, 45.4255, 10.506, 130);
 const SARNO = track('Sarno', 1550, 40.839, 14.565, 30);
-const TRACKS = [
-  LONATO,
+const AWAY = [
   SARNO,
-  track('Zuera', 1700, 41.828, -0.812, 290),
   track('Wackersdorf', 1190, 49.325, 12.215, 420),
+  track('Zuera', 1700, 41.828, -0.812, 290),
 ];
 
-function draft(
-  name: string,
-  at: Track,
-  [tempC, humidityPct, pressureHpa]: [number, number, number],
-  carb: Partial<Carb> = {},
-): SetupDraft {
-  const weather = createWeather({ tempC, humidityPct, pressureHpa, altitudeM: at.altitudeM ?? 0 });
-  return {
-    name,
-    engineBrand: 'TM',
-    engineModel: 'KZ10C',
-    fuel: STANDARD_FUEL,
-    carb: { ...STANDARD_CARB, ...carb },
-    weather,
-    track: at,
-  };
-}
-
-const BASELINE = draft('Lonato baseline', LONATO, [20, 50, 1000]);
-
-/** The season's last setups, oldest first. */
-const LATEST = [
-  BASELINE,
-  {
-    ...draft('Sarno, hot final', SARNO, [34, 50, 1009], { mainJet: 182, clipPos: 2 }),
-    engineModel: 'KZ-R1',
-  },
-  draft('K22 test', LONATO, [24, 55, 1000], { mainJet: 178, needle: 'K22', airScrewTurns: 1.75 }),
-  draft('Saturday warm-up', LONATO, [7, 80, 1004]),
-];
-
-const REMARKS: Pick<NoteDraft, 'text' | 'rating' | 'feel'>[] = [
-  {
-    text: 'Clean off the hairpin and pulls to the limiter.',
-    rating: 5,
-    feel: { idle: 'good', needle: 'good', main: 'good' },
-  },
-  {
-    text: 'Four-strokes a little mid-corner.',
-    rating: 3,
-    feel: { idle: null, needle: 'rich', main: 'good' },
-  },
-  {
-    text: 'Hesitates on the first touch of throttle.',
-    rating: 2,
-    feel: { idle: 'lean', needle: null, main: null },
-  },
-  { text: 'Steady over twelve laps.', rating: 4, feel: { idle: null, needle: null, main: null } },
-];
-
-function earlierDraft(round: number, { between, pick }: Random): SetupDraft {
-  const at = pick(TRACKS);
-  const pressureHpa = roundTo(stationPressureHpa(between(1000, 1028), at.altitudeM ?? 0), 1);
-  const made = draft(`${at.name} day ${round}`, at, [
-    Math.round(between(6, 34)),
-    Math.round(between(30, 90)),
-    pressureHpa,
-  ]);
-  return {
-    ...made,
-    carb: adapt(jettingOf(BASELINE), made.weather.airDensity, COMMONLY_SOLD_MAIN_JETS).carb,
-  };
-}
-
-function noteOn(setupId: string, made: SetupDraft, { between, pick }: Random): NoteDraft {
-  return {
-    ...pick(REMARKS),
-    setupId,
-    session: pick(['Practice', 'Qualifying', 'Heat', 'Final']),
-    run: runOf(made),
-    plug: null,
-    piston: null,
-    surface: 'dry',
-    bestLapS: roundTo(between(46, 49), 2),
-    peakExhaustC: Math.round(between(590, 650)),
-    peakWaterC: Math.round(between(48, 58)),
-    peakRpm: null,
-  };
+/** The Saturday of the last weekend that is over, and so many weeks before it. */
+function saturdayBefore(until: Date, weeks: number): Date {
+  const daysSince = until.getDay() === 0 ? 8 : until.getDay() + 1;
+  return new Date(
+    until.getFullYear(),
+    until.getMonth(),
+    until.getDate() - daysSince - 7 * weeks,
+    10,
+  );
 }
 
 interface SeasonOptions {
   until: Date;
   setupCount?: number;
-  notesPerSetup?: number;
+  runCount?: number;
   visibleCount?: number;
   seed?: number;
 }
 
-/** A season's log, made through the app's own actions. */
+/** Two engines and their race weekends, made through the app's own actions. */
 export function sampleSeason({
   until,
-  setupCount = 12,
-  notesPerSetup = 3,
-  visibleCount = LATEST.length,
+  setupCount = 4,
+  runCount = 7 * RUNS_PER_WEEKEND,
+  visibleCount = 4,
   seed = 1,
 }: SeasonOptions): RootState {
   const random = seededRandom(seed);
-  const stepMs = 5 * 3_600_000;
-  let timeMs = until.getTime() - (setupCount * (1 + notesPerSetup) + 1) * stepMs;
+  const weekendCount = Math.ceil(runCount / RUNS_PER_WEEKEND);
+  const start = saturdayBefore(until, weekendCount);
+  let timeMs = start.getTime();
   let count = 0;
-  const store = createStore({
-    now: () => new Date((timeMs += stepMs)),
+  const services = {
+    now: () => new Date((timeMs += MINUTE_MS)),
     newId: () => `sample-${seed}-${++count}`,
-  });
+  };
+  const store = createStore(services);
+  const { dispatch } = store;
 
-  const earlier = sequence({ min: 1, max: setupCount - LATEST.length }).map((round) =>
-    earlierDraft(round, random),
+  function addSetup(
+    name: string,
+    engine: EngineChoice,
+    at: TrackDraft,
+    [tempC, humidityPct, pressureHpa]: [number, number, number],
+    carb: Partial<Carb> = {},
+  ): Setup {
+    const origin = { place: at, readAt: services.now().toISOString() };
+    return dispatch(
+      saveSetup({
+        name,
+        engine,
+        fuel: STANDARD_FUEL,
+        carb: { ...STANDARD_CARB, ...carb },
+        air: airOfConditions({ tempC, humidityPct, pressureHpa }, origin),
+        track: at,
+        lapTimeS: null,
+        maxSpeedKmh: null,
+      }),
+    );
+  }
+
+  const baseline = addSetup(
+    'Lonato baseline',
+    { name: 'Race engine', brand: 'TM', model: 'KZ10C' },
+    LONATO,
+    [20, 50, 1000],
   );
-  [...earlier, ...LATEST].forEach((made, index) => {
-    const { id } = store.dispatch(saveSetup(made));
-    if (made === BASELINE) store.dispatch(referenceChosen(id));
-    if (index < setupCount - visibleCount) store.dispatch(visibilityToggled(id));
-    for (let note = 0; note < notesPerSetup; note++)
-      store.dispatch(saveNote(noteOn(id, made, random)));
+  const race = { id: baseline.engineId };
+  const further = sequence({ min: 5, max: setupCount }).map((day) => {
+    const at = random.pick(AWAY);
+    const tempC = Math.round(random.between(6, 34));
+    const pressureHpa = Math.round(
+      stationPressureHpa(random.between(1000, 1028), at.altitudeM ?? 0),
+    );
+    const density = airDensity({ tempC, humidityPct: 60, pressureHpa });
+    const { carb } = answer({
+      reference: jettingOf(baseline),
+      airDensity: density,
+      parts: DEFAULT_BOX,
+    });
+    return addSetup(`${at.name} day ${day}`, race, at, [tempC, 60, pressureHpa], carb);
   });
+  const spare = addSetup(
+    'Sarno, hot final',
+    { name: 'Practice engine', brand: 'TM', model: 'KZ-R1' },
+    SARNO,
+    [30, 50, 1009],
+    { mainJet: 175, clipPos: 2 },
+  );
+  const latest = [
+    spare,
+    addSetup('K22 test', race, LONATO, [24, 55, 1000], {
+      mainJet: 178,
+      needle: 'K22',
+      airScrewTurns: 1.75,
+    }),
+    addSetup('Saturday warm-up', race, LONATO, [7, 80, 1004]),
+  ];
+  const shown = [...further, ...latest].reverse().slice(0, visibleCount - 1);
+  dispatch(showOnly(shown.map(({ id }) => id)));
+
+  const drafts = sequence({ min: 0, max: weekendCount - 1 })
+    .reverse()
+    .flatMap((weeksAgo) =>
+      sampleWeekend(
+        {
+          saturday: saturdayBefore(until, weeksAgo),
+          track: dispatch(saveTrack(weeksAgo % 2 === 0 ? LONATO : random.pick(AWAY))),
+          engine:
+            weeksAgo % 3 === 1
+              ? { reference: spare, wantsPct: 0 }
+              : { reference: baseline, wantsPct: 2.5 },
+          isSundayMorningWet: weeksAgo % 5 === 2,
+        },
+        random,
+      ),
+    )
+    .slice(-runCount);
+  const last = drafts.pop();
+  timeMs = until.getTime() - 60 * MINUTE_MS;
+  const runs = drafts.map((draft) =>
+    newRun(draft, { ...services, now: () => new Date(draft.ranAt) }),
+  );
+  dispatch(logChanged({ put: { runs } }));
+  if (last) dispatch(logRun(last));
+
+  dispatch(editEngine(race.id, { limitHours: { piston: 3, bottomEnd: 12 } }));
+  const pistonAt = new Date(saturdayBefore(until, 2).getTime() - 48 * 60 * MINUTE_MS);
+  dispatch(
+    saveRenewal({
+      engineId: race.id,
+      part: 'piston',
+      renewedAt: pistonAt.toISOString(),
+      hoursOnPart: 0,
+    }),
+  );
+  dispatch(
+    saveRenewal({
+      engineId: race.id,
+      part: 'bottomEnd',
+      renewedAt: start.toISOString(),
+      hoursOnPart: 2,
+    }),
+  );
   return store.getState();
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../../utils/schema';
 import { carbShapeSchema, fuelSchema } from '../jetting/carb';
+import type { Verdict } from '../jetting/learning/evidence';
 import { type Air, airSchema } from '../weather/airValue';
 import { clashOfSchema, type FieldsOf, versionedSchema } from './record';
 import { lapTimeSchema, speedSchema } from './track';
@@ -11,8 +12,8 @@ export const MAX_SESSION_LENGTH = 40;
 export const RATINGS = [1, 2, 3, 4, 5];
 
 /** Leanest first. */
-export const VERDICTS = ['lean', 'good', 'rich'] as const;
-export type Verdict = (typeof VERDICTS)[number];
+export const VERDICTS = ['lean', 'good', 'rich'] as const satisfies Verdict[];
+export type { Verdict };
 
 export const DETONATIONS = ['none', 'light', 'heavy'] as const;
 
