@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useLocale } from '../../context/locale';
-import { RATINGS } from '../../modules/logbook/note';
+import { RATINGS } from '../../modules/logbook/run';
 import { Icon, Row } from '../ui';
 
 export function Stars({ rating }: { rating: number }): ReactNode {

@@ -1,0 +1,15 @@
+import type { Run } from '../logbook/run';
+
+/** What is measured on a run, whether typed or taken from a logger. */
+export const FIGURES = [
+  'bestLapS',
+  'lapCount',
+  'peakExhaustC',
+  'peakWaterC',
+  'peakRpm',
+  'topSpeedKmh',
+  'minutes',
+] as const;
+export type Figure = (typeof FIGURES)[number];
+
+export type Figures = Pick<Run, Figure>;
