@@ -1,9 +1,10 @@
 import { roundTo } from './numbers';
-import { type Quantity, type Unit, unitOf, type UnitSystem } from './units';
+import type { Quantity, Unit, UnitsOf } from './units';
 
 export interface Formatter {
   decimalMark: string;
   unit: (quantity: Quantity) => Unit;
+  units: UnitsOf;
   /** With as few decimals as the value needs. */
   number: (value: number, maxDecimals?: number) => string;
   fixed: (value: number, decimals: number) => string;
@@ -13,6 +14,8 @@ export interface Formatter {
   amount: (quantity: Quantity, value: number, maxDecimals?: number) => string;
   /** A metric value in the user's units, with the symbol. */
   measure: (quantity: Quantity, value: number, maxDecimals?: number) => string;
+  /** An air density that stands alone: "1.196 kg/m³", "RAD 97.6 %" or "DA 249 m". */
+  air: (density: number) => string;
   lapTime: (seconds: number) => string;
   date: (timestamp: string) => string;
   dateTime: (timestamp: string) => string;
@@ -20,7 +23,7 @@ export interface Formatter {
   weekday: (day: string) => string;
 }
 
-export function createFormatter(localeTag: string, units: UnitSystem): Formatter {
+export function createFormatter(localeTag: string, units: UnitsOf): Formatter {
   // Making an Intl formatter costs far more than using one.
   const numberFormats = new Map<string, Intl.NumberFormat>();
 
@@ -48,7 +51,7 @@ export function createFormatter(localeTag: string, units: UnitSystem): Formatter
       (dateFormat ??= new Intl.DateTimeFormat(localeTag, options)).format(new Date(timestamp));
   }
 
-  const unit = (quantity: Quantity): Unit => unitOf(quantity, units);
+  const unit = (quantity: Quantity): Unit => units(quantity)[0];
   const fixed = (value: number, decimals: number): string => digits(value, decimals, decimals);
   const amount: Formatter['amount'] = (quantity, value, maxDecimals = unit(quantity).decimals) =>
     digits(
@@ -56,18 +59,22 @@ export function createFormatter(localeTag: string, units: UnitSystem): Formatter
       quantity === 'airDensity' ? maxDecimals : 0,
       maxDecimals,
     );
+  const measure: Formatter['measure'] = (quantity, value, maxDecimals) =>
+    `${amount(quantity, value, maxDecimals)}\u00a0${unit(quantity).symbol}`.trim();
   const day = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 
   return {
     decimalMark: fixed(0, 1).charAt(1),
     unit,
+    units,
     fixed,
     amount,
     number: (value, maxDecimals = 2) => digits(value, 0, maxDecimals),
     signed: (value, decimals = 1) =>
       (roundTo(value, decimals) > 0 ? '+' : '') + fixed(value, decimals),
-    measure: (quantity, value, maxDecimals) =>
-      `${amount(quantity, value, maxDecimals)}\u00a0${unit(quantity).symbol}`.trim(),
+    measure,
+    air: (density) =>
+      `${unit('airDensity').prefix ?? ''}\u00a0${measure('airDensity', density)}`.trim(),
     lapTime(seconds) {
       const minutes = Math.floor(roundTo(seconds, 3) / 60);
       const rest = roundTo(seconds - minutes * 60, 3);

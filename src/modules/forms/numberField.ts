@@ -1,8 +1,8 @@
 import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import { keysOf } from '../../utils/keysOf';
-import { isWithin, type Range, withoutNoise } from '../../utils/numbers';
-import { parseDecimal } from '../../utils/parseDecimal';
+import { isWithin, roundTo, withoutNoise } from '../../utils/numbers';
+import { type Measure, parseMeasure, rangeIn } from '../../utils/parseMeasure';
 import { rangeOf } from '../../utils/schema';
 import type { Quantity, Unit } from '../../utils/units';
 import type { Locale } from '../i18n/locale';
@@ -22,64 +22,63 @@ export interface NumberSpec {
   /** The record's own schema, which gives the range. */
   schema: z.ZodNumber;
   quantity: Quantity;
-  /** Reads the two sides of a colon, for fields that also take `1:02.5` or `25:1`. */
-  readPair?: (left: number, right: number) => number | null;
+  /** Reads what is no plain number, such as `1:02.5` or `25:1`, into metric. */
+  readNotation?: (text: string) => number | null;
+  /** Units so far apart that a bare number tells which of them it is in. */
+  toldBySize?: readonly Unit[];
 }
 
-/** Tells `1:12.345` from twelve thousand. */
-const PAIR_SIDE = { min: 0, max: 999 };
+/** People type up to this many more decimals than are worth showing elsewhere. */
+const EXTRA_DECIMALS = 2;
 
 export function isBlank({ text }: NumberText): boolean {
   return text.trim() === '';
 }
 
+/** By the user, and not filled in by the app. */
+export function isTyped(field: NumberText): boolean {
+  return field.exact === null && !isBlank(field);
+}
+
+/** A value that was typed in this unit shows every digit. One that was worked out is rounded. */
 export function numberText(
   value: number | null | undefined,
   { quantity }: NumberSpec,
   { format }: Locale,
 ): NumberText {
-  return value == null ? BLANK : { text: format.amount(quantity, value), exact: value };
+  if (value == null) return BLANK;
+  const { fromMetric, decimals } = format.unit(quantity);
+  const shown = roundTo(fromMetric(value), 8);
+  const wasTyped = roundTo(shown, decimals + EXTRA_DECIMALS) === shown;
+  return { text: format.number(shown, decimals + (wasTyped ? EXTRA_DECIMALS : 0)), exact: value };
 }
 
-/** The range in the user's units, rounded inward so that both ends can be typed. */
-function shownRange(range: Range, { fromMetric, decimals }: Unit): Range {
-  const steps = (metric: number): number => withoutNoise(fromMetric(metric) * 10 ** decimals);
-  return {
-    min: Math.ceil(steps(range.min)) / 10 ** decimals,
-    max: Math.floor(steps(range.max)) / 10 ** decimals,
-  };
-}
-
-/** People often type the unit too. */
-function withoutSymbol(typed: string, { symbol }: Unit): string {
-  const text = typed.trim();
-  return text.toLowerCase().endsWith(symbol.toLowerCase())
-    ? text.slice(0, text.length - symbol.length)
-    : text;
-}
-
-function readColon(sides: string[], { readPair }: NumberSpec): number | null {
-  const [left, right, extra] = sides.map((side) => parseDecimal(side, PAIR_SIDE) ?? NaN);
-  const isPair =
-    left !== undefined && right !== undefined && extra === undefined && left >= 0 && right >= 0;
-  return isPair && readPair ? readPair(left, right) : null;
-}
-
-/** What the field says, in metric, whether or not that is in range. */
-function metricValue({ text, exact }: NumberText, spec: NumberSpec, unit: Unit): number | null {
-  if (exact !== null) return exact;
-  const typed = withoutSymbol(text, unit);
-  const options = { ...shownRange(rangeOf(spec.schema), unit), whole: unit.decimals === 0 };
-  const value = typed.includes(':')
-    ? readColon(typed.split(':'), spec)
-    : parseDecimal(typed, options);
-  return value === null ? null : withoutNoise(unit.toMetric(value));
+/** What the field says, whether or not that is in range. */
+function measureOf({ text, exact }: NumberText, spec: NumberSpec, locale: Locale): Measure | null {
+  const { schema, quantity, readNotation, toldBySize } = spec;
+  const units = locale.format.units(quantity);
+  if (exact !== null) return { metric: exact, unit: units[0] };
+  const noted = readNotation?.(text) ?? null;
+  return noted === null
+    ? parseMeasure(text, { range: rangeOf(schema), units, toldBySize })
+    : { metric: withoutNoise(noted), unit: units[0] };
 }
 
 /** The metric value of a field, or `null` when it is blank or at fault. */
-export function readNumber(field: NumberText, spec: NumberSpec, { format }: Locale): number | null {
-  const value = metricValue(field, spec, format.unit(spec.quantity));
-  return value !== null && isWithin(value, rangeOf(spec.schema)) ? value : null;
+export function readNumber(field: NumberText, spec: NumberSpec, locale: Locale): number | null {
+  const measure = measureOf(field, spec, locale);
+  return measure && isWithin(measure.metric, rangeOf(spec.schema)) ? measure.metric : null;
+}
+
+/** Says so when a field was read in another unit than the one that it shows. */
+export function otherUnitHint(
+  field: NumberText,
+  spec: NumberSpec,
+  locale: Locale,
+): string | undefined {
+  const unit = measureOf(field, spec, locale)?.unit.title;
+  const isOwn = unit === undefined || unit === locale.format.unit(spec.quantity).title;
+  return isOwn ? undefined : locale.t('weather.readAs', { unit });
 }
 
 /** What is wrong with a field, in the user's units. Nothing is wrong with a blank one. */
@@ -91,8 +90,8 @@ export function numberError(
   if (isBlank(field) || readNumber(field, spec, locale) !== null) return undefined;
   const { t, format } = locale;
   const unit = format.unit(spec.quantity);
-  const { min, max } = shownRange(rangeOf(spec.schema), unit);
-  return t(metricValue(field, spec, unit) === null ? 'fields.notANumber' : 'fields.outOfRange', {
+  const { min, max } = rangeIn(unit, rangeOf(spec.schema));
+  return t(measureOf(field, spec, locale) ? 'fields.outOfRange' : 'fields.notANumber', {
     min: format.amount(spec.quantity, unit.toMetric(min)),
     max: format.measure(spec.quantity, unit.toMetric(max)),
   });
@@ -130,7 +129,7 @@ export function hasTypedNumber<Field extends string>(
   form: Record<NoInfer<Field>, NumberText>,
   specs: Specs<Field>,
 ): boolean {
-  return keysOf(specs).some((field) => form[field].exact === null && !isBlank(form[field]));
+  return keysOf(specs).some((field) => isTyped(form[field]));
 }
 
 export function optionalNumbers<Field extends string>(

@@ -1,71 +1,133 @@
 import { z } from 'zod';
+import type { Coordinates, Place } from '../../utils/geography';
+import { roundTo } from '../../utils/numbers';
+import { parseCoordinate, parseCoordinates } from '../../utils/parseCoordinates';
 import type { Locale } from '../i18n/locale';
-import { lapTimeSchema, MAX_TRACK_NAME_LENGTH, type Track, trackSchema } from '../logbook/track';
-import type { Place } from '../weather/fetchWeather';
 import {
+  isSameTrackName,
+  MAX_TRACK_NAME_LENGTH,
+  type Track,
+  type TrackDraft,
+  trackSchema,
+} from '../logbook/track';
+import { gpsAltitudeAt } from '../weather/altitude';
+import { coordinatesSchema, type TrackPlace } from '../weather/place';
+import {
+  hasTypedNumber,
+  isBlank,
   type NumberSpec,
   type NumberText,
+  numberText,
   numberTexts,
   optionalNumbers,
   readNumbers,
 } from './numberField';
 import { optionalText } from './textField';
+import { ALTITUDE_SPEC } from './weatherForm';
 
-const { shape } = trackSchema;
+function coordinateSpec(axis: keyof Coordinates): NumberSpec {
+  return {
+    schema: coordinatesSchema.shape[axis],
+    quantity: 'degrees',
+    readNotation: (text) => parseCoordinate(text, axis),
+  };
+}
 
-export const LAP_TIME_SPEC: NumberSpec = {
-  schema: lapTimeSchema,
-  quantity: 'seconds',
-  readPair: (minutes, seconds) =>
-    Number.isInteger(minutes) && seconds < 60 ? minutes * 60 + seconds : null,
-};
+const COORDINATE_SPECS = { lat: coordinateSpec('lat'), lon: coordinateSpec('lon') };
 
 export const TRACK_SPECS = {
-  lengthM: { schema: shape.lengthM, quantity: 'length' },
-  lapTimeS: LAP_TIME_SPEC,
-  maxSpeedKmh: { schema: shape.maxSpeedKmh.unwrap(), quantity: 'speed' },
-  altitudeM: { schema: shape.altitudeM.unwrap(), quantity: 'length' },
-  lat: { schema: shape.lat.unwrap(), quantity: 'degrees' },
-  lon: { schema: shape.lon.unwrap(), quantity: 'degrees' },
+  lengthM: { schema: trackSchema.shape.lengthM.unwrap(), quantity: 'length' },
+  altitudeM: ALTITUDE_SPEC,
+  ...COORDINATE_SPECS,
 } satisfies Record<string, NumberSpec>;
 
 export interface TrackForm extends Record<keyof typeof TRACK_SPECS, NumberText> {
+  /** Of the log's track that the form was filled from. */
+  id: string | null;
   name: string;
 }
 
-export function trackForm(track: Track | null, locale: Locale): TrackForm {
-  return { name: track?.name ?? '', ...numberTexts(track, TRACK_SPECS, locale) };
+export function trackForm(track: TrackDraft | null | undefined, locale: Locale): TrackForm {
+  const { lat = null, lon = null } = track?.coordinates ?? {};
+  return {
+    id: track?.id ?? null,
+    name: track?.name ?? '',
+    ...numberTexts(track && { ...track, lat, lon }, TRACK_SPECS, locale),
+  };
 }
 
-/** What a fetch can use of the form, even while the rest of it is incomplete. */
-export function placeOf(form: TrackForm, locale: Locale): Place {
-  const { lat, lon, altitudeM } = readNumbers(form, TRACK_SPECS, locale);
-  return { lat, lon, altitudeM };
+function placeFrom(
+  id: string | null,
+  { lat, lon, altitudeM }: Record<keyof typeof TRACK_SPECS, number | null>,
+): TrackPlace {
+  const coordinates = lat === null || lon === null ? null : { lat, lon };
+  return { ...(id !== null && { id }), coordinates, altitudeM };
 }
 
-/** Gives no track for a page that holds only coordinates: those serve a fetch and are not kept. */
-export function trackFormSchema(locale: Locale): z.ZodType<Track | null, TrackForm> {
-  const { t } = locale;
+/** Where the form says that the track is, even while the rest of it is incomplete. */
+export function placeOf(form: TrackForm, locale: Locale): TrackPlace {
+  return placeFrom(form.id, readNumbers(form, TRACK_SPECS, locale));
+}
+
+/** Whether it holds anything that picking a track could not bring back. */
+export function isTrackTyped(form: TrackForm): boolean {
+  const wasPicked = form.id !== null || form.lat.exact !== null;
+  return hasTypedNumber(form, TRACK_SPECS) || (form.name.trim() !== '' && !wasPicked);
+}
+
+/** Both coordinates, if this text holds both. */
+export function pastedCoordinates(
+  text: string,
+  locale: Locale,
+): Pick<TrackForm, keyof Coordinates> | null {
+  const pair = parseCoordinates(text);
+  return pair && numberTexts(pair, COORDINATE_SPECS, locale);
+}
+
+/** An altitude that is already there is likely better than the device's. */
+export function atDevice<Form extends TrackForm>(
+  form: Form,
+  device: Place & { coordinates: Coordinates },
+  locale: Locale,
+): Form {
+  const { lat, lon } = device.coordinates;
+  const gpsM = gpsAltitudeAt(device.coordinates, device);
+  return {
+    ...form,
+    ...numberTexts({ lat: roundTo(lat, 4), lon: roundTo(lon, 4) }, COORDINATE_SPECS, locale),
+    altitudeM: isBlank(form.altitudeM) ? numberText(gpsM, ALTITUDE_SPEC, locale) : form.altitudeM,
+  };
+}
+
+/** Its name may be blank. */
+export function trackFieldsSchema(locale: Locale): z.ZodType<TrackDraft, TrackForm> {
   return z
     .object({
+      id: z.string().nullable(),
       name: optionalText(MAX_TRACK_NAME_LENGTH, locale),
       ...optionalNumbers(TRACK_SPECS, locale),
     })
-    .transform(({ lengthM, ...track }, context) => {
-      const { name, lapTimeS, maxSpeedKmh, altitudeM, lat, lon } = track;
-      const refuse = (field: keyof TrackForm, message: string): void =>
-        context.addIssue({ code: 'custom', path: [field], message });
-
-      if ((lat === null) !== (lon === null))
-        refuse(lat === null ? 'lat' : 'lon', t('track.needsBoth'));
-      if (
-        name === '' &&
-        [lengthM, lapTimeS, maxSpeedKmh, altitudeM].every((value) => value === null)
-      )
-        return null;
-      if (name === '') refuse('name', t('track.needsName'));
-      if (lengthM !== null) return { ...track, lengthM };
-      refuse('lengthM', t('track.needsLength'));
-      return z.NEVER;
+    .transform(({ id, name, ...numbers }, context) => {
+      const { lat, lon, lengthM } = numbers;
+      if ((lat === null) !== (lon === null)) {
+        const path = [lat === null ? 'lat' : 'lon'];
+        context.addIssue({ code: 'custom', path, message: locale.t('track.needsBoth') });
+      }
+      return { name, lengthM, ...placeFrom(id, numbers) };
     });
+}
+
+/** For the track's own editor, where it needs a name that no other has. */
+export function trackFormSchema(
+  tracks: readonly Track[],
+  locale: Locale,
+): z.ZodType<TrackDraft, TrackForm> {
+  const { t } = locale;
+  function isNameFree({ id, name }: TrackDraft): boolean {
+    const namesakes = tracks.filter((track) => isSameTrackName(track.name, name));
+    return namesakes.length === 0 || namesakes.some((track) => track.id === id);
+  }
+  return trackFieldsSchema(locale)
+    .refine(({ name }) => name !== '', { path: ['name'], error: t('fields.required') })
+    .refine(isNameFree, { path: ['name'], error: t('track.nameTaken') });
 }

@@ -1,72 +1,116 @@
 import { z } from 'zod';
-import { greatCircleKm } from '../../utils/geography';
+import { keysOf } from '../../utils/keysOf';
 import type { Locale } from '../i18n/locale';
-import type { Track } from '../logbook/track';
-import { hasCoordinates, type Place } from '../weather/fetchWeather';
-import type { Weather } from '../weather/weather';
-import { hasTypedNumber, isBlank } from './numberField';
-import { placeOf, TRACK_SPECS, type TrackForm, trackForm, trackFormSchema } from './trackForm';
+import type { SetupDraft } from '../logbook/setup';
+import { isSameTrackName, speedSchema, type Track, type TrackDraft } from '../logbook/track';
+import type { Air } from '../weather/airValue';
+import { LAP_TIME_SPEC } from './notations';
 import {
-  hasFetchedPressure,
-  WEATHER_SPECS,
+  isBlank,
+  type NumberSpec,
+  type NumberText,
+  numberTexts,
+  optionalNumbers,
+  readNumber,
+} from './numberField';
+import { placeOf, TRACK_SPECS, trackFieldsSchema, type TrackForm, trackForm } from './trackForm';
+import { afterTrackChange, weatherForm } from './weatherEdits';
+import {
+  airOf,
+  ALTITUDE_SPEC,
+  isPressureInDoubt,
+  weatherFaults,
   type WeatherForm,
-  weatherForm,
-  weatherFormSchema,
 } from './weatherForm';
 
-/** Where the kart runs, and the air there. */
-export interface Venue {
-  weather: Weather;
-  track: Track | null;
-}
+/** These stand on the track's page, but belong to the setup. */
+export const PACE_SPECS = {
+  lapTimeS: LAP_TIME_SPEC,
+  maxSpeedKmh: { schema: speedSchema, quantity: 'speed' },
+} satisfies Record<string, NumberSpec>;
+type Pace = keyof typeof PACE_SPECS;
 
+/** The wizard's last two pages. They are one form, because air has to suit its track. */
 export interface VenueForm {
   weather: WeatherForm;
-  track: TrackForm;
+  track: TrackForm & Record<Pace, NumberText>;
 }
 
-/** Within this distance, the device's position and a track's count as one place. */
-const SAME_PLACE_KM = 10;
+type VenueFields = Pick<SetupDraft, 'air' | 'track' | Pace>;
 
-export function venueForm(venue: Venue | undefined, locale: Locale): VenueForm {
-  const { weather = null, track = null } = venue ?? {};
-  const fetchedFor =
-    track && hasCoordinates(track) ? { lat: track.lat, lon: track.lon, isTrack: true } : null;
+export function venueForm(draft: Partial<VenueFields>, locale: Locale): VenueForm {
+  const { air = null, lapTimeS = null, maxSpeedKmh = null } = draft;
+  const track = trackForm(draft.track, locale);
   return {
-    weather: { ...weatherForm(weather, locale), fetchedFor },
-    track: trackForm(track, locale),
+    weather: weatherForm(air, placeOf(track, locale), locale),
+    track: { ...track, ...numberTexts({ lapTimeS, maxSpeedKmh }, PACE_SPECS, locale) },
   };
 }
 
-/** Whether the place has changed since its weather was fetched. */
-export function isFetchedElsewhere(weather: WeatherForm, place: Place): boolean {
-  const { fetchedFor } = weather;
-  if (!fetchedFor || !hasFetchedPressure(weather)) return false;
-  return hasCoordinates(place)
-    ? greatCircleKm(fetchedFor, place) > SAME_PLACE_KM
-    : fetchedFor.isTrack;
+/** The air that may be jetted for: none while it is incomplete, in doubt or another place's. */
+export function airSoFar({ weather, track }: VenueForm, locale: Locale): Air | null {
+  return isPressureInDoubt(weather, locale) ? null : airOf(weather, placeOf(track, locale), locale);
 }
 
-/** Whether it holds anything that a tap could not bring back. */
-export function hasTyping({ weather, track }: VenueForm): boolean {
-  const isTrackTyped =
-    hasTypedNumber(track, TRACK_SPECS) || (track.name !== '' && isBlank(track.lengthM));
-  return isTrackTyped || hasTypedNumber(weather, WEATHER_SPECS) || !isBlank(weather.gaugeDensity);
+export function withTrack(form: VenueForm, fields: Partial<TrackForm>, locale: Locale): VenueForm {
+  const track = { ...form.track, ...fields };
+  return { track, weather: afterTrackChange(form.weather, placeOf(track, locale), locale) };
 }
 
-/** Lets a form through only while its weather is that of its track. */
-export function withWeatherOfItsTrack<Form extends VenueForm>(
-  locale: Locale,
-): z.ZodType<Form, Form> {
+export function afterPicking(form: VenueForm, track: TrackDraft | null, locale: Locale): VenueForm {
+  return withTrack(form, trackForm(track, locale), locale);
+}
+
+/** A typed name that a track of the log has means that track, which fills in what is blank. */
+export function afterNaming(form: VenueForm, tracks: readonly Track[], locale: Locale): VenueForm {
+  const namesakes = tracks.filter(({ name }) => isSameTrackName(name, form.track.name));
+  const [known] = namesakes;
+  if (!known || namesakes.some(({ id }) => id === form.track.id)) return form;
+
+  const filled = trackForm(known, locale);
+  for (const field of keysOf(TRACK_SPECS)) {
+    const isOtherTracks = form.track.id !== null && form.track[field].exact !== null;
+    if (!isBlank(form.track[field]) && !isOtherTracks) filled[field] = form.track[field];
+  }
+  return withTrack(form, filled, locale);
+}
+
+/** A place has one altitude, so correcting it beside the weather corrects the track's too. */
+export function afterAltitudeTyped(form: VenueForm, locale: Locale): VenueForm {
+  const { altitudeM } = form.weather;
+  if (isBlank(form.track.altitudeM) || readNumber(altitudeM, ALTITUDE_SPEC, locale) === null)
+    return form;
+  return { ...form, track: { ...form.track, altitudeM } };
+}
+
+/** Gives no track for a page that holds only a position, which serves a fetch. */
+function trackPageSchema(locale: Locale): z.ZodType<Omit<VenueFields, 'air'>, VenueForm['track']> {
   return z
-    .custom<Form>()
-    .refine(({ weather, track }) => !isFetchedElsewhere(weather, placeOf(track, locale)), {
-      path: ['weather', 'fetchedFor'],
-    });
+    .intersection(trackFieldsSchema(locale), z.object(optionalNumbers(PACE_SPECS, locale)))
+    .refine(({ name, lengthM }) => name !== '' || lengthM === null, {
+      path: ['name'],
+      error: locale.t('track.needsName'),
+    })
+    .transform(({ lapTimeS, maxSpeedKmh, ...track }) => ({
+      track: track.name === '' ? null : track,
+      lapTimeS,
+      maxSpeedKmh,
+    }));
 }
 
-export function venueFormSchema(locale: Locale): z.ZodType<Venue, VenueForm> {
-  return withWeatherOfItsTrack<VenueForm>(locale).pipe(
-    z.object({ weather: weatherFormSchema(locale), track: trackFormSchema(locale) }),
-  );
+/** A doubted pressure passes as measured, so ask before saving. */
+export function venueFormSchema(locale: Locale): z.ZodType<VenueFields, VenueForm> {
+  const pageSchema = trackPageSchema(locale);
+  return z.custom<VenueForm>().transform(({ weather, track }, context) => {
+    const place = placeOf(track, locale);
+    for (const [field, message] of Object.entries(weatherFaults(weather, place, locale)))
+      context.addIssue({ code: 'custom', path: ['weather', field], message });
+
+    const page = pageSchema.safeParse(track);
+    for (const { path, message } of page.error?.issues ?? [])
+      context.addIssue({ code: 'custom', path: ['track', ...path], message });
+
+    const air = airOf(weather, place, locale);
+    return air && page.success ? { air, ...page.data } : z.NEVER;
+  });
 }

@@ -1,144 +1,149 @@
-import { mapValues } from 'es-toolkit';
-import { z } from 'zod';
+import { isEqual } from 'es-toolkit';
 import { keysOf } from '../../utils/keysOf';
-import { roundTo } from '../../utils/numbers';
 import type { Locale } from '../i18n/locale';
-import { type Air, STANDARD_PRESSURE_HPA, stationPressureHpa } from '../weather/air';
-import type { Spot } from '../weather/fetchWeather';
+import { PRESSURE } from '../../utils/units';
+import { stationPressureHpa } from '../weather/air';
+import { airAtTrack, isFromElsewhere } from '../weather/airAtTrack';
+import { type Air, airOfConditions, conditionsSchema } from '../weather/airValue';
+import { mayBeSeaLevel } from '../weather/altitude';
+import { altitudeSchema, type TrackPlace } from '../weather/place';
 import {
-  airDensitySchema,
-  type Conditions,
-  conditionsSchema,
-  createWeather,
-  type Weather,
-} from '../weather/weather';
-import {
-  BLANK,
   isBlank,
+  isTyped,
+  numberError,
   type NumberSpec,
   type NumberText,
-  numberTexts,
-  readNumber,
   readNumbers,
-  requiredNumbers,
 } from './numberField';
 
 const { shape } = conditionsSchema;
 
-export const WEATHER_SPECS = {
+export const CONDITION_SPECS = {
   tempC: { schema: shape.tempC, quantity: 'temperature' },
   humidityPct: { schema: shape.humidityPct, quantity: 'percent' },
-  pressureHpa: { schema: shape.pressureHpa, quantity: 'pressure' },
-  altitudeM: { schema: shape.altitudeM, quantity: 'length' },
-} satisfies Record<keyof Conditions, NumberSpec>;
+  pressureHpa: {
+    schema: shape.pressureHpa,
+    quantity: 'pressure',
+    toldBySize: [PRESSURE.hPa, PRESSURE.inHg],
+  },
+} satisfies Record<string, NumberSpec>;
 
-export const WEATHER_FIELDS = keysOf(WEATHER_SPECS);
+export const ALTITUDE_SPEC: NumberSpec = { schema: altitudeSchema, quantity: 'length' };
 
-export const GAUGE_SPEC: NumberSpec = { schema: airDensitySchema, quantity: 'airDensity' };
+export const WEATHER_SPECS = { ...CONDITION_SPECS, altitudeM: ALTITUDE_SPEC };
+export type WeatherField = keyof typeof WEATHER_SPECS;
+
+export const CONDITIONS = keysOf(CONDITION_SPECS);
 
 export const PRESSURE_KINDS = ['local', 'seaLevel'] as const;
 export type PressureKind = (typeof PRESSURE_KINDS)[number];
 
-export interface WeatherForm extends Record<keyof Conditions, NumberText> {
-  /** `null` counts as local, but the user has not said so. */
-  pressureKind: PressureKind | null;
-  /** What the fields were filled from. It keeps its origin until one of them is edited. */
-  filledFrom: Weather | null;
-  /** Where that was fetched for, if it was fetched in this form. */
-  fetchedFor: Spot | null;
-  /** A density gauge's reading. While there is one, the pressure is worked out from it. */
-  gaugeDensity: NumberText;
-  /** What that reading displaced, to come back when it is cleared. */
-  beforeGauge: Pick<WeatherForm, 'pressureHpa' | 'pressureKind' | 'filledFrom'> | null;
+/** What the form's pressure rests on. */
+export type Basis =
+  /** The keyboard. A `pressureKind` of `null` counts as local, but the user has not said so. */
+  | { kind: 'typed'; pressureKind: PressureKind | null; readAt: string | null }
+  | { kind: 'fetched'; air: Air }
+  /** A record's own air, which stands unquestioned while the record stays at this track. */
+  | { kind: 'saved'; air: Air; track: TrackPlace };
+
+export interface WeatherForm extends Record<WeatherField, NumberText> {
+  basis: Basis;
 }
 
-/** Lower than this, taking one kind of pressure for the other costs about 1 % of density. */
-const PRESSURE_DOUBT_ABOVE_M = 100;
-
-export function weatherForm(weather: Weather | null, locale: Locale): WeatherForm {
-  return {
-    ...numberTexts(weather, WEATHER_SPECS, locale),
-    pressureKind: null,
-    filledFrom: weather,
-    fetchedFor: null,
-    gaugeDensity: BLANK,
-    beforeGauge: null,
-  };
-}
+export const BY_HAND = { source: 'manual', fetchedAt: null, station: null } as const;
 
 export function isWeatherBlank(form: WeatherForm): boolean {
-  return WEATHER_FIELDS.every((field) => isBlank(form[field]));
+  return form.basis.kind === 'typed' && CONDITIONS.every((field) => isBlank(form[field]));
 }
 
-function localPressureHpa(seaLevelHpa: number, altitudeM: number): number {
-  return roundTo(stationPressureHpa(seaLevelHpa, altitudeM), 1);
+/** Whether the fields still say what this air filled them with. A gauge's leaves three blank. */
+export function isUnedited(form: WeatherForm, { conditions, place }: Air, locale: Locale): boolean {
+  if (!conditions) return CONDITIONS.every((field) => isBlank(form[field]));
+  const { tempC, humidityPct, altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
+  return (
+    tempC === conditions.tempC &&
+    humidityPct === conditions.humidityPct &&
+    form.pressureHpa.exact !== null &&
+    (!isTyped(form.altitudeM) || altitudeM === place.altitudeM)
+  );
 }
 
-/** The air, as soon as the form says enough. The altitude is needed only to convert a pressure. */
-export function airOf(form: WeatherForm, locale: Locale): Air | null {
+/** What the fields say, before it is taken to any altitude. */
+function airAsEntered(form: WeatherForm, track: TrackPlace, locale: Locale): Air | null {
+  const { basis } = form;
+  if (basis.kind !== 'typed' && isUnedited(form, basis.air, locale)) return basis.air;
+
   const { tempC, humidityPct, pressureHpa, altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
   if (tempC === null || humidityPct === null || pressureHpa === null) return null;
-  if (form.pressureKind !== 'seaLevel') return { tempC, humidityPct, pressureHpa };
-  if (altitudeM === null) return null;
-  const local = shape.pressureHpa.safeParse(localPressureHpa(pressureHpa, altitudeM));
-  return local.success ? { tempC, humidityPct, pressureHpa: local.data } : null;
-}
+  const conditions = { tempC, humidityPct, pressureHpa };
+  if (basis.kind !== 'typed') return airOfConditions(conditions, { ...basis.air, ...BY_HAND });
 
-function isSameAs(weather: Weather, values: Record<keyof Conditions, number | null>): boolean {
-  return WEATHER_FIELDS.every((field) => values[field] === weather[field]);
-}
-
-/** What the form was filled from, for as long as it still says the same. */
-export function uneditedWeather(form: WeatherForm, locale: Locale): Weather | null {
-  const { filledFrom } = form;
-  const values = mapValues(
-    WEATHER_SPECS,
-    (spec, field) => form[field].exact ?? readNumber(form[field], spec, locale),
-  );
-  return filledFrom && isSameAs(filledFrom, values) ? filledFrom : null;
-}
-
-export function hasFetchedPressure({ filledFrom, pressureHpa }: WeatherForm): boolean {
-  return filledFrom !== null && filledFrom.source !== 'manual' && pressureHpa.exact !== null;
-}
-
-export function isPressureKnownLocal(form: WeatherForm): boolean {
-  return hasFetchedPressure(form) || !isBlank(form.gaugeDensity);
-}
-
-/** Whether a typed pressure may well be a forecast's sea-level figure, so that the user is asked. */
-export function isPressureInDoubt(form: WeatherForm, locale: Locale): boolean {
-  const { pressureHpa, altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
-  const isTyped = form.pressureHpa.exact === null || form.altitudeM.exact === null;
-  if (form.pressureKind !== null || !isTyped || isPressureKnownLocal(form)) return false;
-  if (pressureHpa === null || altitudeM === null || altitudeM <= PRESSURE_DOUBT_ABOVE_M)
-    return false;
-  const usualHereHpa = stationPressureHpa(STANDARD_PRESSURE_HPA, altitudeM);
-  return pressureHpa > (STANDARD_PRESSURE_HPA + usualHereHpa) / 2;
-}
-
-export function weatherFormSchema(locale: Locale): z.ZodType<Weather, WeatherForm> {
-  const { t, format } = locale;
-  const fields = z.object({
-    ...requiredNumbers(WEATHER_SPECS, locale),
-    pressureKind: z.enum(PRESSURE_KINDS).nullable(),
-    filledFrom: z.custom<Weather | null>(),
+  const isSeaLevel = basis.pressureKind === 'seaLevel';
+  if (isSeaLevel && altitudeM === null) return null;
+  return airOfConditions(conditions, {
+    readAt: basis.readAt,
+    place: { coordinates: track.coordinates, altitudeM: null },
+    trackId: track.id ?? null,
+    reported: isSeaLevel ? { pressureHpa, atM: 'seaLevel' } : null,
   });
-  return z
-    .custom<WeatherForm>()
-    .transform((form): z.input<typeof fields> => form)
-    .pipe(fields)
-    .transform(({ pressureKind, filledFrom, ...typed }, context) => {
-      if (pressureKind !== 'seaLevel') {
-        return filledFrom && isSameAs(filledFrom, typed) ? filledFrom : createWeather(typed);
-      }
-      const pressureHpa = localPressureHpa(typed.pressureHpa, typed.altitudeM);
-      if (!shape.pressureHpa.safeParse(pressureHpa).success) {
-        const message = t('weather.convertedOutOfRange', {
-          pressure: format.measure('pressure', pressureHpa),
-        });
-        context.addIssue({ code: 'custom', path: ['pressureHpa'], message });
-      }
-      return createWeather({ ...typed, pressureHpa });
-    });
+}
+
+function staysAtItsTrack(basis: Basis, { id, coordinates }: TrackPlace): boolean {
+  if (basis.kind !== 'saved') return false;
+  const isNowhere = id === undefined && coordinates === null;
+  return isNowhere || (id ? id === basis.track.id : isEqual(coordinates, basis.track.coordinates));
+}
+
+export function isWeatherFromElsewhere({ basis }: WeatherForm, track: TrackPlace): boolean {
+  return (
+    basis.kind !== 'typed' && !staysAtItsTrack(basis, track) && isFromElsewhere(basis.air, track)
+  );
+}
+
+/** The air at another altitude of its own place. `null` if that leaves the model's range. */
+export function atAltitude(air: Air, altitudeM: number | null): Air | null {
+  if (altitudeM === air.place.altitudeM) return air;
+  return airAtTrack(air, { ...air.place, id: air.trackId ?? undefined, altitudeM });
+}
+
+/** The air as soon as the form says enough, even while its pressure is in doubt. */
+export function airOf(form: WeatherForm, track: TrackPlace, locale: Locale): Air | null {
+  const air = isWeatherFromElsewhere(form, track) ? null : airAsEntered(form, track, locale);
+  return air && atAltitude(air, readNumbers(form, WEATHER_SPECS, locale).altitudeM);
+}
+
+/** Whether the user must be asked which kind of pressure they typed. */
+export function isPressureInDoubt(form: WeatherForm, locale: Locale): boolean {
+  const { basis } = form;
+  const { pressureHpa, altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
+  if (pressureHpa === null || altitudeM === null) return false;
+  return basis.kind === 'typed'
+    ? basis.pressureKind === null && mayBeSeaLevel(pressureHpa, altitudeM)
+    : !basis.air.reported && mayBeSeaLevel(pressureHpa, altitudeM, basis.air.place.altitudeM ?? 0);
+}
+
+type Faults = Partial<Record<keyof WeatherForm, string>>;
+
+/** What keeps the form from being saved. A record's own air lacks nothing. */
+export function weatherFaults(form: WeatherForm, track: TrackPlace, locale: Locale): Faults {
+  const { t, format } = locale;
+  const { basis } = form;
+  if (isWeatherFromElsewhere(form, track)) return { basis: t('weather.elsewhere') };
+
+  const isComplete = basis.kind !== 'typed' && isUnedited(form, basis.air, locale);
+  const faults: Faults = {};
+  for (const field of keysOf(WEATHER_SPECS)) {
+    const fault =
+      isBlank(form[field]) && !isComplete
+        ? t('fields.required')
+        : numberError(form[field], WEATHER_SPECS[field], locale);
+    if (fault) faults[field] = fault;
+  }
+  if (Object.keys(faults).length > 0 || airOf(form, track, locale)) return faults;
+
+  const { pressureHpa, altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
+  if (basis.kind !== 'typed' || pressureHpa === null || altitudeM === null)
+    return { altitudeM: t('weather.movedOutOfRange') };
+  const pressure = format.measure('pressure', stationPressureHpa(pressureHpa, altitudeM), 1);
+  return { pressureHpa: t('weather.convertedOutOfRange', { pressure }) };
 }

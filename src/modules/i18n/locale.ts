@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 import { createInstance, type TFunction } from 'i18next';
 import { createFormatter, type Formatter } from '../../utils/formatter';
-import type { UnitSystem } from '../../utils/units';
+import { type UnitChoices, unitsFor } from './chosenUnits';
 import { type Language, languageOfDevice, localeTagFor } from './language';
 import { TRANSLATIONS } from './translations';
 
@@ -12,16 +12,15 @@ export interface Locale {
   format: Formatter;
 }
 
-interface Choices {
+export interface LocaleChoices extends UnitChoices {
   language: Language | null;
-  units: UnitSystem;
 }
 
 export function createLocale(
-  { language: chosen, units }: Choices,
+  choices: LocaleChoices,
   deviceLocales: readonly string[] = [],
 ): Locale {
-  const language = chosen ?? languageOfDevice(deviceLocales);
+  const language = choices.language ?? languageOfDevice(deviceLocales);
   const i18n = createInstance();
   void i18n.init({
     lng: language,
@@ -33,6 +32,6 @@ export function createLocale(
   return {
     language,
     t: i18n.t,
-    format: createFormatter(localeTagFor(language, deviceLocales), units),
+    format: createFormatter(localeTagFor(language, deviceLocales), unitsFor(choices)),
   };
 }

@@ -33,18 +33,14 @@ export function airDensity(air: Conditions): number {
   return (dryPa / R_DRY_AIR + vapourPa / R_VAPOUR) / kelvin(air.tempC);
 }
 
-/** The inverse of `airDensity`, for owners of a density gauge. */
-export function pressureForDensityHpa(
-  density: number,
-  air: Omit<Conditions, 'pressureHpa'>,
-): number {
-  const asDryAirHpa = (density * R_DRY_AIR * kelvin(air.tempC)) / 100;
-  return asDryAirHpa + vapourPressureHpa(air) * (1 - R_DRY_AIR / R_VAPOUR);
-}
-
 /** The height at which the standard atmosphere has this density. */
 export function densityAltitudeM(density: number): number {
   return 44330.8 * (1 - (density / STANDARD_DENSITY) ** 0.2349);
+}
+
+/** The inverse of `densityAltitudeM`. */
+export function densityAtAltitude(altitudeM: number): number {
+  return STANDARD_DENSITY * (1 - altitudeM / 44330.8) ** (1 / 0.2349);
 }
 
 export function relativeDensityPct(density: number): number {

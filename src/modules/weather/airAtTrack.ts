@@ -1,8 +1,9 @@
-import { greatCircleKm, type Place } from '../../utils/geography';
+import { greatCircleKm } from '../../utils/geography';
 import { roundTo } from '../../utils/numbers';
 import { minutesApart } from '../../utils/time';
 import { type Conditions, pressureAfterClimbHpa, stationPressureHpa } from './air';
 import { type Air, airOfConditions, conditionsSchema } from './airValue';
+import type { TrackPlace } from './place';
 
 /** Within this distance, two positions share their weather. */
 export const SAME_PLACE_KM = 10;
@@ -14,7 +15,7 @@ export function isAirOfTime({ readAt }: Air, moment: string | Date): boolean {
   return readAt !== null && minutesApart(readAt, moment) <= AIR_LASTS_MINUTES;
 }
 
-function isFromElsewhere(air: Air, track: Place & { id?: string }): boolean {
+export function isFromElsewhere(air: Air, track: TrackPlace): boolean {
   const isForThisTrack = air.trackId === track.id;
   // Typed air was read at the track itself, wherever its coordinates then said that it was.
   if (isForThisTrack && air.fetchedAt === null) return false;
@@ -41,7 +42,7 @@ function pressureAtHpa(
  * The same air as an engine breathes it at this track, with the pressure moved to the track's
  * altitude. `null` for air from another place, and for a move that leaves the model's range.
  */
-export function airAtTrack(air: Air, track: Place & { id?: string }): Air | null {
+export function airAtTrack(air: Air, track: TrackPlace): Air | null {
   if (isFromElsewhere(air, track)) return null;
   const { altitudeM } = track;
   if (altitudeM === null) return air;

@@ -1,41 +1,20 @@
+import type { Coordinates, Place } from '../../utils/geography';
 import { roundTo } from '../../utils/numbers';
-import { LocationError, type LocationFailure, type Position } from '../device/locator';
-import type { Services } from '../services';
-import { pressureAfterClimbHpa } from './air';
-import type { Forecast } from './forecast';
-import { type Conditions, type Coordinates, createWeather, type Weather } from './weather';
+import { LocationError, type LocationFailure, type Locator } from '../device/locator';
+import { airAtTrack } from './airAtTrack';
+import { type Air, airOfConditions, airSchema } from './airValue';
+import { gpsAltitudeAt, likeliestAltitudeM } from './altitude';
+import type { PlacedForecast } from './forecast';
+import { type TrackPlace, UNKNOWN_PLACE } from './place';
 import { WeatherError, type WeatherFailure } from './weatherError';
-import type { Reading, WeatherService, WeatherSources } from './weatherSource';
-
-/** What is known of the track. Without coordinates, the device's position stands in. */
-export interface Place {
-  lat: number | null;
-  lon: number | null;
-  altitudeM: number | null;
-}
-
-export const HERE: Place = { lat: null, lon: null, altitudeM: null };
-
-export function hasCoordinates(place: Place): place is Place & Coordinates {
-  return place.lat !== null && place.lon !== null;
-}
-
-/** Where weather was asked for: at a track's coordinates, or at the device's. */
-export interface Spot extends Coordinates {
-  isTrack: boolean;
-}
-
-export interface Fetched {
-  weather: Weather;
-  spot: Spot;
-}
+import type { WeatherService, WeatherSources } from './weatherSource';
 
 export type FetchFailure = WeatherFailure | LocationFailure;
 
-type WeatherServices = Pick<Services, 'locator' | 'weatherSources'>;
-
-/** Android's GPS altitude is off by up to about 50 m, so only a larger gap is believed. */
-const GPS_ALTITUDE_DOUBT_M = 100;
+interface WeatherServices {
+  locator: Locator;
+  weatherSources: WeatherSources;
+}
 
 export function fetchFailureOf(error: unknown): FetchFailure {
   return error instanceof WeatherError || error instanceof LocationError
@@ -51,69 +30,74 @@ export function availableService(
   return sources[preferred] ? preferred : 'model';
 }
 
-/** The pressure of the same air at another height, to 0.1 hPa. */
-export function pressureAtHpa(conditions: Conditions, altitudeM: number): number {
-  const climbM = altitudeM - conditions.altitudeM;
-  return climbM === 0
-    ? conditions.pressureHpa
-    : roundTo(pressureAfterClimbHpa(conditions, climbM), 1);
+/** The device fills in what the track lacks. Only a track with no coordinates depends on it. */
+async function locateTrack(
+  track: Place,
+  locator: Locator,
+): Promise<{ coordinates: Coordinates; gpsM: number | null }> {
+  if (!track.coordinates) {
+    const device = await locator.locate();
+    return { coordinates: device.coordinates, gpsM: gpsAltitudeAt(device.coordinates, device) };
+  }
+  const device =
+    track.altitudeM === null ? await locator.locate().catch(() => UNKNOWN_PLACE) : UNKNOWN_PLACE;
+  return { coordinates: track.coordinates, gpsM: gpsAltitudeAt(track.coordinates, device) };
 }
 
-async function positionOf(place: Place, { locator }: WeatherServices): Promise<Position> {
-  return hasCoordinates(place) ? place : locator.locate();
-}
-
-function likeliestAltitudeM(reading: Reading, gpsM: number | null): number {
-  const isElsewhere =
-    reading.station && gpsM !== null && Math.abs(gpsM - reading.altitudeM) > GPS_ALTITUDE_DOUBT_M;
-  return isElsewhere ? Math.round(gpsM) : reading.altitudeM;
-}
-
-/** The weather at the track. Its values may lie outside the app's ranges: the form says so. */
+/** The air at the track now. */
 export async function fetchWeather(
-  services: WeatherServices,
+  { locator, weatherSources }: WeatherServices,
   service: WeatherService,
-  place: Place,
+  track: TrackPlace,
   signal: AbortSignal,
-): Promise<Fetched> {
-  const source = services.weatherSources[service];
+): Promise<Air> {
+  const source = weatherSources[service];
   if (!source) throw new WeatherError('noStation');
 
-  const position = await positionOf(place, services);
-  const reading = await source.fetchNearest(
-    position.lat,
-    position.lon,
-    signal,
-    place.altitudeM ?? undefined,
-  );
-  const altitudeM = place.altitudeM ?? likeliestAltitudeM(reading, position.altitudeM);
-  const weather = createWeather(
+  const { coordinates, gpsM } = await locateTrack(track, locator);
+  const { lat, lon } = coordinates;
+  const reading = await source.fetchNearest(lat, lon, signal, track.altitudeM ?? undefined);
+  const asReported = airOfConditions(
+    { ...reading, humidityPct: roundTo(reading.humidityPct, 1) },
     {
-      tempC: reading.tempC,
-      humidityPct: roundTo(reading.humidityPct, 1),
-      pressureHpa: pressureAtHpa(reading, altitudeM),
-      altitudeM,
+      source: service,
+      readAt: reading.observedAt,
+      fetchedAt: reading.fetchedAt,
+      station: reading.station,
+      place: { coordinates, altitudeM: reading.altitudeM },
+      trackId: track.id ?? null,
+      reported: { pressureHpa: reading.pressureHpa, atM: reading.altitudeM },
     },
-    { ...reading, source: service },
   );
-  return {
-    weather,
-    spot: { lat: position.lat, lon: position.lon, isTrack: hasCoordinates(place) },
-  };
+  const altitudeM = track.altitudeM ?? likeliestAltitudeM(reading.altitudeM, gpsM);
+  const air = airSchema.safeParse(airAtTrack(asReported, { coordinates, altitudeM })).data;
+  if (!air) throw new WeatherError('outOfRange');
+  return air;
 }
 
 export async function fetchForecast(
-  services: WeatherServices,
-  place: Place,
+  { locator, weatherSources }: WeatherServices,
+  track: TrackPlace,
   signal: AbortSignal,
-): Promise<Forecast> {
-  const { lat, lon } = await positionOf(place, services);
-  const forecast = await services.weatherSources.model.fetchForecast(
-    lat,
-    lon,
-    signal,
-    place.altitudeM ?? undefined,
-  );
+): Promise<PlacedForecast> {
+  const { coordinates, gpsM } = await locateTrack(track, locator);
+  const { lat, lon } = coordinates;
+  const altitudeM = track.altitudeM ?? gpsM ?? undefined;
+  const forecast = await weatherSources.model.fetchForecast(lat, lon, signal, altitudeM);
   if (forecast.hours.length === 0) throw new WeatherError('malformed');
-  return forecast;
+  return { ...forecast, coordinates, trackId: track.id ?? null };
+}
+
+/**
+ * Stored air at the track, or where the device is if the track has no coordinates. `null` if it is
+ * another place's. Rejects when there is no telling.
+ */
+export async function storedAirHere(
+  air: Air,
+  track: TrackPlace,
+  locator: Locator,
+): Promise<Air | null> {
+  const { coordinates, gpsM } = await locateTrack(track, locator);
+  const here = airAtTrack(air, { id: track.id, coordinates, altitudeM: track.altitudeM ?? gpsM });
+  return here && { ...here, trackId: track.id ?? null };
 }

@@ -13,4 +13,7 @@ export const placeSchema = z.object({
   altitudeM: altitudeSchema.nullable(),
 });
 
+/** Where a track is. It has an id once the track is in the log. */
+export type TrackPlace = Place & { id?: string };
+
 export const UNKNOWN_PLACE: Place = { coordinates: null, altitudeM: null };

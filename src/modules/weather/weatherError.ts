@@ -1,4 +1,5 @@
-export type WeatherFailure = 'timeout' | 'unreachable' | 'refused' | 'noStation' | 'malformed';
+export type WeatherFailure =
+  'timeout' | 'unreachable' | 'refused' | 'noStation' | 'malformed' | 'outOfRange';
 
 export class WeatherError extends Error {
   readonly failure: WeatherFailure;

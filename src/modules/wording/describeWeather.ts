@@ -1,19 +1,24 @@
 import { roundTo } from '../../utils/numbers';
 import { dotted } from '../../utils/text';
-import type { Air } from '../weather/air';
-import type { StoredForecast } from '../weather/forecastSlice';
-import type { Weather } from '../weather/weather';
+import { PRESSURE } from '../../utils/units';
 import type { Locale } from '../i18n/locale';
+import type { Track } from '../logbook/track';
+import type { Air } from '../weather/airValue';
+import type { PlacedForecast } from '../weather/forecast';
 
-export function describeAir({ tempC, humidityPct, pressureHpa }: Air, { format }: Locale): string {
+/** As "18 °C · 60 % · 1004 hPa · RAD 97.6 %". A gauge's air has only the last. */
+export function describeAir({ conditions, density }: Air, { format }: Locale): string {
+  // A whole hPa or mmHg is a tenth of a percent. An inch needs its decimals.
+  const pressureDecimals = format.unit('pressure') === PRESSURE.inHg ? 2 : 0;
   return dotted(
-    format.measure('temperature', tempC),
-    format.measure('percent', humidityPct, 0),
-    format.measure('pressure', pressureHpa),
+    conditions && format.measure('temperature', conditions.tempC),
+    conditions && format.measure('percent', conditions.humidityPct, 0),
+    conditions && format.measure('pressure', conditions.pressureHpa, pressureDecimals),
+    format.air(density),
   );
 }
 
-function describeAge(timestamp: string, now: Date, { t }: Locale): string {
+export function describeAge(timestamp: string, now: Date, { t }: Locale): string {
   const minutes = Math.floor((now.getTime() - Date.parse(timestamp)) / 60_000);
   const hours = Math.floor(minutes / 60);
   if (minutes < 1) return t('age.now');
@@ -24,7 +29,7 @@ function describeAge(timestamp: string, now: Date, { t }: Locale): string {
 
 /** Where a reading came from, and how old it is. */
 export function describeOrigin(
-  { source, station, observedAt, fetchedAt }: Weather,
+  { source, station, readAt, fetchedAt }: Air,
   now: Date,
   locale: Locale,
 ): string {
@@ -38,20 +43,21 @@ export function describeOrigin(
   return dotted(
     station?.name ?? t(`weather.sources.${source}`),
     station && t('weather.away', { distance: format.measure('distance', station.distanceKm) }),
-    observedAt && describeAge(observedAt, now, locale),
+    readAt && describeAge(readAt, now, locale),
   );
 }
 
-/** Which height a station's pressure is for. */
-export function describeHeight(
-  { station, altitudeM }: Weather,
-  { t, format }: Locale,
-): string | null {
-  if (!station) return null;
-  const from = format.measure('length', station.elevationM);
-  return altitudeM === station.elevationM
-    ? t('weather.atStationHeight', { height: from })
-    : t('weather.pressureMoved', { from, to: format.measure('length', altitudeM) });
+/** Which altitude a pressure is for, unless it was measured at the kart. */
+export function describeHeight({ reported, place }: Air, { t, format }: Locale): string | null {
+  if (!reported || place.altitudeM === null) return null;
+  const to = format.measure('length', place.altitudeM);
+  if (reported.atM === 'seaLevel') {
+    const pressure = format.measure('pressure', reported.pressureHpa);
+    return t('weather.fromSeaLevel', { pressure, to });
+  }
+  return reported.atM === place.altitudeM
+    ? t('weather.atHeight', { height: to })
+    : t('weather.pressureMoved', { from: format.measure('length', reported.atM), to });
 }
 
 export function describeDensityChange(pct: number, name: string, { t, format }: Locale): string {
@@ -64,13 +70,15 @@ export function describeDensityChange(pct: number, name: string, { t, format }: 
 
 /** Which place a stored forecast is for, and how old it is. */
 export function describeForecast(
-  { track, fetchedAt }: StoredForecast,
+  { altitudeM, fetchedAt }: PlacedForecast,
+  track: Track | undefined,
   now: Date,
   locale: Locale,
 ): string {
-  const { t } = locale;
+  const { t, format } = locale;
   return dotted(
     track?.name ?? t('dayPlan.whereYouWere'),
+    format.measure('length', track?.altitudeM ?? altitudeM),
     t('weather.fetched', { age: describeAge(fetchedAt, now, locale) }),
   );
 }
