@@ -11,14 +11,13 @@ import {
 } from '../../modules/jetting/carb';
 import { type ComparedPart, withFitted } from '../../modules/jetting/choices';
 import { seriesOf, type Size } from '../../modules/jetting/parts';
+import { PARTS_OF_BAND, type SteppedPart, withPart } from '../../modules/jetting/stepping';
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import { keysOf } from '../../utils/keysOf';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { Caption, CheckRow, Column, Grid, Heading, Row } from '../ui';
 import { ChoiceSheet } from './ChoiceSheet';
-import { EmptyBoxNotice } from './EmptyBoxNotice';
 import { messagesOf } from './partMessages';
-import { PARTS_OF_BAND, type SteppedPart, withPart } from './partOptions';
 import { PartStepper } from './PartStepper';
 
 function isCompared(part: SteppedPart | null): part is ComparedPart {
@@ -66,7 +65,6 @@ export function CarbControls<T extends CarbDraft>({
 
   return (
     <>
-      <EmptyBoxNotice />
       {keysOf(PARTS_OF_BAND).map((band) => (
         <Column key={band} gap="sm">
           <BandHeading band={band} />

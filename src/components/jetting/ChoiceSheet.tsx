@@ -4,7 +4,7 @@ import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
 import { describeNeedle } from '../../modules/wording/describeJetting';
 import { type Carb, needleOf, STANDARD_FUEL } from '../../modules/jetting/carb';
-import { type Choice, choicesFor, type ComparedPart } from '../../modules/jetting/choices';
+import { choicesFor, type ComparedPart, type Swap } from '../../modules/jetting/choices';
 import { caveatOf } from '../../modules/jetting/differences';
 import type { Parts } from '../../modules/jetting/parts';
 import { STANDARD_DENSITY } from '../../modules/weather/air';
@@ -13,7 +13,7 @@ import { SearchList } from '../fields/SearchList';
 import { Badge, Button, Caption, Row, Sheet, Text, Touchable } from '../ui';
 import { DeltaRow } from './DeltaRow';
 
-/** The list opens this many places leaner than what is fitted, where the useful choices are. */
+/** The list opens this many places leaner than the chosen one, where the useful choices are. */
 const LEANER_SHOWN = 3;
 
 interface Props {
@@ -32,9 +32,9 @@ function Choices({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
   const [choices] = useState(() =>
     choicesFor(part, { carb, fuel: STANDARD_FUEL, airDensity: STANDARD_DENSITY }, parts),
   );
-  const isFitted = (choice: Choice): boolean => choice.carb[part] === carb[part];
+  const isChosen = (choice: Swap): boolean => choice.carb[part] === carb[part];
   const [foldedCount, setFoldedCount] = useState(
-    Math.max(0, choices.findIndex(isFitted) - LEANER_SHOWN),
+    Math.max(0, choices.findIndex(isChosen) - LEANER_SHOWN),
   );
 
   const matches = matcherFor(query);
@@ -42,7 +42,7 @@ function Choices({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
     ? choices.filter((choice) => matches(choice.carb[part]))
     : choices.slice(foldedCount);
 
-  function detailOf({ carb: next }: Choice): string {
+  function detailOf({ carb: next }: Swap): string {
     if (part === 'atomiser') return caveatOf(part, carb, next) ? t('caveats.atomiserSeries') : '';
     return dotted(
       next.clipPos !== carb.clipPos && t('choices.clipMoves', { groove: next.clipPos }),
@@ -80,10 +80,10 @@ function Choices({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
             <Text variant="figure" style={styles.name}>
               {choice.carb[part]}
             </Text>
-            {isFitted(choice) && <Badge label={t('choices.fitted')} />}
+            {isChosen(choice) && <Badge label={t('choices.chosen')} />}
             <Caption style={styles.detail}>{detailOf(choice)}</Caption>
           </Row>
-          {!isFitted(choice) && <DeltaRow deltas={choice.effect} />}
+          {!isChosen(choice) && <DeltaRow deltas={choice.effect} />}
         </Touchable>
       )}
     />

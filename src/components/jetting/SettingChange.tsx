@@ -1,27 +1,27 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/locale';
-import { describeHandwork, describeValue } from '../../modules/wording/describeJetting';
+import { describeSetting, describeValue } from '../../modules/wording/describeJetting';
 import type { Carb } from '../../modules/jetting/carb';
 import { type CarbSetting, caveatOf } from '../../modules/jetting/differences';
 import { dotted } from '../../utils/text';
 import { Caption, Column, Divider, Row, Text } from '../ui';
 import { FromTo } from './FromTo';
 
-interface Props {
+interface Props extends PropsWithChildren {
   setting: CarbSetting;
   from: Carb;
   to: Carb;
   remark?: string | false;
 }
 
-/** One job at the kart, in a mechanic's words. */
-export function SettingChange({ setting, from, to, remark }: Props): ReactNode {
+/** One job at the kart, in a mechanic's words. Its children stand at the end of the row. */
+export function SettingChange({ setting, from, to, remark, children }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const caveat = caveatOf(setting, from, to);
   const instruction = dotted(
-    describeHandwork(setting, from, to, locale),
+    describeSetting(setting, to, locale),
     remark,
     caveat && t(`caveats.${caveat}`),
   );
@@ -38,6 +38,7 @@ export function SettingChange({ setting, from, to, remark }: Props): ReactNode {
           from={describeValue(setting, from[setting], locale)}
           to={describeValue(setting, to[setting], locale)}
         />
+        {children}
       </Row>
     </>
   );

@@ -7,9 +7,9 @@ import {
   type Parts,
   UNSIMULATED_DIFFUSER,
 } from '../../modules/jetting/parts';
+import type { SteppedPart } from '../../modules/jetting/stepping';
 import { dotted } from '../../utils/text';
 import type { FieldMessages } from '../fields/FieldFrame';
-import type { SteppedPart } from './partOptions';
 
 /** What stands under a part's control. */
 export function messagesOf(

@@ -14,8 +14,15 @@ export const partsListSlice = createSlice({
   initialState: DEFAULT_PARTS_LIST,
   reducers: {
     changed: (_list, { payload }: PayloadAction<PartsList>) => payload,
+    /** One jet picked in a form says nothing of the rest, so the box does not count as edited. */
+    jetTicked(list, { payload: size }: PayloadAction<number>) {
+      if (!list.enabledJets.includes(size)) list.enabledJets.push(size);
+      list.enabledJets.sort((a, b) => a - b);
+    },
   },
 });
+
+export const { jetTicked } = partsListSlice.actions;
 
 /** Of one part, enables these sizes and no others. */
 export function enableOnly(part: BoxedPart, sizes: readonly Size[]): Thunk<PartsState> {

@@ -1,19 +1,31 @@
 import { dotted } from '../../utils/text';
+import type { Locale } from '../i18n/locale';
 import type { Band } from '../jetting/bands';
-import type { Carb, Jetting } from '../jetting/carb';
+import type { Carb, Fuel, Jetting } from '../jetting/carb';
 import {
+  CARB_SETTINGS,
   type CarbSetting,
   changedFactors,
   changedSettings,
   type Factor,
   valueOf,
 } from '../jetting/differences';
-import type { MissingPart } from '../jetting/missingPart';
 import type { Needle } from '../jetting/needle';
-import type { Locale } from '../i18n/locale';
+import type { Part } from '../jetting/parts';
 
 const QUARTERS = ['', '¼', '½', '¾'];
 export const NO_VALUE = '–';
+
+/** As a mechanic writes them: "1½". */
+export function describeTurns(turns: number): string {
+  const quarters = Math.round(turns * 4);
+  return `${Math.floor(quarters / 4) || ''}${QUARTERS[quarters % 4]}` || '0';
+}
+
+/** As "K98 / 2". A shim adds half a groove. */
+export function describeNeedleAndClip({ needle, clipPos, clipShim }: Carb): string {
+  return `${needle} / ${clipPos}${clipShim ? '½' : ''}`;
+}
 
 export function describeValue(
   factor: Factor,
@@ -26,7 +38,7 @@ export function describeValue(
   if (factor === 'airDensity' || factor === 'fuelDensity') return format.amount(factor, value);
   if (factor === 'oilMixPct') return format.measure('percent', value);
   if (factor === 'floatLevelMm') return format.measure('millimetres', value);
-  return format.number(value);
+  return factor === 'airScrewTurns' ? describeTurns(value) : format.number(value);
 }
 
 function describeChange(
@@ -53,39 +65,70 @@ export function describeSwaps(from: Carb, to: Carb, locale: Locale): string {
   );
 }
 
-/** What to do at the kart, for the changes whose direction is easy to get wrong. */
-export function describeHandwork(
-  setting: CarbSetting,
-  from: Carb,
-  to: Carb,
-  { t }: Locale,
-): string | null {
-  if (setting === 'clipPos' && from.needle !== to.needle) return t('carb.hints.clipPos');
-  if (from[setting] === to[setting]) return t('handwork.leave');
-  if (setting === 'clipPos')
-    return t(to.clipPos > from.clipPos ? 'handwork.clipRicher' : 'handwork.clipLeaner');
-  if (setting !== 'airScrewTurns') return null;
-
-  const turns = Math.abs(to.airScrewTurns - from.airScrewTurns);
-  return t(to.airScrewTurns > from.airScrewTurns ? 'handwork.openScrew' : 'handwork.closeScrew', {
-    count: Math.ceil(turns),
-    turns: `${Math.floor(turns) || ''}${QUARTERS[(turns * 4) % 4]}`,
-  });
+/** Up to one whole turn is singular. */
+function countedTurns({ airScrewTurns }: Carb): { count: number; turns: string } {
+  return { count: Math.ceil(airScrewTurns), turns: describeTurns(airScrewTurns) };
 }
 
-/** As "185, groove 4, 1 turn", with the other parts too where they are not those of `fitted`. */
-export function describeCarb(carb: Carb, fitted: Carb | null, { t, format }: Locale): string {
-  const { mainJet, needle, clipPos, clipShim, atomiser, idleJet, airScrewTurns } = carb;
-  return [
-    String(mainJet),
-    needle !== fitted?.needle && needle,
-    t(clipShim ? 'carb.grooveWithShim' : 'carb.groove', { groove: clipPos }),
-    atomiser !== fitted?.atomiser && atomiser,
-    idleJet !== fitted?.idleJet && t('carb.idle', { size: idleJet }),
-    t('carb.turns', { count: airScrewTurns, turns: format.number(airScrewTurns) }),
-  ]
-    .filter(Boolean)
+/** Where to set it, never how far to move it, so that it holds whatever is in the carburettor. */
+export function describeSetting(setting: CarbSetting, carb: Carb, { t }: Locale): string | null {
+  if (setting === 'clipPos') return t('instructions.groove', { groove: carb.clipPos });
+  if (setting === 'clipShim') return t(carb.clipShim ? 'instructions.shim' : 'instructions.noShim');
+  if (setting !== 'airScrewTurns') return null;
+  return carb.airScrewTurns === 0
+    ? t('instructions.closed')
+    : t('instructions.turns', countedTurns(carb));
+}
+
+const ALWAYS_NAMED: CarbSetting[] = ['mainJet', 'clipPos', 'airScrewTurns'];
+const NAMED_ALONE: CarbSetting[] = ['needle', 'atomiser', 'idleJet'];
+
+/** As "185, groove 4, 1½ turns", with every other part that differs from `comparedWith`. */
+export function describeCarb(
+  carb: Carb,
+  comparedWith: Carb | readonly Carb[] | null,
+  locale: Locale,
+): string {
+  const { t } = locale;
+  const differing = comparedWith
+    ? [comparedWith].flat().flatMap((other) => changedSettings(other, carb))
+    : NAMED_ALONE;
+
+  function phraseFor(setting: CarbSetting): string | null {
+    const groove = carb.clipPos;
+    switch (setting) {
+      case 'mainJet':
+      case 'needle':
+      case 'atomiser':
+        return String(carb[setting]);
+      case 'clipPos':
+        if (carb.clipShim) return t('carb.grooveWithShim', { groove });
+        return t(differing.includes('clipShim') ? 'carb.grooveWithoutShim' : 'carb.groove', {
+          groove,
+        });
+      case 'clipShim':
+        return null;
+      case 'idleJet':
+        return t('carb.idle', { size: carb.idleJet });
+      case 'airScrewTurns':
+        return t('carb.turns', countedTurns(carb));
+      default:
+        return carb[setting] === null
+          ? null
+          : `${t(`factors.${setting}`).toLowerCase()} ${describeValue(setting, carb[setting], locale)}`;
+    }
+  }
+
+  return CARB_SETTINGS.filter((each) => ALWAYS_NAMED.includes(each) || differing.includes(each))
+    .flatMap((setting) => phraseFor(setting) ?? [])
     .join(', ');
+}
+
+export function describeFuel({ fuelDensity, oilMixPct }: Fuel, { t, format }: Locale): string {
+  return dotted(
+    format.measure('fuelDensity', fuelDensity),
+    t('fuel.oil', { pct: format.measure('percent', oilMixPct) }),
+  );
 }
 
 /** Its diameters from shank to tip, the length of its taper, and its grooves. */
@@ -101,7 +144,7 @@ export function describeNeedle(needle: Needle, { t, format }: Locale): string {
   );
 }
 
-export function describePart({ part, size }: MissingPart, { t }: Locale): string {
+export function describePart({ part, size }: Part, { t }: Locale): string {
   return `${t(`factors.${part}`)} ${size}`;
 }
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { NumberInput } from '../../components/fields/NumberInput';
-import { Grid, Stat } from '../../components/ui';
+import { NumberInput } from '../fields/NumberInput';
+import { Grid, Stat } from '../ui';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
 import { BLANK, type NumberSpec, readNumber } from '../../modules/forms/numberField';
