@@ -8,6 +8,8 @@ export interface Channel {
   column: number;
   measures: 'rpm' | 'speed' | 'temperature';
   toMetric: (reading: number) => number;
+  /** The marks that may group its thousands. */
+  groupMarks?: string;
 }
 
 const ENGINE_RPM = /^(engine|ff)?rpm(dup\d+)?$/;

@@ -47,7 +47,7 @@ function possibleDays(text: string): (string | null)[] {
 }
 
 function possibleTimes(text: string): string[] {
-  const [clock, hours, minutes] = /\b(\d\d?)[:.h]([0-5]\d)[\d:.,]*/i.exec(text) ?? [];
+  const [clock, hours, minutes] = /\b(\d\d?)[:.h]([0-5]\d)(?!\d)[\d:.,]*/i.exec(text) ?? [];
   const hour = Number(hours);
   if (!clock || hour > 23) return [];
 

@@ -1,5 +1,5 @@
 import type { Channel } from './channels';
-import { readNumber, type GroupMark } from './csv/readNumber';
+import { readNumber } from './csv/readNumber';
 import { LoggerError } from './loggerError';
 import type { LoggerFormat, SessionStart } from './session';
 
@@ -24,20 +24,16 @@ export interface Recording {
 const MAX_LAPS = 2000;
 
 export function addLap(laps: RecordedLap[], timeS: number, channels: Channel[]): RecordedLap {
-  if (laps.length >= MAX_LAPS) throw new LoggerError('damaged');
+  if (!Number.isFinite(timeS) || laps.length >= MAX_LAPS) throw new LoggerError('damaged');
   const lap = { timeS, peaks: channels.map(() => 0) };
   laps.push(lap);
   return lap;
 }
 
-export function raisePeaks(
-  { peaks }: RecordedLap,
-  channels: Channel[],
-  cells: string[],
-  groupMark?: GroupMark,
-): void {
-  channels.forEach(({ column }, index) => {
-    const reading = readNumber(cells[column], groupMark);
+export function raisePeaks({ peaks }: RecordedLap, channels: Channel[], cells: string[]): void {
+  for (let index = 0; index < channels.length; index++) {
+    const { column, groupMarks } = channels[index] as Channel;
+    const reading = readNumber(cells[column], groupMarks);
     if (reading > (peaks[index] ?? 0)) peaks[index] = reading;
-  });
+  }
 }

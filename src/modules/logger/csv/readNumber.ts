@@ -1,18 +1,17 @@
-export type GroupMark = ',' | '.';
-
 /** Spaces and apostrophes, with the bytes of their typographic forms. */
 const SPACING = /[\s'\x80-\xff]/g;
 const ALL_BUT_THE_LAST_MARK = /[.,](?=\d*[.,])/g;
 
 /**
- * A cell's number, or `NaN`. A lone comma or point is decimal, unless it is the file's `groupMark`
- * and three digits follow. This runs for every sample, where `parseDecimal` would be too slow.
+ * A cell's number, or `NaN`. A lone comma or point is decimal, unless it is one of `groupMarks`
+ * and stands as in `8,198`. This runs for every sample, where `parseDecimal` would be too slow.
  */
-export function readNumber(cell: string | undefined, groupMark?: GroupMark): number {
+export function readNumber(cell: string | undefined, groupMarks?: string): number {
   const text = cell?.trim();
   if (!text) return NaN;
-  if (groupMark && text.length > 4 && text[text.length - 4] === groupMark) {
-    return Number(text.replace(groupMark, ''));
+  if (groupMarks && text.length > 4 && text.length < 8) {
+    const mark = text.charAt(text.length - 4);
+    if (groupMarks.includes(mark)) return Number(text.replace(mark, ''));
   }
 
   const plain = Number(text);

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { intersection, range } from 'es-toolkit';
 import Papa from 'papaparse';
 import { LoggerError } from '../loggerError';
 import type { Pace } from '../pace';
@@ -13,22 +13,25 @@ interface Scan {
 }
 
 const CHUNK_BYTES = 8192;
+const MAX_COLUMNS = 500;
 
-/** Cuts out only the wanted cells: a run needs about five of a logger's dozens of columns. */
+/**
+ * Cuts out only the wanted cells, about five of a logger's dozens. A pattern does it in native
+ * code, which matters on Hermes. Each part of it is optional, so it never has to backtrack.
+ */
 function cellPicker(delimiter: string, columns: number[]): (line: string) => string[] {
-  const width = Math.max(...columns) + 1;
-  const isWanted = range(width).map((column) => columns.includes(column));
-  const cells = isWanted.map(() => '');
+  const all = range(Math.max(...columns) + 1);
+  if (all.length > MAX_COLUMNS) throw new LoggerError('damaged');
+  const wanted = intersection(all, columns);
+  const skip = `(?:"[^"]*")?[^${delimiter}]*[${delimiter}]?`;
+  const take = `(?:"([^"]*)")?([^${delimiter}]*)[${delimiter}]?`;
+  const row = new RegExp(all.map((column) => (wanted.includes(column) ? take : skip)).join(''));
+  const cells = all.map(() => '');
+
   return (line) => {
-    for (let column = 0, start = 0; column < width; column++) {
-      const closingQuote = line[start] === '"' ? line.indexOf('"', start + 1) : -1;
-      let end = line.indexOf(delimiter, closingQuote < 0 ? start : closingQuote);
-      if (end < 0) end = line.length;
-      if (isWanted[column]) {
-        cells[column] =
-          closingQuote < 0 ? line.slice(start, end) : line.slice(start + 1, closingQuote);
-      }
-      start = end + 1;
+    const match = row.exec(line) ?? [];
+    for (let index = 0; index < wanted.length; index++) {
+      cells[wanted[index] as number] = match[2 * index + 1] ?? match[2 * index + 2] ?? '';
     }
     return cells;
   };

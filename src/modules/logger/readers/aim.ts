@@ -23,7 +23,8 @@ export async function readAim(table: Table, pace: Pace): Promise<Recording | nul
 
   // `Time` starts both a key's row and the names, so the units are the landmark.
   const unitsRow = table.head.findIndex(([unit]) => ['s', 'sec'].includes(keyOf(unit)));
-  if (unitsRow < 0) throw new LoggerError('cutOff');
+  const endsInHead = table.rowEnds.includes(table.bytes.length);
+  if (unitsRow < 0) throw new LoggerError(endsInHead ? 'cutOff' : 'damaged');
   const rows = table.head.slice(0, unitsRow).filter(([key]) => key);
   const channels = findChannels(rows.pop() ?? [], table.head[unitsRow]);
   // Reversed, so that of two rows with one key the first is kept.

@@ -9,8 +9,7 @@ import { addLap, raisePeaks, type RecordedLap, type Recording } from '../recordi
 import type { SessionStart } from '../session';
 
 const START_IN_NAME = /(?:^|\D)(\d\d)(\d\d)(\d\d)[_ -](\d\dH\d\d)/i;
-/** Two samples at the slower rate. */
-const LAST_SAMPLE_WITHIN_S = 0.2;
+const LAST_SAMPLE_WITHIN_S = 1;
 
 function startInName(fileName: string): SessionStart {
   const [, day, month, year, time] = START_IN_NAME.exec(fileName) ?? [];
@@ -28,32 +27,36 @@ export async function readAlfanoSamples(
 
   const [names = [], ...rows] = table.head.slice(namesRow);
   const units = rows.find((cells) => cells.some((cell) => cell.startsWith('[')));
-  const channels = findChannels(names, units);
+  const lapColumn = columnOf(names, 'lap');
   const lapTimeColumn = columnOf(names, 'timelap');
   const clockColumn = columnOf(names, 'time');
-  // The clock's first fractions show the decimal mark, and the other mark groups thousands.
+  // The clock shows the decimal mark, and the other one groups thousands. Rpm has no decimals.
   const groupMark = rows.some((cells) => cells[clockColumn]?.includes(',')) ? '.' : ',';
+  const channels = findChannels(names, units).map((channel) => ({
+    ...channel,
+    groupMarks: channel.measures === 'rpm' ? ',.' : groupMark,
+  }));
 
   const laps: RecordedLap[] = [];
   let lap: RecordedLap | undefined;
-  let isWithinLap = false;
+  let lapNumber = '';
+  let clockS = NaN;
 
   function onRow(cells: string[]): void {
-    const clockS = readNumber(cells[clockColumn], groupMark);
-    // An empty row follows each lap.
-    isWithinLap = false;
+    clockS = readNumber(cells[clockColumn]);
     if (Number.isNaN(clockS)) return;
-
-    const lapTimeS = readNumber(cells[lapTimeColumn], groupMark);
-    if (!Number.isNaN(lapTimeS)) lap = addLap(laps, lapTimeS, channels);
-    if (!lap) return;
-    raisePeaks(lap, channels, cells, groupMark);
-    isWithinLap = clockS < lap.timeS - LAST_SAMPLE_WITHIN_S;
+    const number = cells[lapColumn]?.trim();
+    if (number && number !== lapNumber) {
+      lapNumber = number;
+      lap = addLap(laps, readNumber(cells[lapTimeColumn]), channels);
+    }
+    if (lap) raisePeaks(lap, channels, cells);
   }
 
-  const columns = [lapTimeColumn, clockColumn, ...channels.map(({ column }) => column)];
+  const columns = [lapColumn, lapTimeColumn, clockColumn, ...channels.map(({ column }) => column)];
   await scanRows(table, { afterRow: namesRow, columns, onRow }, pace);
-  if (isWithinLap) throw new LoggerError('cutOff');
+  // A whole file ends with the empty row that follows each lap, or else with the lap's end.
+  if (lap && clockS < lap.timeS - LAST_SAMPLE_WITHIN_S) throw new LoggerError('cutOff');
 
   const format = units ? 'alfanoDashware' : 'alfanoExcel';
   return { format, start: startInName(fileName), channels, laps };
