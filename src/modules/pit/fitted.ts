@@ -19,9 +19,15 @@ export function selectFitment({ logbook }: LogState, engineId: string): Omit<Fit
 }
 
 /** What is in the carburettor, only if the user confirmed it today and nothing has put it in doubt. */
-export function selectCertainFitting(state: LogState, engineId: string, now: Date): Fitting | null {
-  const { fitted, isInDoubt } = selectFitment(state, engineId);
+export function certainFitting(
+  { fitted, isInDoubt }: Omit<Fitment, 'id'>,
+  now: Date,
+): Fitting | null {
   return fitted && !isInDoubt && dayOf(fitted.at) === dayOf(now) ? fitted : null;
+}
+
+export function selectCertainFitting(state: LogState, engineId: string, now: Date): Fitting | null {
+  return certainFitting(selectFitment(state, engineId), now);
 }
 
 /** Today's fittings since the last logged run, oldest first. */
@@ -51,15 +57,17 @@ export function confirmFitted(engineId: string, carb: Carb): LogThunk {
 
 /**
  * These parts have been on screen for the engine, unconfirmed. The user may have fitted them, so
- * whatever else was fitted is no longer certain.
+ * whatever else was fitted is no longer certain. With `wasCertain`, any doubt so far is this
+ * screen's own, and showing the fitted parts again takes it back.
  */
-export function noteAdvised(engineId: string, carb: Carb): LogThunk {
+export function noteAdvised(engineId: string, carb: Carb, { wasCertain = false } = {}): LogThunk {
   return (dispatch, getState, { now }) => {
     const { fitted, isInDoubt } = selectFitment(getState(), engineId);
     dispatch(
       changeFitment(engineId, {
         advised: { carb, at: now().toISOString() },
-        isInDoubt: isInDoubt || (fitted !== null && !isSameCarb(fitted.carb, carb)),
+        isInDoubt:
+          (isInDoubt && !wasCertain) || (fitted !== null && !isSameCarb(fitted.carb, carb)),
       }),
     );
   };

@@ -1,8 +1,8 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupBy, isEqual, minBy } from 'es-toolkit';
+import { groupBy, isEqual, minBy, orderBy, uniq } from 'es-toolkit';
 import { dayOf, minutesApart } from '../../utils/time';
 import { BANDS, byBand } from '../jetting/bands';
-import { evidenceFor, type JudgedRun } from '../jetting/learning/evidence';
+import { evidenceFor, type JudgedRun, RUNS_REMEMBERED } from '../jetting/learning/evidence';
 import { hasKnownAir, type Run, VERDICTS } from '../logbook/run';
 import { originalIdOf, selectRuns, selectRunsOfEngine } from '../logbook/runSelectors';
 import { selectReferenceOf } from '../logbook/selectors';
@@ -143,3 +143,22 @@ export const selectRunsNeedingAir = createSelector(
   [selectFloorsWithoutAir, selectBorrowedDensities],
   (runs, borrowed) => runs.filter(({ id }) => borrowed[id] === undefined).reverse(),
 );
+
+export const selectLeftOutRuns = createSelector([selectRunsOfEngine], (runs) =>
+  runs.filter(({ isLeftOut }) => isLeftOut).slice(0, RUNS_REMEMBERED),
+);
+
+/** The runs that weigh most, then the others that count or are left out, the latest first. */
+export function selectRunsBehind(state: PitState, engineId: string, lessons: Lessons): Run[] {
+  const counted = selectCountedRuns(state, engineId);
+  const topFirst = [...BANDS].reverse().map((band) => lessons[band]);
+  const runsAt = (indices: (number | null)[]): Run[] =>
+    indices.flatMap((index) => (index === null ? [] : (counted[index]?.run ?? [])));
+
+  const weightiest = runsAt(topFirst.flatMap(({ keyRun, floorRun }) => [keyRun, floorRun]));
+  const others = [
+    ...runsAt(topFirst.flatMap(({ runs }) => runs)),
+    ...selectLeftOutRuns(state, engineId),
+  ];
+  return uniq([...weightiest, ...orderBy(others, ['ranAt'], ['desc'])]);
+}

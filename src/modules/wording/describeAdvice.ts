@@ -1,6 +1,7 @@
-import { roundTo } from '../../utils/numbers';
+import { isEqual } from 'es-toolkit';
+import { changePct, roundTo } from '../../utils/numbers';
 import type { Locale } from '../i18n/locale';
-import type { Answer } from '../jetting/answer';
+import type { Answer, LearntTarget } from '../jetting/answer';
 import { type Band, BANDS } from '../jetting/bands';
 import type { Build, LeanMiss, Miss } from '../jetting/build';
 import type { Lessons } from '../jetting/learning/learn';
@@ -103,4 +104,23 @@ export function describeLessons(
     );
   });
   return t('advice.runsAsk', { changes: listed(changes, locale), sign });
+}
+
+/** Why a target is not the reference's parts: the air, the fuel and the engine's runs. */
+export function describeReasons(
+  { reference, airDensity, fuel, lessons }: LearntTarget,
+  runs: readonly { run: Run }[],
+  locale: Locale,
+): string {
+  const { t, format } = locale;
+  const airPct = roundTo(changePct(airDensity, reference.airDensity), 1);
+  const pct = format.measure('percent', Math.abs(airPct), 1);
+  const sentences = [
+    airPct === 0
+      ? t('advice.sameAir')
+      : t(airPct > 0 ? 'advice.denser' : 'advice.thinner', { pct }),
+    !isEqual(fuel, reference.fuel) && t('advice.otherFuel'),
+    describeLessons(lessons, runs, locale),
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

@@ -1,37 +1,70 @@
 import type { ReactNode } from 'react';
-import { Badge, Card, RadioRow } from '../../components/ui';
+import { StyleSheet } from 'react-native';
+import { Badge, Caption, Card, Fold, RadioRow, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
+import { useAppSelector } from '../../context/store';
+import { SPACE } from '../../context/theme';
+import type { Answer } from '../../modules/jetting/answer';
+import { isSameCarb } from '../../modules/jetting/differences';
+import { type Option, type OptionKind, otherOptionsFor } from '../../modules/jetting/options';
+import { selectParts } from '../../modules/preferences/partsListSlice';
+import { describeStanding } from '../../modules/wording/describeAdvice';
 import { describeCarb } from '../../modules/wording/describeJetting';
-import { isLean } from '../../modules/jetting/adaptation';
-import type { Carb } from '../../modules/jetting/carb';
-import type { ChosenAdaptation } from './useAdaptation';
+import type { Advice } from './useAdvice';
 
-/** The ways to meet the new air, each with how far it strays from the base's curve. */
-export function Options({
-  plan,
-  chosen,
-  choose,
-  fitted,
-}: ChosenAdaptation & { fitted: Carb }): ReactNode {
+function nameOf(kind: OptionKind, answer: Answer): OptionKind | 'fromRuns' {
+  if (kind !== 'answer') return kind;
+  if (isSameCarb(answer.carb, answer.standard.carb)) return 'standard';
+  return answer.isChangedByRuns ? 'fromRuns' : 'answer';
+}
+
+function OptionRow({ option, advice }: { option: Option; advice: Advice }): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { answer, chosen, picked, fitted, pick } = advice;
+  const { kind, build } = option;
+  const others = [answer.target.reference.carb, ...(fitted ? [fitted.carb] : [])];
+  return (
+    <RadioRow
+      title={locale.t(`adapt.options.${nameOf(kind, answer)}`)}
+      detail={describeCarb(build.carb, others, locale)}
+      isChecked={kind === picked.kind && isSameCarb(build.carb, chosen.carb)}
+      onPress={() => pick(option)}
+    >
+      <Row style={styles.standing}>
+        <Badge {...describeStanding(build, locale)} />
+      </Row>
+    </RadioRow>
+  );
+}
+
+function OtherOptions({ advice }: { advice: Advice }): ReactNode {
+  const { t } = useLocale();
+  const options = otherOptionsFor(advice.answer, useAppSelector(selectParts));
+  if (options.length === 0)
+    return (
+      <Caption centred style={styles.none}>
+        {t('adapt.noOtherOption')}
+      </Caption>
+    );
+  return options.map((option) => <OptionRow key={option.kind} option={option} advice={advice} />);
+}
+
+/** The ways to meet the air, each with how it stands. */
+export function Options({ advice }: { advice: Advice }): ReactNode {
+  const { t } = useLocale();
   return (
     <Card isFlush role="radiogroup" aria-label={t('adapt.choose')}>
-      {plan.options.map((option) => (
-        <RadioRow
-          key={option.kind}
-          title={t(`adapt.options.${option.kind}`)}
-          detail={describeCarb(option.carb, fitted, locale)}
-          isChecked={option.kind === chosen.kind}
-          onPress={() => choose(option)}
-        >
-          {isLean(option) ? (
-            <Badge tone="lean" label={t('verdicts.lean')} />
-          ) : (
-            <Badge tone="text" label={`±${format.fixed(option.worstErrorPct, 1)}\u00a0%`} />
-          )}
-        </RadioRow>
+      {advice.options.map((option) => (
+        <OptionRow key={option.kind} option={option} advice={advice} />
       ))}
+      <Fold label={t('adapt.otherOptions')}>
+        <OtherOptions advice={advice} />
+      </Fold>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  standing: { maxWidth: '40%' },
+  none: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
+});

@@ -1,0 +1,46 @@
+import { type ReactNode, useDeferredValue } from 'react';
+import { ComparisonCard } from '../../components/graph/ComparisonCard';
+import { Caption, Notice } from '../../components/ui';
+import { useLocale } from '../../context/locale';
+import { jettingOf } from '../../modules/jetting/target';
+import { describeRemark, describeRemedy } from '../../modules/wording/describeAdvice';
+import { Options } from './Options';
+import { InTheWet } from './PastRuns';
+import type { Advice } from './useAdvice';
+import { WhatToFit } from './WhatToFit';
+import { WhichIsIn } from './WhichIsIn';
+
+function BeforeAndAfter({ advice: { answer, chosen, fitted } }: { advice: Advice }): ReactNode {
+  const { t } = useLocale();
+  const { target } = answer;
+  const before = (fitted ?? target.reference).carb;
+  return (
+    <ComparisonCard
+      subject={{ label: t('graph.lines.after'), jetting: jettingOf(chosen.carb, target) }}
+      before={{ label: t('graph.lines.before'), jetting: jettingOf(before, target) }}
+      reference={{ label: t('common.reference'), jetting: target.reference }}
+    >
+      <Caption>{t('adapt.remains')}</Caption>
+    </ComparisonCard>
+  );
+}
+
+export function AnswerCards({ advice, isWet }: { advice: Advice; isWet: boolean }): ReactNode {
+  const locale = useLocale();
+  const { engineId, answer, fitted } = advice;
+  // The parts to fit are drawn first, and the graph a moment later.
+  const hasGraph = useDeferredValue(true, false);
+  const remarks = answer.remarks.map((remark) => describeRemark(remark, locale));
+
+  return (
+    <>
+      {remarks.length > 0 && <Notice kind="caution" reveals={false} message={remarks.join('\n')} />}
+      <WhatToFit advice={advice} />
+      {answer.isLean && <Notice kind="lean" message={describeRemedy(answer, locale)} />}
+      {isWet && <InTheWet engineId={engineId} airDensity={answer.target.airDensity} />}
+      <Options advice={advice} />
+      {!fitted && <WhichIsIn engineId={engineId} />}
+      {hasGraph && <BeforeAndAfter advice={advice} />}
+    </>
+  );
+}

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { useFittedOnScreen, usePartsOnScreen } from '../../components/engine/usePartsOnScreen';
+import { useAppSelector } from '../../context/store';
+import type { Answer } from '../../modules/jetting/answer';
+import { assess, type Build } from '../../modules/jetting/build';
+import type { Carb } from '../../modules/jetting/carb';
+import { type Option, optionsFor } from '../../modules/jetting/options';
+import type { Fitting } from '../../modules/logbook/fitment';
+import { selectAnswer } from '../../modules/pit/advice';
+
+export interface Advice {
+  engineId: string;
+  answer: Answer;
+  /** Only while it is certain. */
+  fitted: Fitting | null;
+  options: Option[];
+  /** The option that is selected, or that the steppers started from. */
+  picked: Option;
+  chosen: Build;
+  pick: (option: Option) => void;
+  step: (carb: Carb) => void;
+}
+
+interface Choice {
+  answer: Answer;
+  option: Option;
+  carb: Carb;
+}
+
+/** The engine's answer for this air, and what the user has made of it. */
+export function useAdvice(engineId: string, airDensity: number | undefined): Advice | null {
+  const answer = useAppSelector((state) =>
+    airDensity === undefined ? undefined : selectAnswer(state, engineId, airDensity),
+  );
+  const fitted = useFittedOnScreen(engineId, airDensity);
+  const [lastChoice, choose] = useState<Choice | null>(null);
+
+  // A choice holds for its own answer only, so new air always returns to the safe default.
+  const isValid = lastChoice?.answer === answer && (fitted || lastChoice?.option.kind !== 'leave');
+  const choice = isValid ? lastChoice : null;
+  const options = answer && optionsFor(answer, fitted?.carb ?? null);
+  const picked = choice?.option ?? options?.[0];
+  const carb = choice?.carb ?? picked?.build.carb;
+  usePartsOnScreen(engineId, carb, fitted);
+
+  if (!answer || !options || !picked || !carb) return null;
+  return {
+    engineId,
+    answer,
+    fitted,
+    options,
+    picked,
+    chosen: assess(carb, answer.target),
+    pick: (option) => choose({ answer, option, carb: option.build.carb }),
+    step: (stepped) => choose({ answer, option: picked, carb: stepped }),
+  };
+}
