@@ -10,15 +10,18 @@ import { AdaptScreen } from './adapt/AdaptScreen';
 import { BackupScreen } from './backup/BackupScreen';
 import { CrashScreen } from './crash/CrashScreen';
 import { DayPlanScreen } from './dayPlan/DayPlanScreen';
+import { ImportScreen } from './import/ImportScreen';
 import { NeedleScreen } from './needle/NeedleScreen';
-import { NoteScreen } from './note/NoteScreen';
 import { NotesScreen } from './notes/NotesScreen';
 import { PartsScreen } from './parts/PartsScreen';
 import { PreferencesScreen } from './preferences/PreferencesScreen';
 import { RecommendationsScreen } from './recommendations/RecommendationsScreen';
 import { PATHS, type Routes } from './routes';
+import { RunScreen } from './run/RunScreen';
 import { SetupScreen } from './setup/SetupScreen';
 import { SimulationScreen } from './simulation/SimulationScreen';
+import { TrackScreen } from './track/TrackScreen';
+import { TracksScreen } from './tracks/TracksScreen';
 import { TuneScreen } from './tune/TuneScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -52,7 +55,10 @@ export function Navigator({ basePath }: { basePath?: string }): ReactNode {
         <Stack.Screen name="Adapt" component={AdaptScreen} />
         <Stack.Screen name="Tune" component={TuneScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
-        <Stack.Screen name="Note" component={NoteScreen} />
+        <Stack.Screen name="Run" component={RunScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Tracks" component={TracksScreen} />
+        <Stack.Screen name="Track" component={TrackScreen} />
         <Stack.Screen name="Recommendations" component={RecommendationsScreen} />
         <Stack.Screen name="DayPlan" component={DayPlanScreen} />
         <Stack.Screen name="Preferences" component={PreferencesScreen} />

@@ -13,3 +13,8 @@ export function minutesApart(a: Moment, b: Moment): number {
 export function dayOf(moment: Moment): string {
   return deviceWallClock(new Date(moment)).day;
 }
+
+/** On the device's clock, as `08:10`. */
+export function timeOf(moment: Moment): string {
+  return deviceWallClock(new Date(moment)).time;
+}

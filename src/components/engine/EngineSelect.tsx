@@ -5,8 +5,15 @@ import { switchEngine } from '../../modules/logbook/engineEdits';
 import { selectEngines } from '../../modules/logbook/selectors';
 import { FilterButton } from '../ui';
 
-/** Switches the current engine. With only one that has a reference, it shows nothing. */
-export function EngineSelect({ kind }: { kind?: 'outlined' | 'quiet' }): ReactNode {
+interface Props {
+  kind?: 'outlined' | 'quiet' | 'heading';
+  label?: string;
+  /** Shown instead while there is no other engine to switch to. */
+  alone?: ReactNode;
+}
+
+/** Switches the current engine, among those that have a reference. */
+export function EngineSelect({ kind, label, alone }: Props): ReactNode {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
   const currentId = useAppSelector((state) => state.logbook.currentEngineId);
@@ -14,12 +21,12 @@ export function EngineSelect({ kind }: { kind?: 'outlined' | 'quiet' }): ReactNo
   const options = useAppSelector(selectEngines).flatMap(({ id, name, referenceId }) =>
     referenceId === null ? [] : { value: id, label: name, detail: setups[referenceId]?.name },
   );
-  if (currentId === null || options.length < 2) return null;
+  if (currentId === null || options.length < 2) return alone;
 
   return (
     <FilterButton
       kind={kind}
-      label={t('adapt.base')}
+      label={label ?? t('adapt.base')}
       options={options}
       value={currentId}
       onChange={(id) => dispatch(switchEngine(id))}

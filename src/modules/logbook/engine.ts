@@ -42,6 +42,11 @@ export function modelName({ brand, model }: EngineModel): string {
   return shorten(`${brand} ${model}`.trim(), MAX_NAME_LENGTH);
 }
 
+/** The model, unless the engine's name already says it. */
+export function modelBesideName(engine: EngineModel & Pick<Engine, 'name'>): string | null {
+  return engine.name.includes(modelName(engine)) ? null : modelName(engine);
+}
+
 /** So that "TM KZ-R1" and a typed "tm kz r1" are one model. */
 export function modelKey({ brand, model }: EngineModel): string {
   return `${brand}${model}`.toLowerCase().replace(/[\s-]/g, '');

@@ -1,3 +1,5 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { uniqWith } from 'es-toolkit';
 import { dayOf } from '../../utils/time';
 import type { Carb } from '../jetting/carb';
 import { isSameCarb } from '../jetting/differences';
@@ -6,6 +8,7 @@ import { type LogState, type LogThunk, recordIn } from '../logbook/logbook';
 import { logChanged } from '../logbook/logbookSlice';
 import type { Run, RunDraft } from '../logbook/run';
 import { newRun } from '../logbook/runEdits';
+import { selectReferenceOf } from '../logbook/selectors';
 
 const NOTHING_KNOWN: Omit<Fitment, 'id'> = {
   fitted: null,
@@ -55,6 +58,14 @@ export function confirmFitted(engineId: string, carb: Carb): LogThunk {
   };
 }
 
+/** The user says what has been in it all along. That is no fitting that a run could follow. */
+export function correctFitted(engineId: string, carb: Carb): LogThunk {
+  return (dispatch, _getState, { now }) =>
+    dispatch(
+      changeFitment(engineId, { fitted: { carb, at: now().toISOString() }, isInDoubt: false }),
+    );
+}
+
 /**
  * These parts have been on screen for the engine, unconfirmed. The user may have fitted them, so
  * whatever else was fitted is no longer certain. With `wasCertain`, any doubt so far is this
@@ -99,3 +110,20 @@ export function logRun(draft: RunDraft): LogThunk<Run> {
     return run;
   };
 }
+
+export interface LikelyParts {
+  from: 'fitted' | 'advised' | 'reference';
+  carb: Carb;
+}
+
+/** What may be in the carburettor when that is not certain. Nothing, if nothing was ever fitted. */
+export const selectLikelyParts = createSelector(
+  [selectFitment, selectReferenceOf],
+  ({ fitted, advised }, reference): LikelyParts[] => {
+    if (!fitted) return [];
+    const likely: LikelyParts[] = [{ from: 'fitted', carb: fitted.carb }];
+    if (advised) likely.push({ from: 'advised', carb: advised.carb });
+    if (reference) likely.push({ from: 'reference', carb: reference.carb });
+    return uniqWith(likely, (a, b) => isSameCarb(a.carb, b.carb));
+  },
+);

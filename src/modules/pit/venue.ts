@@ -52,7 +52,7 @@ export function chooseVenue(choice: Partial<Omit<Venue, 'usedAt'>> = {}): Thunk<
 }
 
 /** For air that was fetched, typed or read off a gauge. A what-if never comes here. */
-export function recordAirNow(air: Air): Thunk<PitState> {
+export function recordAirNow(air: Air | null): Thunk<PitState> {
   return (dispatch) => {
     dispatch(airRead(air));
     dispatch(chooseVenue());

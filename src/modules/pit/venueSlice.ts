@@ -23,7 +23,9 @@ export const venueSlice = createSlice({
 export const airNowSlice = createSlice({
   name: 'airNow',
   initialState: null as Air | null,
-  reducers: { airRead: (_air, { payload }: PayloadAction<Air>) => airSchema.parse(payload) },
+  reducers: {
+    airRead: (_air, { payload }: PayloadAction<Air | null>) => airSchema.nullable().parse(payload),
+  },
 });
 
 export const forecastSlice = createSlice({

@@ -39,7 +39,7 @@ export function AnswerCards({ advice, isWet }: { advice: Advice; isWet: boolean 
       {answer.isLean && <Notice kind="lean" message={describeRemedy(answer, locale)} />}
       {isWet && <InTheWet engineId={engineId} airDensity={answer.target.airDensity} />}
       <Options advice={advice} />
-      {!fitted && <WhichIsIn engineId={engineId} />}
+      {!fitted && advice.likely.length > 0 && <WhichIsIn advice={advice} />}
       {hasGraph && <BeforeAndAfter advice={advice} />}
     </>
   );

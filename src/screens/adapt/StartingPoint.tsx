@@ -5,6 +5,7 @@ import { Button, Caption, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
 import type { Fitting } from '../../modules/logbook/fitment';
+import { timeOf } from '../../utils/time';
 
 interface Props {
   engineId: string;
@@ -13,14 +14,12 @@ interface Props {
 
 /** Says what the arrows run from, and lets the user correct what is fitted. */
 export function StartingPoint({ engineId, fitted }: Props): ReactNode {
-  const { t, format } = useLocale();
+  const { t } = useLocale();
   const [isCorrecting, setCorrecting] = useState(false);
   return (
     <Row spread style={styles.row}>
       <Caption>
-        {fitted
-          ? t('adapt.fromFitted', { time: format.time(fitted.at) })
-          : t('adapt.fromReference')}
+        {fitted ? t('adapt.fromFitted', { time: timeOf(fitted.at) }) : t('adapt.fromReference')}
       </Caption>
       <Button
         kind="quiet"

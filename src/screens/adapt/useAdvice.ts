@@ -1,18 +1,21 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useFittedOnScreen, usePartsOnScreen } from '../../components/engine/usePartsOnScreen';
-import { useAppSelector } from '../../context/store';
+import { useAppSelector, useAppStore } from '../../context/store';
 import type { Answer } from '../../modules/jetting/answer';
 import { assess, type Build } from '../../modules/jetting/build';
 import type { Carb } from '../../modules/jetting/carb';
 import { type Option, optionsFor } from '../../modules/jetting/options';
 import type { Fitting } from '../../modules/logbook/fitment';
 import { selectAnswer } from '../../modules/pit/advice';
+import { type LikelyParts, selectLikelyParts } from '../../modules/pit/fitted';
 
 export interface Advice {
   engineId: string;
   answer: Answer;
   /** Only while it is certain. */
   fitted: Fitting | null;
+  /** Otherwise, what may be fitted. */
+  likely: LikelyParts[];
   options: Option[];
   /** The option that is selected, or that the steppers started from. */
   picked: Option;
@@ -33,6 +36,9 @@ export function useAdvice(engineId: string, airDensity: number | undefined): Adv
     airDensity === undefined ? undefined : selectAnswer(state, engineId, airDensity),
   );
   const fitted = useFittedOnScreen(engineId, airDensity);
+  const store = useAppStore();
+  // Read on arrival, before this answer becomes the last advised.
+  const likely = useMemo(() => selectLikelyParts(store.getState(), engineId), [store, engineId]);
   const [lastChoice, choose] = useState<Choice | null>(null);
 
   // A choice holds for its own answer only, so new air always returns to the safe default.
@@ -48,6 +54,7 @@ export function useAdvice(engineId: string, airDensity: number | undefined): Adv
     engineId,
     answer,
     fitted,
+    likely,
     options,
     picked,
     chosen: assess(carb, answer.target),

@@ -1,49 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Button, IconButton, type MenuItem, MenuSheet } from '../../components/ui';
+import { Button, IconButton, type IconName, type MenuItem, MenuSheet } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useLayout } from '../../context/useLayout';
 
-/** The ways out of the home screen: spelled out where there is room, else in a menu. */
+type Destination = 'Logbook' | 'DayPlan' | 'Engines' | 'Tracks' | 'Recommendations' | 'Preferences';
+
+/** The ways out of the home screen. The two of a race day have buttons of their own. */
 export function Destinations(): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
   const { isWide } = useLayout();
   const [isMenuOpen, setMenuOpen] = useState(false);
 
-  const dayPlan: MenuItem = {
-    title: t('dayPlan.title'),
-    icon: 'weather-partly-cloudy',
-    onPress: () => navigation.navigate('DayPlan'),
-  };
-  const recommendations: MenuItem = {
-    title: t('recommendations.title'),
-    icon: 'engine-outline',
-    onPress: () => navigation.navigate('Recommendations'),
-  };
-  const preferences: MenuItem = {
-    title: t('preferences.title'),
-    icon: 'cog-outline',
-    onPress: () => navigation.navigate('Preferences'),
-  };
+  const item = (route: Destination, title: string, icon: IconName): MenuItem => ({
+    title,
+    icon,
+    onPress: () => navigation.navigate(route),
+  });
+  const logbook = item('Logbook', t('logbook.title'), 'notebook-outline');
+  const dayPlan = item('DayPlan', t('dayPlan.title'), 'weather-partly-cloudy');
+  const others = [
+    item('Engines', t('engines.title'), 'engine-outline'),
+    item('Tracks', t('tracks.title'), 'map-marker-outline'),
+    item('Recommendations', t('recommendations.title'), 'lightbulb-outline'),
+    item('Preferences', t('preferences.title'), 'cog-outline'),
+  ];
 
-  if (isWide) {
-    return (
-      <>
-        {[dayPlan, recommendations].map(({ title, ...item }) => (
-          <Button key={title} kind="quiet" label={title} {...item} />
-        ))}
-        <IconButton
-          icon={preferences.icon}
-          label={preferences.title}
-          onPress={preferences.onPress}
-        />
-      </>
-    );
-  }
   return (
     <>
-      <IconButton icon={dayPlan.icon} label={dayPlan.title} onPress={dayPlan.onPress} />
+      {[logbook, dayPlan].map(({ title, ...button }) =>
+        isWide ? (
+          <Button key={title} kind="quiet" label={title} {...button} />
+        ) : (
+          <IconButton key={title} label={title} {...button} />
+        ),
+      )}
       <IconButton
         icon="dots-vertical"
         label={t('simulation.menu')}
@@ -52,7 +44,7 @@ export function Destinations(): ReactNode {
       {isMenuOpen && (
         <MenuSheet
           label={t('simulation.menu')}
-          items={[dayPlan, recommendations, preferences]}
+          items={[logbook, dayPlan, ...others]}
           onClose={() => setMenuOpen(false)}
         />
       )}

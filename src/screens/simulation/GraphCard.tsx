@@ -1,71 +1,84 @@
 import { memo, type ReactNode, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { FIRST_READ_PCT, RichnessGraph } from '../../components/graph/RichnessGraph';
-import { Card, CheckRow, Heading, Row, Segmented } from '../../components/ui';
+import { Button, Card, FilterButton, Heading, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { useAppSelector } from '../../context/store';
-import { usePalette } from '../../context/theme';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import { SPACE, usePalette } from '../../context/theme';
 import { useLayout } from '../../context/useLayout';
-import { GRAPH_VIEWS, type GraphView } from '../../modules/jetting/curve';
-import { selectReference, selectVisibleSetups } from '../../modules/logbook/selectors';
+import { GRAPH_VIEWS } from '../../modules/jetting/curve';
+import { selectReference } from '../../modules/logbook/selectors';
+import { jettingOf } from '../../modules/logbook/setup';
+import { selectLinesMatching } from '../../modules/logbook/setupSearch';
+import { changePreferences } from '../../modules/preferences/preferencesSlice';
 import { lineStyleOf } from './lineStyleOf';
+import type { SetupFilter } from './useSetupFilter';
+import { useShowOnly } from './useShowOnly';
 
-/** With more lines than this, the graph offers to show the reference alone. */
-const CROWDED_ABOVE = 4;
+/** With more lines than this, one tap hides them all. */
+const CROWDED_ABOVE = 2;
 
-export const GraphCard = memo(function GraphCard(): ReactNode {
+export const GraphCard = memo(function GraphCard({ query, engineId }: SetupFilter): ReactNode {
   const { t } = useLocale();
   const palette = usePalette();
-  const { isSplit, isTall, isWide, isShort } = useLayout();
+  const dispatch = useAppDispatch();
+  const showOnly = useShowOnly();
+  const { isSplit, isTall } = useLayout();
   const reference = useAppSelector(selectReference);
-  const visible = useAppSelector(selectVisibleSetups);
-  const [view, setView] = useState<GraphView>('index');
+  const setups = useAppSelector(
+    (state) => selectLinesMatching(state, query, engineId),
+    shallowEqual,
+  );
+  const view = useAppSelector((state) => state.preferences.graphView);
   const [throttlePct, setThrottlePct] = useState(FIRST_READ_PCT);
-  const [isReferenceAlone, setReferenceAlone] = useState(false);
 
   const lines = useMemo(
     () =>
-      (isReferenceAlone && reference ? [reference] : visible).map((setup) => ({
+      setups.map((setup) => ({
         key: setup.id,
         label: setup.name,
-        jetting: setup,
+        jetting: jettingOf(setup),
         ...lineStyleOf(setup, setup === reference, palette),
       })),
-    [visible, reference, isReferenceAlone, palette],
+    [setups, reference, palette],
   );
 
-  const stackedHeight = isTall ? 300 : 180;
+  const stackedHeight = isTall ? 260 : 170;
   return (
     <Card fill={isSplit}>
-      <Row gap="md">
-        {isWide && !isShort && <Heading style={styles.half}>{t('graph.title')}</Heading>}
-        <View style={styles.half}>
-          <Segmented
-            hideLabel
-            label={t('graph.view')}
-            segments={GRAPH_VIEWS.map((value) => ({ value, label: t(`graph.views.${value}`) }))}
-            value={view}
-            onChange={setView}
-          />
-        </View>
+      <Row spread style={styles.header}>
+        <Heading>{t('simulation.graph')}</Heading>
+        <FilterButton
+          kind="quiet"
+          label={t('graph.view')}
+          options={GRAPH_VIEWS.map((value) => ({ value, label: t(`graph.views.${value}`) }))}
+          value={view}
+          onChange={(graphView) => dispatch(changePreferences({ graphView }))}
+        />
       </Row>
       <RichnessGraph
         lines={lines}
-        against={view === 'delta' ? reference : undefined}
+        against={view === 'delta' && reference ? jettingOf(reference) : undefined}
         message={lines.length === 0 ? t('graph.allHidden') : undefined}
         minHeight={isSplit ? 112 : stackedHeight}
         throttlePct={throttlePct}
         onRead={setThrottlePct}
       />
-      {(visible.length > CROWDED_ABOVE || isReferenceAlone) && (
-        <CheckRow
-          title={t('graph.referenceOnly')}
-          isChecked={isReferenceAlone}
-          onPress={() => setReferenceAlone(!isReferenceAlone)}
+      {lines.length > CROWDED_ABOVE && (
+        <Button
+          kind="quiet"
+          icon="eye-off-outline"
+          label={t('simulation.hideAll')}
+          onPress={() => showOnly([])}
+          style={styles.hideAll}
         />
       )}
     </Card>
   );
 });
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({
+  header: { marginVertical: -SPACE.sm },
+  hideAll: { marginVertical: -SPACE.sm },
+});

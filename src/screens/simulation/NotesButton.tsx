@@ -1,25 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Button, Icon, Row, Text } from '../../components/ui';
+import { Button } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { selectNotesOf } from '../../modules/logbook/selectors';
-import { dotted } from '../../utils/text';
+import { selectRunsOfSetup } from '../../modules/logbook/runSelectors';
 
 interface Props {
   setupId: string;
   style: StyleProp<ViewStyle>;
 }
 
-/** Opens a setup's notes, and shows their count and the latest rating. */
+/** Opens a setup's notes, and shows their count. */
 export function NotesButton({ setupId, style }: Props): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const count = useAppSelector((state) => selectNotesOf(state, setupId).length);
-  const rating = useAppSelector(
-    (state) => selectNotesOf(state, setupId).find((note) => note.rating !== null)?.rating,
-  );
+  const count = useAppSelector((state) => selectRunsOfSetup(state, setupId).length);
   const label = count === 0 ? t('notes.title') : t('notes.count', { count });
 
   return (
@@ -27,16 +23,8 @@ export function NotesButton({ setupId, style }: Props): ReactNode {
       kind="quiet"
       icon="notebook-outline"
       label={label}
-      aria-label={dotted(label, rating != null && t('note.rated', { rating }))}
       onPress={() => navigation.navigate('Notes', { setupId })}
       style={style}
-    >
-      {rating != null && (
-        <Row gap="none">
-          <Icon name="star" size={16} tone="text" />
-          <Text variant="strong">{rating}</Text>
-        </Row>
-      )}
-    </Button>
+    />
   );
 }

@@ -23,27 +23,39 @@ import { describePart } from '../../modules/wording/describeJetting';
 import { deltas } from '../../modules/jetting/deltas';
 import { caveatOf } from '../../modules/jetting/differences';
 import { BOXED_PARTS, isInBox } from '../../modules/jetting/parts';
-import { visibilityToggled } from '../../modules/logbook/logbookSlice';
-import { selectReference, selectSetup, selectTrackOf } from '../../modules/logbook/selectors';
-import { engineName } from '../../modules/logbook/setup';
+import { modelBesideName } from '../../modules/logbook/engine';
+import {
+  selectEngine,
+  selectReference,
+  selectSetup,
+  selectTrack,
+} from '../../modules/logbook/selectors';
+import { jettingOf } from '../../modules/logbook/setup';
+import { toggleVisibility } from '../../modules/logbook/setupEdits';
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import { dotted } from '../../utils/text';
 import { lineStyleOf } from './lineStyleOf';
 import { NotesButton } from './NotesButton';
 import { SetupMenu } from './SetupMenu';
 
-export const SetupCard = memo(function SetupCard({ id }: { id: string }): ReactNode {
+interface Props {
+  id: string;
+  onCompared: () => void;
+}
+
+export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): ReactNode {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, format } = locale;
   const palette = usePalette();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const setup = useAppSelector((state) => selectSetup(state, id));
   const reference = useAppSelector(selectReference);
-  const track = useAppSelector((state) => setup && selectTrackOf(state, setup));
+  const track = useAppSelector((state) => selectTrack(state, setup?.trackId));
+  const engine = useAppSelector((state) => selectEngine(state, setup?.engineId));
   const parts = useAppSelector(selectParts);
   const [isMenuOpen, setMenuOpen] = useState(false);
-  if (!setup || !reference) return null;
+  if (!setup || !engine || !reference) return null;
 
   const { name, carb, visible } = setup;
   const isReference = setup === reference;
@@ -66,12 +78,28 @@ export const SetupCard = memo(function SetupCard({ id }: { id: string }): ReactN
             <Row wrap style={styles.name}>
               <Text variant="heading">{name}</Text>
               {isReference && <Badge label={t('common.reference')} />}
+              {!isReference && engine.referenceId === id && (
+                <Badge tone="text" label={t('simulation.enginesStart')} />
+              )}
+              {setup.clashOf !== null && <Badge tone="caution" label={t('restore.otherVersion')} />}
             </Row>
-            <Caption>{dotted(engineName(setup), track?.name)}</Caption>
+            <Caption>
+              {dotted(
+                engine.name,
+                modelBesideName(engine),
+                track?.name,
+                format.date(setup.createdAt),
+              )}
+            </Caption>
           </Column>
         </Row>
-        <JettingStats jetting={setup} />
-        {!isReference && <DeltaRow deltas={deltas(setup, reference)} />}
+        <JettingStats jetting={jettingOf(setup)} />
+        {!isReference && (
+          <Column gap="xs">
+            <Caption>{t('simulation.deltas')}</Caption>
+            <DeltaRow deltas={deltas(jettingOf(setup), jettingOf(reference))} />
+          </Column>
+        )}
         {caveatOf('atomiser', reference.carb, carb) && (
           <Caption>{t('caveats.atomiserSeries')}</Caption>
         )}
@@ -105,7 +133,12 @@ export const SetupCard = memo(function SetupCard({ id }: { id: string }): ReactN
         <NotesButton setupId={id} style={styles.action} />
       </Row>
       {isMenuOpen && (
-        <SetupMenu setup={setup} isReference={isReference} onClose={() => setMenuOpen(false)} />
+        <SetupMenu
+          setup={setup}
+          isReference={isReference}
+          onCompared={onCompared}
+          onClose={() => setMenuOpen(false)}
+        />
       )}
     </Card>
   );

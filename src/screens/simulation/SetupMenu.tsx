@@ -2,30 +2,36 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useHandOver } from '../../components/hooks/useHandOver';
 import { MenuSheet } from '../../components/ui';
-import { useConfirm, useFeedback } from '../../context/feedback';
+import { type Toast, useConfirm, useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
-import { useAppStore } from '../../context/store';
+import { useAppSelector, useAppStore } from '../../context/store';
 import { setupFile } from '../../modules/backup/backupFile';
 import { setupText } from '../../modules/backup/setupText';
-import { recordsOf, type SetupRecords, successorAmong } from '../../modules/logbook/logbook';
-import { referenceChosen, setupDeletionUndone } from '../../modules/logbook/logbookSlice';
+import { switchEngine } from '../../modules/logbook/engineEdits';
+import { logChanged, undoable } from '../../modules/logbook/logbookSlice';
 import { copyName } from '../../modules/logbook/names';
-import {
-  selectDraftOf,
-  selectNotesOf,
-  selectSetupNames,
-  selectSetups,
-} from '../../modules/logbook/selectors';
+import { selectRunsOfSetup } from '../../modules/logbook/runSelectors';
+import { selectDraftOf, selectEngine, selectSetupNames } from '../../modules/logbook/selectors';
+import { crowdedOut } from '../../modules/logbook/settle';
 import type { Setup } from '../../modules/logbook/setup';
-import { deleteSetup, saveSetup } from '../../modules/logbook/thunks';
+import {
+  chooseReference,
+  deleteSetup,
+  saveSetup,
+  successorOf,
+} from '../../modules/logbook/setupEdits';
+import { confirmFitted } from '../../modules/pit/fitted';
+import { whenSaved } from '../../modules/store/saving';
+import { useShowOnly } from './useShowOnly';
 
 interface Props {
   setup: Setup;
   isReference: boolean;
+  onCompared: () => void;
   onClose: () => void;
 }
 
-export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
+export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
@@ -33,38 +39,64 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
   const { notify } = useFeedback();
   const confirm = useConfirm();
   const handOver = useHandOver();
-  const records = (): SetupRecords => recordsOf(store.getState().logbook, setup);
+  const showOnly = useShowOnly();
+  const engine = useAppSelector((state) => selectEngine(state, setup.engineId));
+
+  async function notifyOnceSaved(toast: Toast): Promise<void> {
+    if (await store.dispatch(whenSaved())) notify(toast);
+  }
 
   function duplicate(): void {
     const state = store.getState();
     const name = copyName(setup.name, selectSetupNames(state), locale);
     store.dispatch(saveSetup({ ...selectDraftOf(state, setup), name }));
-    notify({ message: t('simulation.created', { name }) });
+    // The copy is in plain sight. A line that it has hidden is not, so that notice must stay.
+    if (crowdedOut(state.logbook, store.getState().logbook).length === 0)
+      void notifyOnceSaved({ message: t('simulation.created', { name }) });
+  }
+
+  function confirmParts(): void {
+    store.dispatch(confirmFitted(setup.engineId, setup.carb));
+    store.dispatch(switchEngine(setup.engineId));
+    void notifyOnceSaved({
+      message: t('simulation.fitted', { name: setup.name, engine: engine?.name }),
+    });
+  }
+
+  function compare(): void {
+    showOnly([setup.id]);
+    onCompared();
+  }
+
+  function adapt(): void {
+    store.dispatch(switchEngine(setup.engineId));
+    navigation.navigate('Adapt');
   }
 
   async function confirmAndDelete(): Promise<void> {
     const state = store.getState();
-    const count = selectNotesOf(state, setup.id).length;
-    const successor =
-      isReference && successorAmong(selectSetups(state).filter(({ id }) => id !== setup.id));
+    const count = selectRunsOfSetup(state, setup.id).length;
+    const successor = successorOf(state.logbook, setup.id);
     const consequences = [
-      count > 0 ? t('simulation.deletion.notes', { count }) : t('simulation.deletion.noNotes'),
-      successor && t('simulation.deletion.successor', { name: successor.name }),
+      count > 0 ? t('simulation.deletion.runs', { count }) : t('simulation.deletion.noRuns'),
+      successor &&
+        t('simulation.deletion.successor', {
+          name: successor.name,
+          engine: selectEngine(state, successor.engineId)?.name,
+        }),
     ];
     const isConfirmed = await confirm({
       title: t('simulation.deletion.title', { name: setup.name }),
       message: consequences.filter(Boolean).join(' '),
       confirmLabel: t('common.delete'),
+      isDestructive: true,
     });
     if (!isConfirmed) return;
 
-    const deleted = store.dispatch(deleteSetup(setup));
+    const undo = store.dispatch(undoable(deleteSetup(setup.id)));
     notify({
       message: t('simulation.deletion.done', { name: setup.name }),
-      action: {
-        label: t('common.undo'),
-        onPress: () => store.dispatch(setupDeletionUndone(deleted)),
-      },
+      action: { label: t('common.undo'), onPress: () => store.dispatch(logChanged(undo)) },
     });
   }
 
@@ -74,30 +106,38 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
       onClose={onClose}
       items={[
         !isReference && {
+          title: t('simulation.compare'),
+          icon: 'compare-horizontal',
+          onPress: compare,
+        },
+        { title: t('fitted.confirm'), icon: 'wrench-outline', onPress: confirmParts },
+        !isReference && {
           title: t('simulation.setAsReference'),
-          icon: 'flag-checkered',
-          onPress: () => store.dispatch(referenceChosen(setup.id)),
+          icon: 'target',
+          onPress: () => store.dispatch(chooseReference(setup.id)),
         },
         {
           title: t('common.edit'),
           icon: 'pencil-outline',
           onPress: () => navigation.navigate('Setup', { setupId: setup.id }),
         },
-        {
+        engine?.referenceId === setup.id && {
           title: t('simulation.adapt'),
           icon: 'swap-horizontal',
-          onPress: () => navigation.navigate('Adapt', { baseId: setup.id }),
+          onPress: adapt,
         },
         { title: t('simulation.duplicate'), icon: 'content-copy', onPress: duplicate },
         {
           title: t('simulation.shareText'),
           icon: 'message-text-outline',
-          onPress: () => void handOver((files) => files.shareText(setupText(records(), locale))),
+          onPress: () =>
+            void handOver((files) => files.shareText(setupText(store.getState(), setup, locale))),
         },
         {
           title: t('simulation.shareFile'),
           icon: 'file-export-outline',
-          onPress: () => void handOver((files, now) => files.shareFile(setupFile(records(), now))),
+          onPress: () =>
+            void handOver((files, now) => files.shareFile(setupFile(store.getState(), setup, now))),
         },
         {
           title: t('common.delete'),

@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
 import { Page } from '../../components/layout/Page';
-import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { Button, EmptyState } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { useLayout } from '../../context/useLayout';
 import type { ScreenProps } from '../routes';
 import { Destinations } from './Destinations';
-import { GraphCard } from './GraphCard';
-import { SetupList } from './SetupList';
+import { Overview } from './Overview';
+import { useCrowdedOutNotice } from './useCrowdedOutNotice';
 
 export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): ReactNode {
   const { t } = useLocale();
-  const { isSplit, isTall } = useLayout();
-  const isEmpty = useAppSelector((state) => state.logbook.referenceId === null);
-  const isGraphPinned = isSplit || isTall;
+  const isEmpty = useAppSelector((state) => state.logbook.currentEngineId === null);
+  useCrowdedOutNotice();
   const newSetup = (): void => navigation.navigate('Setup');
 
   const footer = (
@@ -27,7 +24,12 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
         label={t('adapt.title')}
         onPress={() => navigation.navigate('Adapt')}
       />
-      <Button grow icon="plus" label={t('setup.new')} onPress={newSetup} />
+      <Button
+        grow
+        icon="flag-checkered"
+        label={t('run.log')}
+        onPress={() => navigation.navigate('Run')}
+      />
     </>
   );
 
@@ -60,9 +62,7 @@ export function SimulationScreen({ navigation }: ScreenProps<'Simulation'>): Rea
           </EmptyState>
         </Page>
       ) : (
-        <Panes pinned={isGraphPinned && <GraphCard />}>
-          <SetupList header={!isGraphPinned && <GraphCard />} />
-        </Panes>
+        <Overview />
       )}
     </Screen>
   );
