@@ -1,12 +1,11 @@
 import type { Connectivity } from './device/connectivity';
 import type { Files } from './device/files';
 import type { Locator } from './device/locator';
-import type { KeyValueStorage } from './store/keyValueStorage';
+import type { StorageServices } from './store/persistence';
 import type { WeatherSources } from './weather/weatherSource';
 
 /** Everything that the app needs from outside itself. Each entry point hands in its own. */
-export interface Services {
-  storage: KeyValueStorage;
+export interface Services extends StorageServices {
   /** Where two copies of the app can run at once: resolves when this one alone has the storage. */
   claimStorage?: (onWait: () => void) => Promise<void>;
   weatherSources: WeatherSources;
@@ -15,6 +14,4 @@ export interface Services {
   files: Files;
   /** The device's language tags, most wanted first. */
   deviceLocales: () => readonly string[];
-  now: () => Date;
-  newId: () => string;
 }

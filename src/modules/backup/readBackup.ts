@@ -4,12 +4,17 @@ import { idSchema, timestampSchema } from '../../utils/schema';
 import type { PickedFile } from '../device/files';
 import type { Contents } from '../formats/integrity';
 import { keyOf } from '../formats/rawData';
-import { FORMAT_VERSION, readContents } from '../formats/readContents';
+import { FORMAT_VERSION, keepsHistory, readContents } from '../formats/readContents';
+import { DEFAULT_PARTS_LIST } from '../preferences/partsList';
+import { DEFAULT_PREFERENCES } from '../preferences/preferences';
+import type { UserData } from '../store/store';
 import { hasTooManyValues, MAX_BACKUP_BYTES } from './backupSize';
 
-export interface Backup extends Pick<Contents, 'logbook' | 'preferences' | 'partsList'> {
+export interface Backup extends UserData {
   exportedAt: string;
   isSharedSetup: boolean;
+  /** Without, only its stamp says how old a record is. */
+  hasHistory: boolean;
 }
 
 export interface Refusal {
@@ -76,8 +81,14 @@ export function parseBackup(fileText: string): Backup | Refusal {
 
   try {
     const { logbook, preferences, partsList } = contentsOf(file, version);
-    const { exportedAt } = file;
-    return { logbook, preferences, partsList, exportedAt, isSharedSetup: !preferences };
+    return {
+      logbook,
+      preferences: preferences ?? DEFAULT_PREFERENCES,
+      partsList: partsList ?? DEFAULT_PARTS_LIST,
+      exportedAt: file.exportedAt,
+      isSharedSetup: !preferences,
+      hasHistory: keepsHistory(version),
+    };
   } catch (error) {
     if (!(error instanceof DamagedFileError)) throw error;
     return { cause: 'damaged', name: namedSchema.safeParse(error.record).data?.name };

@@ -3,17 +3,9 @@ import { applyChange } from '../logbook/change';
 import type { Logbook, Table } from '../logbook/logbook';
 import type { Versioned } from '../logbook/record';
 import { settle } from '../logbook/settle';
-
-/** The first revision of a record that stands in for a lost one. */
-const REBUILT = 'rebuilt';
+import { NEVER, REBUILT } from './revisions';
 
 const UNKNOWN = '?';
-const NEVER = new Date(0).toISOString();
-
-/** Until the user edits it, any real version of the record is later. */
-export function isRebuilt({ revisions }: Versioned): boolean {
-  return revisions.at(-1) === REBUILT;
-}
 
 function standInsFor(
   ids: readonly (string | null)[],

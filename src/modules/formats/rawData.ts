@@ -1,3 +1,6 @@
+import { mapValues } from 'es-toolkit';
+import type { z } from 'zod';
+
 /** Unchecked records of one format. A table's are under `<table>/<id>`, a single one under its name. */
 export type RawData = Map<string, unknown>;
 
@@ -21,3 +24,38 @@ export interface DamageReport {
 
 /** Turns the records of one format into those of the next. */
 export type Migration = (data: RawData, report: DamageReport) => RawData;
+
+type TableSchemas = Record<string, z.ZodType<{ id: string }>>;
+type SingleSchemas = Record<string, z.ZodType>;
+
+export interface Parsed<Tables extends TableSchemas, Singles extends SingleSchemas> {
+  tables: { [Name in keyof Tables]: Record<string, z.infer<Tables[Name]>> };
+  singles: { [Name in keyof Singles]?: z.infer<Singles[Name]> };
+}
+
+/** The records that fit a format's schemas. A single value that it does not know is passed over. */
+export function parseRecords<Tables extends TableSchemas, Singles extends SingleSchemas>(
+  data: RawData,
+  schemas: { tables: Tables; singles: Singles },
+  report: DamageReport,
+): Parsed<Tables, Singles> {
+  const tableSchemas = new Map(Object.entries(schemas.tables));
+  const singleSchemas = new Map(Object.entries(schemas.singles));
+  const tables: Record<string, Record<string, unknown>> = mapValues(schemas.tables, () => ({}));
+  const singles: Record<string, unknown> = {};
+
+  for (const [key, raw] of data) {
+    const [name, id] = partsOf(key);
+    if (id === undefined) {
+      const single = singleSchemas.get(name)?.safeParse(raw);
+      if (single?.success) singles[name] = single.data;
+      else if (single) report.unreadable(key);
+    } else {
+      const record = tableSchemas.get(name)?.safeParse(raw).data;
+      const table = tables[name];
+      if (table && record?.id === id) table[id] = record;
+      else report.unreadable(key);
+    }
+  }
+  return { tables, singles } as Parsed<Tables, Singles>;
+}

@@ -1,13 +1,18 @@
 import type { Logbook } from '../logbook/logbook';
+import { upgradeFormat1 } from './format1/upgrade';
 import { type Contents, soundContents } from './integrity';
 import { mendLogbook } from './mendLogbook';
 import type { DamageReport, Migration, RawData } from './rawData';
 
 /** The first turns format 1 into 2. Add to the end, and never change one that has been released. */
-const MIGRATIONS: readonly Migration[] = [(data) => data];
+const MIGRATIONS: readonly Migration[] = [upgradeFormat1];
 
 /** Of stored records and of backups. */
 export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+export function keepsHistory(version: number): boolean {
+  return version > 1;
+}
 
 export interface RawRecord {
   key: string;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { parseJson } from '../../utils/parseJson';
 import { partsOf } from '../formats/rawData';
 import { FORMAT_VERSION, type RawRecord, readContents } from '../formats/readContents';
+import type { Damage } from './damage';
 import { changedEntries, KEPT, TOMBSTONE } from './records';
 import { EMPTY_STATE, type RootState } from './store';
 
@@ -11,8 +12,7 @@ const envelopeSchema = z.object({ version: z.number().int().min(1), data: z.unkn
 
 export interface Decoded {
   state: RootState;
-  /** The text of each damaged record of which no copy is kept yet, by its key. */
-  damaged: Map<string, string>;
+  damage: Damage;
   /** What must be written for the device to hold `state`: an upgrade, or what was mended. */
   unwritten: Map<string, string>;
   isUpgrade: boolean;
@@ -40,12 +40,14 @@ export function decodeEntries(entries: Map<string, string>): Decoded {
     unreadable: (key) => unreadable.add(key),
     partlyUsed: (key) => partlyUsed.add(key),
   });
-  const damaged = new Map(
-    [...entries].filter(
-      ([key]) => (unreadable.has(key) || partlyUsed.has(key)) && !copied.has(key),
-    ),
-  );
-  const storage = { ...EMPTY_STATE.storage, unreadableCount: damaged.size };
+  const damaged = new Set([...unreadable, ...partlyUsed]);
+  const uncopied = [...damaged].filter((key) => !copied.has(key));
+  const damage = {
+    entries: new Map([...entries].filter(([key]) => damaged.has(key) || partsOf(key)[0] === KEPT)),
+    uncopied: new Set(uncopied),
+    reported: new Set(uncopied),
+  };
+  const storage = { ...EMPTY_STATE.storage, unreadableCount: uncopied.length };
   const state = { ...EMPTY_STATE, ...contents, storage };
 
   const upgraded = records.filter(
@@ -56,5 +58,5 @@ export function decodeEntries(entries: Map<string, string>): Decoded {
     ...upgraded.map(({ key }) => [key, TOMBSTONE] as const),
     ...changedEntries(isUpgrade ? EMPTY_STATE : { ...state, logbook: unmended }, state),
   ]);
-  return { state, damaged, unwritten, isUpgrade };
+  return { state, damage, unwritten, isUpgrade };
 }

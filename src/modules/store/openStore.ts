@@ -1,6 +1,5 @@
-import type { Services } from '../services';
 import { decodeEntries } from './decodeEntries';
-import { createPersistence } from './persistence';
+import { createPersistence, type StorageServices } from './persistence';
 import { TOMBSTONE } from './records';
 import { whenSaved } from './saving';
 import { type AppStore, createStore } from './store';
@@ -9,9 +8,7 @@ import { type AppStore, createStore } from './store';
  * Reads everything before the store exists, so a failed read can never be saved as an empty log.
  * It then rejects, having written nothing.
  */
-export async function openStore(
-  services: Pick<Services, 'storage' | 'now' | 'newId'>,
-): Promise<AppStore> {
+export async function openStore(services: StorageServices): Promise<AppStore> {
   const { storage } = services;
   const entries = new Map<string, string>();
   const deletedKeys: string[] = [];
@@ -25,7 +22,7 @@ export async function openStore(
   if (deletedKeys.length > 0) await storage.removeMany(deletedKeys).catch(() => undefined);
 
   const store = createStore(services, decoded.state, [
-    createPersistence(services, entries, decoded),
+    createPersistence(services, [...entries.keys()], decoded),
   ]);
   // An upgrade is one batch like any other. While it cannot be written, the log is open all the same.
   if (decoded.isUpgrade) await store.dispatch(whenSaved());

@@ -1,16 +1,26 @@
 import type { Middleware } from '@reduxjs/toolkit';
-import type { Services } from '../services';
+import type { ThunkServices } from '../../utils/thunk';
+import { copyOf, type Damage, noDamage, repairedBy } from './damage';
 import type { Decoded } from './decodeEntries';
-import { changedEntries, KEPT, TOMBSTONE } from './records';
+import type { KeyValueStorage } from './keyValueStorage';
+import { changedEntries, TOMBSTONE } from './records';
 import {
+  damageCounted,
+  keepingAnswered,
   saveFailed,
   type SaveFailure,
   saveRetried,
   saveSucceeded,
   unreadableAcknowledged,
 } from './storageSlice';
-import { allDataDeleted, type RootState } from './store';
+import { allDataDeleted, dataRestored, type RootState, takenBack } from './store';
 import { createWriteQueue } from './writeQueue';
+
+export interface StorageServices extends ThunkServices {
+  storage: KeyValueStorage;
+  /** Where the system may clear the storage: asks it not to, and resolves to whether it agrees. */
+  keepStorage?: () => Promise<boolean>;
+}
 
 /** SQLite and IndexedDB share no error type, so the text decides. */
 function failureOf(error: unknown): SaveFailure {
@@ -21,50 +31,79 @@ function failureOf(error: unknown): SaveFailure {
 
 /** After each action, writes the records that it changed, and only those, in one batch. */
 export function createPersistence(
-  { storage, newId }: Pick<Services, 'storage' | 'newId'>,
-  atLaunch: Map<string, string>,
-  { damaged, unwritten }: Decoded,
+  { storage, keepStorage, newId }: StorageServices,
+  keysAtLaunch: readonly string[],
+  decoded: Decoded,
 ): Middleware<object, RootState> {
-  // Damaged records and their copies are no part of the state, yet "Delete all data" means them too.
-  const storedKeys = [...atLaunch.keys()];
-
   return (store) => {
+    let { damage, unwritten, state: queued } = decoded;
+    /** For as long as a "Delete all data" is unwritten, and so may be taken back. */
+    let deletedDamage: Damage | undefined;
+
     const queue = createWriteQueue(storage, {
       onFailed: (error) => store.dispatch(saveFailed(failureOf(error))),
-      onSaved: () => {
+      onSaved() {
+        deletedDamage = undefined;
         if (store.getState().storage.saveFailure) store.dispatch(saveSucceeded());
+        void askToKeep();
       },
     });
 
-    function keepCopy(key: string): void {
-      const text = damaged.get(key);
-      if (text === undefined || !damaged.delete(key)) return;
-      const copyKey = `${KEPT}/${newId()}/${key}`;
-      storedKeys.push(copyKey);
-      queue.put(copyKey, text);
+    /** A browser may agree later, once the app has been used more or installed. */
+    async function askToKeep(): Promise<void> {
+      const { logbook, storage: status } = queued;
+      if (!keepStorage || status.isKept || logbook.currentEngineId === null) return;
+      const isKept = await keepStorage().catch(() => false);
+      if (isKept !== queued.storage.isKept) store.dispatch(keepingAnswered(isKept));
     }
 
-    // The first action also writes what was mended at launch.
-    let queued = store.getState();
+    function keepCopy(key: string): void {
+      const copy = copyOf(damage, key, newId);
+      if (copy) queue.put(...copy);
+    }
+
+    function write(entries: Map<string, string>): void {
+      for (const [key, text] of entries) {
+        keepCopy(key);
+        damage.entries.delete(key);
+        queue.put(key, text);
+      }
+    }
+
+    /** A record with a copy is not reported at the next launch either. */
+    function stopReporting(keys: string[]): void {
+      for (const key of keys) {
+        keepCopy(key);
+        damage.reported.delete(key);
+      }
+    }
+
+    void askToKeep();
 
     return (next) => (action) => {
       const result = next(action);
-
-      for (const [key, text] of unwritten) {
-        keepCopy(key);
-        queue.put(key, text);
-      }
-      unwritten.clear();
-      if (unreadableAcknowledged.match(action)) [...damaged.keys()].forEach(keepCopy);
-      if (allDataDeleted.match(action)) {
-        damaged.clear();
-        for (const key of storedKeys) queue.put(key, TOMBSTONE);
-      }
-      for (const [key, text] of changedEntries(queued, store.getState())) {
-        keepCopy(key);
-        queue.put(key, text);
-      }
+      const changed = changedEntries(queued, store.getState());
       queued = store.getState();
+
+      // The first action also writes what was upgraded or mended at launch.
+      write(unwritten);
+      unwritten = new Map();
+
+      if (unreadableAcknowledged.match(action)) stopReporting([...damage.reported]);
+      if (dataRestored.match(action)) stopReporting(repairedBy(damage, changed.keys()));
+      if (allDataDeleted.match(action)) {
+        for (const key of [...keysAtLaunch, ...damage.entries.keys()]) queue.put(key, TOMBSTONE);
+        deletedDamage = damage;
+        damage = noDamage();
+      }
+      if (takenBack.match(action) && deletedDamage) {
+        damage = deletedDamage;
+        for (const [key, text] of damage.entries) queue.put(key, text);
+      }
+      write(changed);
+
+      if (queued.storage.unreadableCount !== damage.reported.size)
+        store.dispatch(damageCounted(damage.reported.size));
       const written = queue.flush();
       return saveRetried.match(action) ? written : result;
     };

@@ -1,3 +1,4 @@
+import { omit } from 'es-toolkit';
 import { keysOf } from '../../utils/keysOf';
 import type { SingleName } from '../formats/integrity';
 import { keyOf } from '../formats/rawData';
@@ -12,9 +13,8 @@ export const TOMBSTONE = 'null';
 export const KEPT = 'kept';
 
 function singlesOf(state: RootState): Record<SingleName, unknown> {
-  const { logbook, preferences, partsList, venue, airNow, forecast, lastBackupAt } = state;
-  const { currentEngineId } = logbook;
-  return { currentEngineId, preferences, partsList, venue, airNow, forecast, lastBackupAt };
+  const { logbook, ...singles } = omit(state, ['storage']);
+  return { ...singles, currentEngineId: logbook.currentEngineId };
 }
 
 /** These are not stored, so that a default that was never changed follows the app's. */

@@ -7,9 +7,11 @@ export interface StorageStatus {
   saveFailure: SaveFailure | null;
   /** Records that would not parse at launch. Their bytes stay on the device. */
   unreadableCount: number;
+  /** Whether the system has agreed never to clear the storage. `null` until it has been asked. */
+  isKept: boolean | null;
 }
 
-const initialState: StorageStatus = { saveFailure: null, unreadableCount: 0 };
+const initialState: StorageStatus = { saveFailure: null, unreadableCount: 0, isKept: null };
 
 export const storageSlice = createSlice({
   name: 'storage',
@@ -26,8 +28,20 @@ export const storageSlice = createSlice({
     unreadableAcknowledged(status) {
       status.unreadableCount = 0;
     },
+    damageCounted(status, { payload }: PayloadAction<number>) {
+      status.unreadableCount = payload;
+    },
+    keepingAnswered(status, { payload }: PayloadAction<boolean>) {
+      status.isKept = payload;
+    },
   },
 });
 
-export const { saveFailed, saveSucceeded, saveRetried, unreadableAcknowledged } =
-  storageSlice.actions;
+export const {
+  saveFailed,
+  saveSucceeded,
+  saveRetried,
+  unreadableAcknowledged,
+  damageCounted,
+  keepingAnswered,
+} = storageSlice.actions;

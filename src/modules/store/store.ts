@@ -12,7 +12,7 @@ import { logbookReducer } from '../logbook/logbookSlice';
 import { airNowSlice, forecastSlice, venueSlice } from '../pit/venueSlice';
 import { partsListSlice } from '../preferences/partsListSlice';
 import { preferencesSlice } from '../preferences/preferencesSlice';
-import { lastBackupSlice } from './lastBackupSlice';
+import { lastBackupSlice, riskNotedSlice } from './lastBackupSlice';
 import { storageSlice } from './storageSlice';
 
 const slices = combineSlices(
@@ -23,6 +23,7 @@ const slices = combineSlices(
   airNowSlice,
   forecastSlice,
   lastBackupSlice,
+  riskNotedSlice,
   storageSlice,
 );
 
@@ -38,10 +39,12 @@ export type UserData = Pick<RootState, 'logbook' | 'preferences' | 'partsList'>;
 
 export const allDataDeleted = createAction('allDataDeleted');
 export const dataRestored = createAction<Partial<RootState>>('dataRestored');
+export const takenBack = createAction<Partial<RootState>>('takenBack');
 
 function reducer(state: Partial<RootState> | undefined, action: UnknownAction): RootState {
-  if (dataRestored.match(action)) return slices({ ...state, ...action.payload }, action);
-  return slices(allDataDeleted.match(action) ? undefined : state, action);
+  if (dataRestored.match(action) || takenBack.match(action))
+    return slices({ ...state, ...action.payload }, action);
+  return slices(allDataDeleted.match(action) ? { storage: state?.storage } : state, action);
 }
 
 export function createStore(
