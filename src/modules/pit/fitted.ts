@@ -58,12 +58,13 @@ export function confirmFitted(engineId: string, carb: Carb): LogThunk {
   };
 }
 
-/** The user says what has been in it all along. That is no fitting that a run could follow. */
+/** The user says what was in it already. With no other fitting today, no run awaits its parts. */
 export function correctFitted(engineId: string, carb: Carb): LogThunk {
-  return (dispatch, _getState, { now }) =>
-    dispatch(
-      changeFitment(engineId, { fitted: { carb, at: now().toISOString() }, isInDoubt: false }),
-    );
+  return (dispatch, getState, { now }) => {
+    const isFirstToday = selectUnloggedFittings(getState(), engineId, now()).length === 0;
+    dispatch(confirmFitted(engineId, carb));
+    if (isFirstToday) dispatch(changeFitment(engineId, { unlogged: [] }));
+  };
 }
 
 /**

@@ -3,6 +3,7 @@ import { groupBy, isEqual, minBy, orderBy, uniq } from 'es-toolkit';
 import { dayOf, minutesApart } from '../../utils/time';
 import { BANDS, byBand } from '../jetting/bands';
 import { evidenceFor, type JudgedRun, RUNS_REMEMBERED } from '../jetting/learning/evidence';
+import type { Lessons } from '../jetting/learning/learn';
 import { hasKnownAir, type Run, VERDICTS } from '../logbook/run';
 import { originalIdOf, selectRuns, selectRunsOfEngine } from '../logbook/runSelectors';
 import { selectReferenceOf } from '../logbook/selectors';

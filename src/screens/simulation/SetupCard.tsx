@@ -113,7 +113,7 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
         <IconButton
           icon={visible ? 'eye-outline' : 'eye-off-outline'}
           label={t(visible ? 'simulation.hide' : 'simulation.show', { name })}
-          onPress={() => dispatch(visibilityToggled(id))}
+          onPress={() => dispatch(toggleVisibility(id))}
         />
         <IconButton
           icon="dots-vertical"
