@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { selectSetupsMatching } from '../../modules/logbook/selectors';
-import { engineName, type Setup } from '../../modules/logbook/setup';
-import { dotted } from '../../utils/text';
+import { selectSetups } from '../../modules/logbook/selectors';
+import type { Setup } from '../../modules/logbook/setup';
+import { dotted, matcherFor } from '../../utils/text';
 import { SearchList } from '../fields/SearchList';
 import { ListRow, Sheet } from '../ui';
 
@@ -16,22 +16,25 @@ interface Props {
 function Setups({ onChoose, onClose }: Props): ReactNode {
   const { t, format } = useLocale();
   const [query, setQuery] = useState('');
-  const setups = useAppSelector((state) => selectSetupsMatching(state, query));
-  const referenceId = useAppSelector((state) => state.logbook.referenceId);
+  const setups = useAppSelector(selectSetups);
+  const engines = useAppSelector((state) => state.logbook.engines);
+  const matches = matcherFor(query);
+  const isFound = ({ name, engineId }: Setup): boolean =>
+    matches(dotted(name, engines[engineId]?.name));
 
   return (
     <SearchList
       query={query}
       onQuery={setQuery}
-      items={setups}
+      items={query === '' ? setups : setups.filter(isFound)}
       keyOf={(setup) => setup.id}
       renderItem={(setup) => (
         <ListRow
           title={setup.name}
           detail={dotted(
-            setup.id === referenceId && t('common.reference'),
-            engineName(setup),
-            format.measure('airDensity', setup.airDensity),
+            setup.id === engines[setup.engineId]?.referenceId && t('common.reference'),
+            engines[setup.engineId]?.name,
+            format.air(setup.air.density),
             format.date(setup.createdAt),
           )}
           onPress={() => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { Locale } from '../i18n/locale';
 import { type Fuel, fuelSchema } from '../jetting/carb';
+import { OIL_MIX_SPEC } from './notations';
 import {
   type NumberSpec,
   type NumberText,
@@ -11,12 +12,7 @@ import {
 
 export const FUEL_SPECS = {
   fuelDensity: { schema: fuelSchema.shape.fuelDensity, quantity: 'fuelDensity' },
-  oilMixPct: {
-    schema: fuelSchema.shape.oilMixPct,
-    quantity: 'percent',
-    // 25:1 in some paddocks, 1:25 in others.
-    readPair: (a, b) => (a > 0 && b > 0 ? (100 * Math.min(a, b)) / Math.max(a, b) : null),
-  },
+  oilMixPct: OIL_MIX_SPEC,
 } satisfies Record<keyof Fuel, NumberSpec>;
 
 export type FuelForm = Record<keyof Fuel, NumberText>;

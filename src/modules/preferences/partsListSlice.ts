@@ -1,9 +1,18 @@
 import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { isEqual, xor } from 'es-toolkit';
 import type { Thunk } from '../../utils/thunk';
-import { type BoxedPart, CATALOGUE, isInBox, type Parts, type Size } from '../jetting/parts';
+import {
+  type BoxedPart,
+  CATALOGUE,
+  isInBox,
+  LIST_OF,
+  type Parts,
+  type Size,
+} from '../jetting/parts';
 import type { LogState } from '../logbook/logbook';
 import { selectOwnNeedles } from '../logbook/selectors';
 import { DEFAULT_PARTS_LIST, type PartsList } from './partsList';
+import { tickedSizes } from './partsListSizes';
 
 export interface PartsState extends LogState {
   partsList: PartsList;
@@ -41,6 +50,29 @@ export function enableOnly(part: BoxedPart, sizes: readonly Size[]): Thunk<Parts
         isEdited: true,
       }),
     );
+  };
+}
+
+/**
+ * `enableOnly` for a whole list at a stroke. Where that wipes out a list that was ticked by hand, it
+ * returns what brings that list back.
+ */
+export function replaceSizes(
+  part: BoxedPart,
+  sizes: readonly Size[],
+): Thunk<PartsState, Thunk<PartsState> | null> {
+  return (dispatch, getState) => {
+    const before = getState().partsList;
+    const ticked = tickedSizes(selectParts(getState()), part);
+    dispatch(enableOnly(part, sizes));
+    const after = getState().partsList;
+
+    const wasPicked = ticked.length > 0 && ticked.length < CATALOGUE[LIST_OF[part]].length;
+    if (!wasPicked || xor(ticked, sizes).length === 0) return null;
+    return () => {
+      if (isEqual(getState().partsList, after)) dispatch(partsListSlice.actions.changed(before));
+      else dispatch(enableOnly(part, ticked));
+    };
   };
 }
 

@@ -10,7 +10,7 @@ import {
   type Factor,
   valueOf,
 } from '../jetting/differences';
-import type { Needle } from '../jetting/needle';
+import { lengthMmOf, type Needle, NEEDLE_LENGTHS_MM } from '../jetting/needle';
 import type { Part } from '../jetting/parts';
 
 const QUARTERS = ['', '¼', '½', '¾'];
@@ -131,7 +131,7 @@ export function describeFuel({ fuelDensity, oilMixPct }: Fuel, { t, format }: Lo
   );
 }
 
-/** Its diameters from shank to tip, the length of its taper, and its grooves. */
+/** Its diameters from shank to tip, its taper, its grooves, and its length if not a K's. */
 export function describeNeedle(needle: Needle, { t, format }: Locale): string {
   const diameters = [needle.shankMm, needle.breakDiameterMm, needle.tipMm].filter(
     (mm) => mm !== null,
@@ -140,6 +140,8 @@ export function describeNeedle(needle: Needle, { t, format }: Locale): string {
     `Ø\u00a0${diameters.map((mm) => format.fixed(mm, 2)).join('–')}`,
     format.measure('millimetres', needle.taperLengthMm),
     t('needle.grooveCount', { grooves: needle.grooves }),
+    lengthMmOf(needle) !== NEEDLE_LENGTHS_MM.K &&
+      t('needle.long', { length: format.measure('millimetres', lengthMmOf(needle)) }),
     needle.disputed && t('needle.disputed'),
   );
 }

@@ -1,115 +1,99 @@
+import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useLatestCallback } from '../../components/hooks/useLatestCallback';
-import { useSize } from '../../components/hooks/useSize';
-import { Button, Caption, Heading, Row } from '../../components/ui';
+import { SearchField } from '../../components/fields/SearchField';
+import { SizeGrid } from '../../components/jetting/SizeGrid';
+import { Button, Caption, Heading, Row, Text } from '../../components/ui';
+import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
-import { SPACE } from '../../context/theme';
-import { useFeedback } from '../../context/feedback';
 import {
   type BoxedPart,
   CATALOGUE,
   COMMONLY_SOLD_MAIN_JETS,
-  isInBox,
   LIST_OF,
   type Size,
 } from '../../modules/jetting/parts';
-import { enableOnly, selectParts } from '../../modules/preferences/partsListSlice';
-import { PartChip } from './PartChip';
+import { tickedSizes } from '../../modules/preferences/partsListSizes';
+import { enableOnly, replaceSizes, selectParts } from '../../modules/preferences/partsListSlice';
+import { matcherFor } from '../../utils/text';
 import { RangePicker } from './RangePicker';
 
-const MIN_CHIP_WIDTHS: Record<BoxedPart, number> = {
-  mainJet: 54,
-  idleJet: 54,
-  needle: 140,
-  atomiser: 70,
-};
+const WIDE_CHIPS: Partial<Record<BoxedPart, number>> = { needle: 140, atomiser: 70 };
 
 /** Every size of one part, as a grid to tick. */
 export function Checklist({ part }: { part: BoxedPart }): ReactNode {
   const { t } = useLocale();
   const { notify } = useFeedback();
-  const { fontScale } = useWindowDimensions();
   const dispatch = useAppDispatch();
   const parts = useAppSelector(selectParts);
-  const [grid, onLayout] = useSize();
   const [showsRange, setShowsRange] = useState(false);
+  const [query, setQuery] = useState('');
 
   const all: readonly Size[] = CATALOGUE[LIST_OF[part]];
-  const enabled = all.filter((size) => isInBox(parts, part, size));
-  const enable = (sizes: readonly Size[]): void => dispatch(enableOnly(part, sizes));
-  const toggle = useLatestCallback((size: Size) =>
-    enable(enabled.includes(size) ? enabled.filter((each) => each !== size) : [...enabled, size]),
-  );
+  const ticked = tickedSizes(parts, part);
+  const matches = matcherFor(query);
+  const found = all.filter((size) => matches(String(size)));
 
-  /** One slip would wipe out a list that was ticked by hand, so it can be undone. */
   function replaceWith(sizes: readonly Size[]): void {
-    enable(sizes);
-    const wasPicked = enabled.length > 0 && enabled.length < all.length;
-    if (wasPicked)
+    const undo = dispatch(replaceSizes(part, sizes));
+    if (undo)
       notify({
         message: t('parts.replaced'),
-        action: { label: t('common.undo'), onPress: () => enable(enabled) },
+        action: { label: t('common.undo'), onPress: () => dispatch(undo) },
       });
   }
-
-  const room = (grid?.width ?? 0) + SPACE.xs;
-  const columns = Math.max(1, Math.floor(room / (MIN_CHIP_WIDTHS[part] * fontScale + SPACE.xs)));
-  const width = Math.floor(room / columns) - SPACE.xs;
 
   return (
     <>
       <Row spread align="baseline">
         <Heading>{t(`parts.lists.${part}`)}</Heading>
         <Caption role="status">
-          {t('parts.tally', { enabled: enabled.length, total: all.length })}
+          {t('parts.tally', { enabled: ticked.length, total: all.length })}
         </Caption>
       </Row>
-      <Row wrap gap="xs">
-        <Button grow label={t('parts.all')} onPress={() => replaceWith(all)} />
-        <Button grow label={t('parts.none')} onPress={() => replaceWith([])} />
-        {part === 'mainJet' && (
-          <Button
-            grow
-            label={t('parts.common')}
-            onPress={() => replaceWith(COMMONLY_SOLD_MAIN_JETS)}
-          />
-        )}
-        {part !== 'needle' && (
-          <Button
-            grow
-            label={t('parts.range')}
-            aria-expanded={showsRange}
-            onPress={() => setShowsRange(!showsRange)}
-          />
-        )}
-      </Row>
+      {part === 'needle' && (
+        <SearchField label={t('parts.search')} query={query} onQuery={setQuery} />
+      )}
+      {query === '' && (
+        <Row wrap gap="xs">
+          <Button grow label={t('parts.all')} onPress={() => replaceWith(all)} />
+          <Button grow label={t('parts.none')} onPress={() => replaceWith([])} />
+          {part === 'mainJet' && (
+            <Button
+              grow
+              label={t('parts.common')}
+              onPress={() => replaceWith(COMMONLY_SOLD_MAIN_JETS)}
+            />
+          )}
+          {part !== 'needle' && (
+            <Button
+              grow
+              label={t('parts.range')}
+              aria-expanded={showsRange}
+              onPress={() => setShowsRange(!showsRange)}
+            />
+          )}
+        </Row>
+      )}
       {showsRange && (
         <RangePicker
-          sizes={all}
+          part={part}
           onReplace={replaceWith}
-          onAdd={(sizes) => enable([...enabled, ...sizes])}
+          onAdd={(sizes) => dispatch(enableOnly(part, [...ticked, ...sizes]))}
         />
       )}
-      <Row
-        role="group"
-        aria-label={t(`parts.lists.${part}`)}
-        wrap
-        gap="xs"
-        align="stretch"
-        onLayout={onLayout}
-      >
-        {all.map((size) => (
-          <PartChip
-            key={size}
-            size={size}
-            width={grid ? width : MIN_CHIP_WIDTHS[part]}
-            isChecked={enabled.includes(size)}
-            onToggle={toggle}
-          />
-        ))}
-      </Row>
+      <SizeGrid
+        label={t(`parts.lists.${part}`)}
+        sizes={found}
+        ticked={ticked}
+        minWidth={WIDE_CHIPS[part]}
+        onPress={(size) => dispatch(enableOnly(part, xor(ticked, [size])))}
+      />
+      {found.length === 0 && (
+        <Text tone="muted" centred>
+          {t('common.noMatch')}
+        </Text>
+      )}
     </>
   );
 }

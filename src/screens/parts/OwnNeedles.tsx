@@ -1,28 +1,49 @@
-import type { ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { Button, Caption, Card, Column, IconButton, Row, Text } from '../../components/ui';
 import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppSelector, useAppStore } from '../../context/store';
-import { describeNeedle } from '../../modules/wording/describeJetting';
-import { needleDeleted } from '../../modules/logbook/logbookSlice';
+import type { Needle } from '../../modules/jetting/needle';
+import {
+  addNeedle,
+  removeNeedle,
+  selectNeedleUse,
+  selectStrayNeedles,
+} from '../../modules/logbook/needleEdits';
 import type { OwnNeedle } from '../../modules/logbook/ownNeedle';
-import { selectOwnNeedles, selectSetups } from '../../modules/logbook/selectors';
+import { selectOwnNeedles } from '../../modules/logbook/selectors';
+import { describeNeedle } from '../../modules/wording/describeJetting';
 
-export function OwnNeedles({ onAdd }: { onAdd: () => void }): ReactNode {
-  const locale = useLocale();
-  const { t } = locale;
+function NeedleRow({ needle, children }: PropsWithChildren<{ needle: Needle }>): ReactNode {
+  return (
+    <Row gap="none">
+      <Column fill gap="none">
+        <Text variant="strong">{needle.name}</Text>
+        <Caption>{describeNeedle(needle, useLocale())}</Caption>
+      </Column>
+      {children}
+    </Row>
+  );
+}
+
+export function OwnNeedles(): ReactNode {
+  const { t } = useLocale();
   const confirm = useConfirm();
+  const navigation = useNavigation();
   const store = useAppStore();
   const needles = useAppSelector(selectOwnNeedles);
+  const strays = useAppSelector(selectStrayNeedles);
 
-  async function confirmAndRemove({ id, name }: OwnNeedle): Promise<void> {
-    const count = selectSetups(store.getState()).filter(({ carb }) => carb.needle === name).length;
+  async function confirmAndRemove(needle: OwnNeedle): Promise<void> {
+    const count = selectNeedleUse(store.getState(), needle).setups.length;
     const isConfirmed = await confirm({
-      title: t('needle.removal.title', { name }),
+      title: t('needle.removal.title', { name: needle.name }),
       message: count > 0 ? t('needle.removal.inUse', { count }) : t('needle.removal.unused'),
       confirmLabel: t('needle.removal.confirm'),
+      isDestructive: true,
     });
-    if (isConfirmed) store.dispatch(needleDeleted(id));
+    if (isConfirmed) store.dispatch(removeNeedle(needle.id));
   }
 
   return (
@@ -30,21 +51,36 @@ export function OwnNeedles({ onAdd }: { onAdd: () => void }): ReactNode {
       {needles.length > 0 && (
         <Card title={t('needle.own')}>
           {needles.map((needle) => (
-            <Row key={needle.id}>
-              <Column fill gap="none">
-                <Text variant="strong">{needle.name}</Text>
-                <Caption>{describeNeedle(needle, locale)}</Caption>
-              </Column>
+            <NeedleRow key={needle.id} needle={needle}>
+              <IconButton
+                icon="pencil-outline"
+                label={t('needle.edit', { name: needle.name })}
+                onPress={() => navigation.navigate('Needle', { needleId: needle.id })}
+              />
               <IconButton
                 icon="trash-can-outline"
                 label={t('needle.remove', { name: needle.name })}
                 onPress={() => void confirmAndRemove(needle)}
               />
-            </Row>
+            </NeedleRow>
           ))}
         </Card>
       )}
-      <Button icon="plus" label={t('needle.add')} onPress={onAdd} />
+      {strays.length > 0 && (
+        <Card title={t('needle.strays')}>
+          {strays.map((needle) => (
+            <NeedleRow key={needle.name} needle={needle}>
+              <IconButton
+                icon="plus"
+                tone="primary"
+                label={t('needle.putBack', { name: needle.name })}
+                onPress={() => store.dispatch(addNeedle(needle))}
+              />
+            </NeedleRow>
+          ))}
+        </Card>
+      )}
+      <Button icon="plus" label={t('needle.add')} onPress={() => navigation.navigate('Needle')} />
     </>
   );
 }

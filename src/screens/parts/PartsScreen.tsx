@@ -21,7 +21,7 @@ export function PartsScreen({ navigation, route }: ScreenProps<'Parts'>): ReactN
           value={part}
           onChange={(chosen) => navigation.setParams({ part: chosen })}
         />
-        {part === 'needle' && <OwnNeedles onAdd={() => navigation.navigate('Needle')} />}
+        {part === 'needle' && <OwnNeedles />}
         <Checklist key={part} part={part} />
       </Page>
     </Screen>

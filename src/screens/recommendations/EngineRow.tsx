@@ -4,7 +4,7 @@ import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { describeCarb } from '../../modules/wording/describeJetting';
 import type { Recommendation } from '../../modules/jetting/recommendations';
-import { selectBaselineOf } from '../../modules/logbook/recall';
+import { selectBaselineOf } from '../../modules/pit/recall';
 
 export function EngineRow({
   row,
@@ -15,11 +15,13 @@ export function EngineRow({
 }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const baseline = useAppSelector((state) => selectBaselineOf(state, row));
+  const baseline = useAppSelector((state) =>
+    selectBaselineOf(state, { brand: row.engineBrand, model: row.engineModel }),
+  );
   return (
     <ListRow
       title={row.engineModel}
-      detail={describeCarb((baseline?.run ?? row).carb, null, locale)}
+      detail={describeCarb((baseline ?? row).carb, null, locale)}
       onPress={onPress}
     >
       {baseline ? (

@@ -8,8 +8,8 @@ import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
 import { describeValue } from '../../modules/wording/describeJetting';
 import type { Recommendation } from '../../modules/jetting/recommendations';
-import { selectBaselineOf } from '../../modules/logbook/recall';
-import { engineName } from '../../modules/logbook/setup';
+import { modelName } from '../../modules/logbook/engine';
+import { selectBaselineOf } from '../../modules/pit/recall';
 import type { Routes } from '../routes';
 
 const OTHER_PARTS = ['atomiser', 'idleJet', 'idleDiffuser', 'slideCutaway'] as const;
@@ -24,19 +24,19 @@ interface Props {
 export function EngineSheet({ row, onCreate, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const baseline = useAppSelector((state) => selectBaselineOf(state, row));
-  const { engineBrand, engineModel, source } = row;
+  const { engineBrand: brand, engineModel: model, source } = row;
+  const baseline = useAppSelector((state) => selectBaselineOf(state, { brand, model }));
 
   return (
-    <Sheet label={engineName(row)} onClose={onClose}>
+    <Sheet label={modelName({ brand, model })} onClose={onClose}>
       <Column style={styles.content}>
         {baseline && (
           <Card isHighlighted title={t('recommendations.yourBaseline')}>
-            <RunSummary note={baseline} />
+            <RunSummary run={baseline} />
             <Button
               kind="primary"
               label={t('recommendations.createFromBaseline')}
-              onPress={() => onCreate({ noteId: baseline.id })}
+              onPress={() => onCreate({ runId: baseline.id })}
             />
           </Card>
         )}
@@ -55,7 +55,7 @@ export function EngineSheet({ row, onCreate, onClose }: Props): ReactNode {
           <Button
             kind={baseline ? 'secondary' : 'primary'}
             label={t('recommendations.create')}
-            onPress={() => onCreate({ engineBrand, engineModel })}
+            onPress={() => onCreate({ brand, model })}
           />
         </Card>
       </Column>

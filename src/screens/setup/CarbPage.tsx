@@ -1,27 +1,26 @@
-import { memo, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { NumberFields } from '../../components/fields/NumberFields';
 import { CarbControls } from '../../components/jetting/CarbControls';
+import { EmptyBoxNotice } from '../../components/jetting/EmptyBoxNotice';
 import { Heading } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { RECORDED_SPECS } from '../../modules/forms/setupForm';
-import type { Carb } from '../../modules/jetting/carb';
-import { useSetupForm } from './useSetupForm';
+import type { Carb, CarbDraft } from '../../modules/jetting/carb';
 
-interface Props {
+interface Props extends PropsWithChildren {
+  parts: CarbDraft;
   saved: Carb | undefined;
+  onChange: (parts: CarbDraft) => void;
 }
 
-function Controls({ saved }: Props): ReactNode {
-  const { field } = useController({ control: useSetupForm().control, name: 'carb.parts' });
-  return <CarbControls carb={field.value} saved={saved} onChange={field.onChange} />;
-}
-
-export const CarbPage = memo(function CarbPage({ saved }: Props): ReactNode {
+/** Its children stand under the simulated parts. */
+export function CarbPage({ parts, saved, onChange, children }: Props): ReactNode {
   const { t } = useLocale();
   return (
     <>
-      <Controls saved={saved} />
+      <EmptyBoxNotice />
+      <CarbControls carb={parts} saved={saved} onChange={onChange} />
+      {children}
       <Heading>{t('carb.notSimulated')}</Heading>
       <NumberFields
         section="carb"
@@ -31,4 +30,4 @@ export const CarbPage = memo(function CarbPage({ saved }: Props): ReactNode {
       />
     </>
   );
-});
+}

@@ -1,48 +1,40 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { NumberField } from '../../components/fields/NumberField';
 import { Select } from '../../components/fields/Select';
 import { TextField } from '../../components/fields/TextField';
 import { AS_EDIT } from '../../components/fields/useValidatedForm';
-import { Button, Caption, Column, Grid, Heading, Notice } from '../../components/ui';
+import { FuelFields } from '../../components/jetting/FuelFields';
+import { Button, Caption, Column, Grid, Heading } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { readNumber } from '../../modules/forms/numberField';
-import { FUEL_SPECS, type SetupForm } from '../../modules/forms/setupForm';
-import { SCANT_OIL_PCT } from '../../modules/jetting/premix';
+import { useAppStore } from '../../context/store';
+import { afterModelChange, type EngineSection } from '../../modules/forms/setupEngine';
 import {
   ENGINE_BRANDS,
   findRecommendation,
   type Recommendation,
   recommendationsOf,
 } from '../../modules/jetting/recommendations';
-import { nameAfterEngine } from '../../modules/logbook/setup';
-import { Premix } from './Premix';
 import { useSetupForm } from './useSetupForm';
+import { WhichEngine } from './WhichEngine';
 
 const OTHER = 'other';
 
-export function EnginePage({
-  onUseRecommendation,
-}: {
+interface Props {
+  /** The engine that the wizard opened with. Going back to its model goes back to it. */
+  firstEngineId: string | null;
   onUseRecommendation: (row: Recommendation) => void;
-}): ReactNode {
-  const locale = useLocale();
-  const { t, format } = locale;
-  const { control, setValue } = useSetupForm();
-  const engine = useWatch({ control, name: 'engine' });
-  const { engineBrand, engineModel, isOther } = engine;
-  const recommendation = findRecommendation(engineBrand, engineModel);
-  const oilMixPct = readNumber(engine.oilMixPct, FUEL_SPECS.oilMixPct, locale);
+}
 
-  /** The name follows the engine until the user types one of their own. */
-  function changeEngine(change: Partial<SetupForm['engine']>): void {
-    const changed = { ...engine, ...change };
-    const isNamedByUser = engine.name !== '' && engine.name !== nameAfterEngine(engine);
-    setValue(
-      'engine',
-      isNamedByUser ? changed : { ...changed, name: nameAfterEngine(changed) },
-      AS_EDIT,
-    );
+export function EnginePage({ firstEngineId, onUseRecommendation }: Props): ReactNode {
+  const { t } = useLocale();
+  const store = useAppStore();
+  const { control, setValue } = useSetupForm();
+  const section = useWatch({ control, name: 'engine' });
+  const { brand, model, isOther } = section;
+  const recommendation = findRecommendation(brand, model);
+
+  function change(fields: Partial<EngineSection>): void {
+    setValue('engine', afterModelChange(section, fields, store.getState(), firstEngineId), AS_EDIT);
   }
 
   return (
@@ -54,41 +46,39 @@ export function EnginePage({
             ...ENGINE_BRANDS.map((value) => ({ value, label: value })),
             { value: OTHER, label: t('engine.other') },
           ]}
-          value={isOther ? OTHER : engineBrand}
-          onChange={(brand) =>
-            changeEngine({
-              isOther: brand === OTHER,
-              engineBrand: brand === OTHER ? '' : brand,
-              engineModel: '',
-            })
+          value={isOther ? OTHER : brand}
+          onChange={(picked) =>
+            change({ isOther: picked === OTHER, brand: picked === OTHER ? '' : picked, model: '' })
           }
         />
-        {!isOther && engineBrand !== '' && (
+        {!isOther && brand !== '' && (
           <Select
             label={t('engine.model')}
-            options={recommendationsOf(engineBrand).map((row) => ({
-              value: row.engineModel,
-              label: row.engineModel,
+            options={recommendationsOf(brand).map(({ engineModel }) => ({
+              value: engineModel,
+              label: engineModel,
             }))}
-            value={engineModel}
-            onChange={(model) => changeEngine({ engineModel: model })}
+            value={model}
+            onChange={(picked) => change({ model: picked })}
           />
         )}
       </Grid>
       {isOther && (
         <Grid>
           <TextField
-            name="engine.engineBrand"
+            name="engine.brand"
+            next="engine.model"
             label={t('engine.otherBrand')}
-            onChangeText={(text) => changeEngine({ engineBrand: text })}
+            onChangeText={(text) => change({ brand: text })}
           />
           <TextField
-            name="engine.engineModel"
+            name="engine.model"
             label={t('engine.otherModel')}
-            onChangeText={(text) => changeEngine({ engineModel: text })}
+            onChangeText={(text) => change({ model: text })}
           />
         </Grid>
       )}
+      <WhichEngine section={section} onChange={change} />
       <TextField name="engine.name" label={t('engine.name')} />
       <Column gap="xs">
         <Button
@@ -103,27 +93,7 @@ export function EnginePage({
       </Column>
 
       <Heading>{t('engine.fuel')}</Heading>
-      <Grid>
-        <NumberField
-          name="engine.fuelDensity"
-          label={t('factors.fuelDensity')}
-          spec={FUEL_SPECS.fuelDensity}
-        />
-        <NumberField
-          name="engine.oilMixPct"
-          label={t('factors.oilMixPct')}
-          spec={FUEL_SPECS.oilMixPct}
-          hint={
-            oilMixPct
-              ? `${format.measure('percent', oilMixPct)} = ${format.number(100 / oilMixPct, 1)}:1`
-              : undefined
-          }
-        />
-      </Grid>
-      {oilMixPct !== null && oilMixPct < SCANT_OIL_PCT && (
-        <Notice kind="caution" message={t('engine.scantOil', { pct: SCANT_OIL_PCT })} />
-      )}
-      <Premix oilMixPct={oilMixPct} />
+      <FuelFields />
     </>
   );
 }

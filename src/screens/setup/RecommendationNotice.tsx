@@ -1,55 +1,52 @@
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
+import { AnswerNotices } from '../../components/jetting/AnswerNotices';
 import { Button, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { describeBands, describeSwaps } from '../../modules/wording/describeJetting';
-import { isLean } from '../../modules/jetting/adaptation';
-import type { RecommendationState } from './useRecommendation';
+import type { PartsEntry } from '../../modules/forms/setupParts';
+import type { Answer } from '../../modules/jetting/answer';
+import type { CarbDraft } from '../../modules/jetting/carb';
+import { describeSwaps } from '../../modules/wording/describeJetting';
 
-interface Props extends RecommendationState {
-  /** Also speaks up when the table's values stand unchanged. */
-  showsSource?: boolean;
+interface Props {
+  entry: PartsEntry;
+  answer: Answer | null;
+  /** Also speaks up when the recommendation stands unchanged. */
+  showsSource: boolean;
+  onUndo: (parts: CarbDraft) => void;
 }
 
 /** Says what the recommendation has done to the carburettor. */
-export function RecommendationNotice({ applied, undoScaling, showsSource }: Props): ReactNode {
+export function RecommendationNotice({ entry, answer, showsSource, onUndo }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
 
   // It outstays the first touch of a part, or the controls would jump under the user's finger.
-  const [shown, setShown] = useState(applied);
-  if (applied && applied !== shown) setShown(applied);
-  if (!shown) return null;
+  const [shown, setShown] = useState(answer && { ...entry, answer });
+  if (answer && answer !== shown?.answer) setShown({ ...entry, answer });
+  if (!shown?.recommendation) return null;
 
-  function undo(): void {
-    undoScaling();
+  const { own, recommendation } = shown;
+  const changes = describeSwaps(recommendation.carb, shown.answer.carb, locale);
+  const source = t(`recommendations.filled.${recommendation.from}`, {
+    density: format.air(recommendation.airDensity),
+  });
+
+  const undo = (): void => {
+    onUndo(own);
     setShown(null);
-  }
+  };
 
-  const { row, scaled } = shown;
-  const changes = scaled && describeSwaps(row.carb, scaled.carb, locale);
-  if (!scaled || !changes) {
-    const density = format.measure('airDensity', row.airDensity);
-    return (
-      showsSource && (
-        <Notice
-          message={t('source' in row ? 'recommendations.filled' : 'recommendations.filledFromRun', {
-            density,
-          })}
-        />
-      )
-    );
-  }
   return (
     <>
-      <Notice message={t('recommendations.scaled', { changes })}>
-        <Button grow icon="undo" label={t('common.undo')} disabled={!applied} onPress={undo} />
-      </Notice>
-      {isLean(scaled) && (
-        <Notice
-          kind="lean"
-          message={t('adapt.lean', { bands: describeBands(scaled.leanBands, locale) })}
-        />
+      {(changes !== '' || showsSource) && (
+        <Notice message={changes === '' ? source : t('recommendations.scaled', { changes })}>
+          {!isEqual(own, shown.answer.carb) && (
+            <Button grow icon="undo" label={t('common.undo')} disabled={!answer} onPress={undo} />
+          )}
+        </Notice>
       )}
+      <AnswerNotices answer={shown.answer} />
     </>
   );
 }

@@ -5,21 +5,23 @@ import { Gone } from '../../components/layout/Gone';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
 import { setupForm, setupFormSchema } from '../../modules/forms/setupForm';
+import { type SetupStart, setupStart } from '../../modules/forms/setupStart';
 import type { ScreenProps } from '../routes';
-import { startingPointOf } from './startingPoint';
 import { Wizard } from './Wizard';
 
-export function SetupScreen({ route: { params = {} } }: ScreenProps<'Setup'>): ReactNode {
+function SetupEditor({ start }: { start: SetupStart }): ReactNode {
   const locale = useLocale();
-  const store = useAppStore();
-  const [start] = useState(() => startingPointOf(params, store.getState()));
   const schema = useMemo(() => setupFormSchema(locale), [locale]);
-  const form = useValidatedForm(schema, () => setupForm(start.draft, locale));
-
-  if (params.setupId !== undefined && !start.original) return <Gone />;
+  const form = useValidatedForm(schema, () => setupForm(start, locale));
   return (
     <FormProvider {...form}>
       <Wizard start={start} />
     </FormProvider>
   );
+}
+
+export function SetupScreen({ route: { params = {} } }: ScreenProps<'Setup'>): ReactNode {
+  const store = useAppStore();
+  const [start] = useState(() => setupStart(params, store.getState()));
+  return start ? <SetupEditor start={start} /> : <Gone />;
 }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { Icon, Row, Text, Touchable } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { COLUMN_WIDTH, makeStyles, SPACE, TOUCH_SIZE } from '../../context/theme';
-import { type Step, STEPS } from './useSetupForm';
+import { type Step, STEPS } from '../../modules/forms/setupForm';
 
 const LOOKS = {
   current: { icon: 'record-circle-outline', tone: 'primary' },
@@ -14,11 +14,13 @@ const LOOKS = {
 interface Props {
   current: Step;
   unfinished: readonly Step[];
+  /** The track is optional, so its page can be in order and still empty. */
+  hasTrack: boolean;
   onChoose: (step: Step) => void;
 }
 
 /** The wizard's four pages. One that the user has been to or passed is ticked, or marked. */
-export function Steps({ current, unfinished, onChoose }: Props): ReactNode {
+export function Steps({ current, unfinished, hasTrack, onChoose }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const [furthest, setFurthest] = useState(0);
@@ -27,7 +29,8 @@ export function Steps({ current, unfinished, onChoose }: Props): ReactNode {
   function stateOf(step: Step, index: number): keyof typeof LOOKS {
     if (step === current) return 'current';
     if (index > furthest) return 'ahead';
-    return unfinished.includes(step) ? 'atFault' : 'done';
+    if (unfinished.includes(step)) return 'atFault';
+    return step === 'track' && !hasTrack ? 'ahead' : 'done';
   }
 
   return (
@@ -41,7 +44,11 @@ export function Steps({ current, unfinished, onChoose }: Props): ReactNode {
             key={step}
             role="tab"
             aria-selected={state === 'current'}
-            aria-label={state === 'atFault' ? t('setup.needsAttention', { step: label }) : label}
+            aria-label={
+              state === 'atFault' || state === 'done'
+                ? t(`setup.stepStates.${state}`, { step: label })
+                : label
+            }
             onPress={() => onChoose(step)}
             style={[
               styles.step,

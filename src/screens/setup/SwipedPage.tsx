@@ -9,7 +9,7 @@ const SWIPE_DISTANCE = 64;
 const GROW = { flexGrow: 1 };
 
 interface Props extends PropsWithChildren {
-  onSwipe: (direction: 'forward' | 'back') => void;
+  onSwipe: (pages: 1 | -1) => void;
 }
 
 export function SwipedPage({ onSwipe, children }: Props): ReactNode {
@@ -27,7 +27,7 @@ export function SwipedPage({ onSwipe, children }: Props): ReactNode {
         )
         .onEnd(
           ({ translationX }) =>
-            Math.abs(translationX) > SWIPE_DISTANCE && turn(translationX < 0 ? 'forward' : 'back'),
+            Math.abs(translationX) > SWIPE_DISTANCE && turn(translationX < 0 ? 1 : -1),
         ),
     [turn],
   );

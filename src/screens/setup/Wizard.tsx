@@ -1,125 +1,142 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { useLatestCallback } from '../../components/hooks/useLatestCallback';
+import { useGraphRoom } from '../../components/jetting/useGraphRoom';
 import { Panes } from '../../components/layout/Panes';
-import { SaveButton } from '../../components/layout/SaveButton';
-import { Screen } from '../../components/layout/Screen';
+import { usePartsOnScreen } from '../../components/logbook/usePartsOnScreen';
 import { useSaveSetup } from '../../components/logbook/useSaveSetup';
-import { KnownTrackField } from '../../components/track/KnownTrackField';
-import { TrackFields } from '../../components/track/TrackFields';
-import { Button } from '../../components/ui';
-import { usePressureQuestion } from '../../components/weather/usePressureQuestion';
+import { Column } from '../../components/ui';
+import { useVenueWeather } from '../../components/weather/useVenueWeather';
+import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useLayout } from '../../context/useLayout';
+import { setupDraft, type Step, stepBeside } from '../../modules/forms/setupForm';
+import { enteredParts, holdsOwnParts, withRecommendation } from '../../modules/forms/setupParts';
+import type { SetupStart } from '../../modules/forms/setupStart';
+import type { CarbDraft, Jetting } from '../../modules/jetting/carb';
 import { CarbPage } from './CarbPage';
 import { EnginePage } from './EnginePage';
 import { Preview } from './Preview';
 import { RecommendationNotice } from './RecommendationNotice';
-import type { StartingPoint } from './startingPoint';
 import { Steps } from './Steps';
 import { SwipedPage } from './SwipedPage';
-import { useRecommendation } from './useRecommendation';
-import { type Step, STEPS, useSetupForm } from './useSetupForm';
-import { useUnfinishedSteps } from './useUnfinishedSteps';
+import { TrackPage } from './TrackPage';
+import { useDraft } from './useDraft';
+import { usePages } from './usePages';
+import { useSetupForm } from './useSetupForm';
 import { WeatherPage } from './WeatherPage';
+import { WizardFrame } from './WizardFrame';
 
-export function Wizard({ start }: { start: StartingPoint }): ReactNode {
+export function Wizard({ start }: { start: SetupStart }): ReactNode {
   const { original } = start;
   const { t } = useLocale();
   const { isSplit, isTall } = useLayout();
   const navigation = useNavigation();
+  const confirm = useConfirm();
   const form = useSetupForm();
-  const { isDirty } = useFormState({ control: form.control });
-  const recommendation = useRecommendation(start.recommendation);
-  const settlePressure = usePressureQuestion();
+  const weather = useVenueWeather();
   const saver = useSaveSetup(original);
-  const finish = useEditor(isDirty, () => navigation.dispatch(StackActions.popToTop()));
+  const { step, turnTo } = usePages();
+  const [hasGraphRoom, onLayout] = useGraphRoom();
 
-  const [step, setStep] = useState<Step>('engine');
-  const previous = STEPS[STEPS.indexOf(step) - 1];
-  const next = STEPS[STEPS.indexOf(step) + 1];
-  const unfinished = useUnfinishedSteps();
-  const isValid = unfinished.length === 0;
+  const [entry, setEntry] = useState(start.parts);
+  const draft = useDraft(entry);
+  const hasNewParts = !isEqual(draft.parts, start.parts.own);
+  const { isDirty } = useFormState({ control: form.control });
+  const finish = useEditor(isDirty || hasNewParts, () =>
+    navigation.dispatch(StackActions.popToTop()),
+  );
+  usePartsOnScreen(draft.engineId, draft.carb, original ? hasNewParts : step !== 'engine');
 
-  const save = useLatestCallback(() =>
+  const enterParts = (parts: CarbDraft): void => setEntry(enteredParts(parts));
+
+  // The first touch of a part ends a recommendation, so its air must be settled before that.
+  const turn = useLatestCallback((to: Step) => {
+    const needsAir = to === 'carb' ? draft.answer !== null : step === 'weather' && to === 'track';
+    return turnTo(to, needsAir ? weather.settle : undefined);
+  });
+
+  const follow = useLatestCallback(async (row: Jetting) => {
+    const question = {
+      title: t('recommendations.replace.title'),
+      message: t('recommendations.replace.message'),
+      confirmLabel: t('recommendations.replace.confirm'),
+      isDestructive: true,
+    };
+    if (holdsOwnParts(entry) && !(await confirm(question))) return;
+    setEntry(withRecommendation(entry, row, 'table'));
+    await turnTo('carb', weather.settle);
+  });
+
+  const saveAsShown = useLatestCallback((seenDensity: number | undefined) =>
     finish(async () => {
-      if (original && !isDirty) return true;
-      const seen = JSON.stringify(form.getValues('carb'));
-      if (!(await settlePressure())) return false;
-      // The answer has rescaled a recommendation, which the user must see before it is saved.
-      if (JSON.stringify(form.getValues('carb')) !== seen) {
-        setStep('carb');
-        return false;
-      }
-      const draft = await validated(form);
-      return draft ? saver.save(draft) : false;
+      const fields = await validated(form);
+      if (!fields || !draft.carb) return false;
+      if (!draft.answer || fields.air.density === seenDensity)
+        return saver.save(setupDraft(fields, draft.carb));
+      // New air has rescaled the recommendation, which the user must see before it is saved.
+      await turnTo('carb');
+      return false;
     }),
   );
 
-  const steps = <Steps current={step} unfinished={unfinished} onChoose={setStep} />;
+  const save = useLatestCallback(async () => {
+    if (await weather.settle()) saveAsShown(draft.airDensity);
+    else await turnTo('weather');
+  });
+
+  const steps = (
+    <Steps current={step} unfinished={draft.unfinished} hasTrack={draft.hasTrack} onChoose={turn} />
+  );
+  const notice = (
+    <RecommendationNotice
+      entry={entry}
+      answer={draft.answer}
+      showsSource={step === 'carb'}
+      onUndo={enterParts}
+    />
+  );
+  const graph = <Preview draft={draft} original={original} />;
+  const figures = <Preview draft={draft} original={original} isFiguresOnly />;
+  const pinsGraph = isSplit || isTall || (step === 'carb' && hasGraphRoom);
 
   return (
-    <Screen
-      title={t(original ? 'setup.edit' : 'setup.new')}
-      leading="close"
-      help={step}
-      actions={
-        next && <Button kind="quiet" label={t('common.save')} disabled={!isValid} onPress={save} />
-      }
-      footnote={
-        unfinished.length > 0
-          ? t('setup.unfinished', {
-              steps: unfinished.map((each) => t(`setup.steps.${each}`)).join(', '),
-            })
-          : null
-      }
-      footer={
-        <>
-          {previous && (
-            <Button
-              grow
-              icon="chevron-left"
-              label={t('common.back')}
-              onPress={() => setStep(previous)}
-            />
-          )}
-          {next ? (
-            <Button grow kind="primary" label={t('common.next')} onPress={() => setStep(next)} />
-          ) : (
-            <SaveButton disabled={!isValid} onPress={save} />
-          )}
-        </>
-      }
+    <WizardFrame
+      isNew={!original}
+      step={step}
+      unfinished={draft.unfinished}
+      isFetching={weather.request.isRunning}
+      onTurn={turn}
+      onSave={save}
     >
       {!isSplit && steps}
-      <Panes pinned={(isSplit || isTall || step === 'carb') && <Preview original={original} />}>
-        {isSplit && steps}
-        <SwipedPage
-          key={step}
-          onSwipe={(direction) => setStep((direction === 'forward' ? next : previous) ?? step)}
-        >
-          {step === 'carb' && <RecommendationNotice {...recommendation} showsSource />}
-          {step === 'engine' && (
-            <EnginePage
-              onUseRecommendation={(row) =>
-                void recommendation.offer(row).then((isUsed) => isUsed && setStep('carb'))
-              }
-            />
-          )}
-          {step === 'carb' && <CarbPage saved={start.draft.carb} />}
-          {step === 'weather' && (
-            <WeatherPage
-              showsDeltas={!isSplit && !isTall}
-              notice={<RecommendationNotice {...recommendation} />}
-            />
-          )}
-          {step === 'track' && <KnownTrackField />}
-          {step === 'track' && <TrackFields />}
-        </SwipedPage>
-      </Panes>
-    </Screen>
+      <Column fill onLayout={onLayout}>
+        <Panes pinned={pinsGraph ? graph : step === 'carb' && figures}>
+          {isSplit && steps}
+          <SwipedPage key={step} onSwipe={(pages) => turn(stepBeside(step, pages) ?? step)}>
+            {step === 'engine' && (
+              <EnginePage firstEngineId={start.engine.engineId} onUseRecommendation={follow} />
+            )}
+            {step === 'track' && <TrackPage />}
+            {step === 'weather' ? (
+              <WeatherPage weather={weather} notice={notice}>
+                {!pinsGraph && draft.airDensity !== undefined && draft.carb && figures}
+              </WeatherPage>
+            ) : (
+              notice
+            )}
+            {step === 'carb' && (
+              <CarbPage parts={draft.parts} saved={start.draft.carb} onChange={enterParts}>
+                {!pinsGraph && graph}
+              </CarbPage>
+            )}
+          </SwipedPage>
+        </Panes>
+      </Column>
+    </WizardFrame>
   );
 }

@@ -1,70 +1,68 @@
-import { type ReactNode, useMemo } from 'react';
-import { EmptyBoxNotice } from '../../components/jetting/EmptyBoxNotice';
-import { Column, Notice, Text } from '../../components/ui';
+import type { ReactNode } from 'react';
+import { Column, Fold, Notice, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { useAppSelector } from '../../context/store';
-import { describePart } from '../../modules/wording/describeJetting';
-import { advise } from '../../modules/jetting/advise';
 import { type Wish, wishedBands } from '../../modules/jetting/advisor/wish';
 import { BANDS } from '../../modules/jetting/bands';
-import type { Carb, Jetting } from '../../modules/jetting/carb';
+import { canBeAssembled, type Carb } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
-import { missingPart } from '../../modules/jetting/missingPart';
-import { selectParts } from '../../modules/preferences/partsListSlice';
+import type { Suggestions } from '../../modules/pit/tuning';
+import { describeSteps } from '../../modules/wording/describeSteps';
 import { BuildCard } from './BuildCard';
 import { WishStepper } from './WishStepper';
 
 interface Props {
-  /** Wishes count from here, never from a build being tried, so that leaner steps cannot add up. */
-  base: Jetting;
+  suggestions: Suggestions | null;
+  /** What a run has asked for already. The steppers then fold, to leave the fix in view. */
+  firstWish: Wish;
   wish: Wish;
   onWish: (change: (wish: Wish) => Wish) => void;
   tried: Carb;
   onTry: (carb: Carb) => void;
 }
 
-export function Advisor({ base, wish, onWish, tried, onTry }: Props): ReactNode {
+export function Advisor({ suggestions, firstWish, wish, onWish, tried, onTry }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
-  const parts = useAppSelector(selectParts);
-
-  const advice = useMemo(() => {
-    if (wishedBands(wish).length === 0) return null;
-    const request = { reference: base, airDensity: base.airDensity, parts, wishPct: wish };
-    const builds = advise(request);
-    const isReached = builds[0]?.isMatch ?? false;
-    return { builds, isReached, missing: isReached ? null : missingPart(request) };
-  }, [base, parts, wish]);
+  const steppers = (
+    <Column gap="sm">
+      {BANDS.map((band) => (
+        <WishStepper key={band} band={band} pct={wish[band]} onWish={onWish} />
+      ))}
+    </Column>
+  );
 
   return (
     <>
-      <Column gap="sm">
-        {BANDS.map((band) => (
-          <WishStepper key={band} band={band} pct={wish[band]} onWish={onWish} />
-        ))}
-      </Column>
-      {!advice && <Text tone="muted">{t('advisor.intro')}</Text>}
-      {advice && !advice.isReached && (
-        <Notice
-          kind="caution"
-          message={
-            advice.missing
-              ? t('advisor.missingPart', { part: describePart(advice.missing, locale) })
-              : t('advisor.outOfReach')
-          }
-        />
+      {wishedBands(firstWish).length > 0 ? (
+        <Fold
+          label={t('advisor.asked', {
+            steps: describeSteps(wish, wish, locale) || t('advisor.asItIs'),
+          })}
+        >
+          {steppers}
+        </Fold>
+      ) : (
+        steppers
       )}
-      <EmptyBoxNotice />
-      {advice?.builds.map((build, index) => (
+      {!suggestions && (
+        <Text tone="muted">
+          {t(canBeAssembled(tried) ? 'advisor.intro' : 'carb.doesNotAssemble')}
+        </Text>
+      )}
+      {suggestions?.builds.map((build, index) => (
         <BuildCard
           key={index}
           build={build}
           rank={index}
-          base={base}
+          base={suggestions.base}
+          wish={wish}
           isTried={isSameCarb(build.carb, tried)}
           onTry={() => onTry(build.carb)}
         />
       ))}
+      {suggestions?.builds.every(({ isMatch }) => !isMatch) && (
+        <Notice kind="caution" reveals={false} message={t('advisor.outOfReach')} />
+      )}
     </>
   );
 }

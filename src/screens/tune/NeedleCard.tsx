@@ -7,18 +7,18 @@ import { type Carb, needleOf } from '../../modules/jetting/carb';
 import { meteringDepthMm } from '../../modules/jetting/metering';
 import { diameterAtMm } from '../../modules/jetting/needle';
 import { seriesOf } from '../../modules/jetting/parts';
-import type { Setup } from '../../modules/logbook/setup';
 import { dotted } from '../../utils/text';
 import { NeedleDrawing } from './NeedleDrawing';
 
 interface Props {
   carb: Carb;
-  other: Setup;
+  other: Carb;
+  otherName: string;
   throttlePct: number;
 }
 
 /** The needle in its atomiser, over the other setup's, at the throttle being read on the graph. */
-export function NeedleCard({ carb, other, throttlePct }: Props): ReactNode {
+export function NeedleCard({ carb, other, otherName, throttlePct }: Props): ReactNode {
   const { t, format } = useLocale();
   const palette = usePalette();
 
@@ -41,7 +41,7 @@ export function NeedleCard({ carb, other, throttlePct }: Props): ReactNode {
       <NeedleDrawing
         needle={needleOf(carb)}
         atomiser={carb.atomiser}
-        other={other.carb}
+        other={other}
         throttlePct={throttlePct}
       />
       <Row wrap spread gap="xs">
@@ -51,7 +51,7 @@ export function NeedleCard({ carb, other, throttlePct }: Props): ReactNode {
         </Row>
         <Row shrink>
           <Swatch color={palette.text} stroke="dashed" />
-          <Caption>{dotted(other.name, describeMetering(other.carb))}</Caption>
+          <Caption>{dotted(otherName, describeMetering(other))}</Caption>
         </Row>
       </Row>
     </Card>

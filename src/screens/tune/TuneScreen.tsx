@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { Gone } from '../../components/layout/Gone';
 import { useAppSelector } from '../../context/store';
-import { selectNote, selectReference, selectSetup } from '../../modules/logbook/selectors';
+import { selectTuning } from '../../modules/pit/tuning';
 import type { ScreenProps } from '../routes';
 import { Tuner } from './Tuner';
 
 export function TuneScreen({ route: { params } }: ScreenProps<'Tune'>): ReactNode {
-  const setup = useAppSelector((state) => selectSetup(state, params.setupId));
-  const note = useAppSelector((state) => selectNote(state, params.noteId));
-  const reference = useAppSelector(selectReference);
-  return setup && reference ? <Tuner setup={setup} note={note} reference={reference} /> : <Gone />;
+  // A bare address in a browser has no params at all.
+  const tuning = useAppSelector((state) => selectTuning(state, params?.setupId, params?.runId));
+  return tuning ? <Tuner tuning={tuning} /> : <Gone />;
 }

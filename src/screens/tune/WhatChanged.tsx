@@ -1,11 +1,10 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { DeltaRow } from '../../components/jetting/DeltaRow';
-import { SetupSelect } from '../../components/logbook/SetupSelect';
-import { Caption, Card, Column, Divider, Row, Text } from '../../components/ui';
+import { Caption, Card, Column, Divider, Notice, Row, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { describeValue } from '../../modules/wording/describeJetting';
-import type { Jetting } from '../../modules/jetting/carb';
+import { canBeAssembled, type Jetting } from '../../modules/jetting/carb';
 import {
   caveatOf,
   changedFactors,
@@ -14,18 +13,18 @@ import {
   FACTORS,
   valueOf,
 } from '../../modules/jetting/differences';
-import type { Setup } from '../../modules/logbook/setup';
 
-interface Props {
-  other: Setup;
-  onChooseOther: (other: Setup) => void;
+interface Props extends PropsWithChildren {
+  other: Jetting;
+  otherName: string;
   jetting: Jetting;
 }
 
 /** Two setups side by side, with what each difference does by itself. */
-export function WhatChanged({ other, onChooseOther, jetting }: Props): ReactNode {
+export function WhatChanged({ other, otherName, jetting, children }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
+  const isWhole = canBeAssembled(jetting.carb);
   const changed = changedFactors(other, jetting);
   const same = FACTORS.filter(
     (factor) => !changed.includes(factor) && valueOf(factor, jetting) !== null,
@@ -35,7 +34,8 @@ export function WhatChanged({ other, onChooseOther, jetting }: Props): ReactNode
 
   return (
     <>
-      <SetupSelect label={t('tune.compareWith')} value={other} onChange={onChooseOther} />
+      {children}
+      {!isWhole && <Notice isCompact kind="caution" message={t('carb.doesNotAssemble')} />}
       <Card>
         <Row align="flex-end">
           <Caption style={styles.name}>
@@ -44,13 +44,13 @@ export function WhatChanged({ other, onChooseOther, jetting }: Props): ReactNode
               : t('tune.differences', { count: changed.length })}
           </Caption>
           <Caption numberOfLines={2} style={styles.value}>
-            {other.name}
+            {otherName}
           </Caption>
           <Caption style={styles.value}>{t('graph.lines.thisSetup')}</Caption>
         </Row>
         {[...changed, ...same].map((factor) => {
           const isChanged = changed.includes(factor);
-          const effect = isChanged && effectOf(factor, other, jetting);
+          const effect = isChanged && isWhole && effectOf(factor, other, jetting);
           const caveat = isChanged && caveatOf(factor, other.carb, jetting.carb);
           const look = isChanged ? ({ variant: 'strong' } as const) : ({ tone: 'muted' } as const);
           return (

@@ -26,7 +26,7 @@ export const WishStepper = memo(function WishStepper({ band, pct, onWish }: Prop
   );
   return (
     <Stepper
-      label={t(`advisor.bands.${band}`)}
+      label={t(`bandNames.${band}`)}
       options={options}
       value={pct}
       onChange={(value) => onWish((wish) => ({ ...wish, [band]: value }))}
