@@ -1,63 +1,51 @@
-import { z } from 'zod';
+import { pick } from 'es-toolkit';
+import type { z } from 'zod';
+import { keysOf } from '../../utils/keysOf';
 import type { Locale } from '../i18n/locale';
-import {
-  MAX_NOTE_LENGTH,
-  MAX_SESSION_LENGTH,
-  type Note,
-  type NoteDraft,
-  noteSchema,
-} from '../logbook/note';
-import type { Weather } from '../weather/weather';
+import { BLANK_RUN, MAX_NOTE_LENGTH, MAX_SESSION_LENGTH, type Run, runSchema } from '../logbook/run';
+import type { Figure } from '../pit/figures';
+import type { RunNotes } from '../pit/saveRun';
 import { type NumberSpec, type NumberText, numberTexts, optionalNumbers } from './numberField';
 import { optionalText } from './textField';
 import { LAP_TIME_SPEC } from './trackForm';
-import { isWeatherBlank, type WeatherForm, weatherForm, weatherFormSchema } from './weatherForm';
 
-const { shape } = noteSchema;
+const { shape } = runSchema;
 
-export const NOTE_SPECS = {
+export const FIGURE_SPECS = {
   bestLapS: LAP_TIME_SPEC,
-  peakRpm: { schema: shape.peakRpm.unwrap(), quantity: 'count' },
+  lapCount: { schema: shape.lapCount.unwrap(), quantity: 'count' },
   peakExhaustC: { schema: shape.peakExhaustC.unwrap(), quantity: 'temperature' },
   peakWaterC: { schema: shape.peakWaterC.unwrap(), quantity: 'temperature' },
-} satisfies Record<string, NumberSpec>;
+  peakRpm: { schema: shape.peakRpm.unwrap(), quantity: 'count' },
+  topSpeedKmh: { schema: shape.topSpeedKmh.unwrap(), quantity: 'speed' },
+  minutes: { schema: shape.minutes.unwrap(), quantity: 'count' },
+} satisfies Record<Figure, NumberSpec>;
 
-type Remarks = Omit<NoteDraft, 'setupId' | 'run'>;
-type Figure = keyof typeof NOTE_SPECS;
+const choicesSchema = runSchema.pick({
+  rating: true,
+  feel: true,
+  plug: true,
+  piston: true,
+  detonation: true,
+  isLeftOut: true,
+});
 
-export interface NoteForm extends Omit<Remarks, Figure>, Record<Figure, NumberText> {
-  weather: WeatherForm;
-}
+export type RunForm = Omit<RunNotes, Figure> & Record<Figure, NumberText>;
 
-export interface NoteEntry extends Remarks {
-  /** Fresher than the setup's, where the user gave it. */
-  weather: Weather | null;
-}
-
-export function noteForm(note: Note | undefined, locale: Locale): NoteForm {
+export function runForm(saved: Run | undefined, locale: Locale): RunForm {
+  const run = saved ?? BLANK_RUN;
   return {
-    text: note?.text ?? '',
-    session: note?.session ?? '',
-    rating: note?.rating ?? null,
-    feel: note?.feel ?? { idle: null, needle: null, main: null },
-    plug: note?.plug ?? null,
-    piston: note?.piston ?? null,
-    surface: note?.surface ?? null,
-    ...numberTexts(note, NOTE_SPECS, locale),
-    weather: weatherForm(null, locale),
+    ...pick(run, keysOf(choicesSchema.shape)),
+    ...numberTexts(run, FIGURE_SPECS, locale),
+    text: run.text,
+    label: run.session.label,
   };
 }
 
-export function noteFormSchema(locale: Locale): z.ZodType<NoteEntry, NoteForm> {
-  return noteSchema
-    .pick({ rating: true, feel: true, plug: true, piston: true, surface: true })
-    .extend({
-      text: optionalText(MAX_NOTE_LENGTH, locale),
-      session: optionalText(MAX_SESSION_LENGTH, locale),
-      ...optionalNumbers(NOTE_SPECS, locale),
-      weather: z
-        .custom<WeatherForm>()
-        .transform((form) => (isWeatherBlank(form) ? null : form))
-        .pipe(weatherFormSchema(locale).nullable()),
-    });
+export function runFormSchema(locale: Locale): z.ZodType<RunNotes, RunForm> {
+  return choicesSchema.extend({
+    ...optionalNumbers(FIGURE_SPECS, locale),
+    text: optionalText(MAX_NOTE_LENGTH, locale),
+    label: optionalText(MAX_SESSION_LENGTH, locale),
+  });
 }

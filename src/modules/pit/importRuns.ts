@@ -1,0 +1,80 @@
+import { minBy } from 'es-toolkit';
+import type { Thunk, ThunkServices } from '../../utils/thunk';
+import { dayOf, minutesApart } from '../../utils/time';
+import { logChanged } from '../logbook/logbookSlice';
+import { revised } from '../logbook/record';
+import { BLANK_RUN, type Run, runSchema } from '../logbook/run';
+import { newRun } from '../logbook/runEdits';
+import { selectRuns } from '../logbook/runSelectors';
+import { selectFuelOf, selectTrack } from '../logbook/selectors';
+import type { Track } from '../logbook/track';
+import { knownTrack } from '../logbook/trackEdits';
+import { type Import, type Placement, selectPlacements } from './importPlan';
+import { figuresOf, figuresToTake } from './loggedSession';
+import { selectAirFor } from './runAir';
+import { selectShakenFitments } from './runCorrections';
+import { selectSetupIdFor } from './runParts';
+import { minutesAfter, runsBetween } from './runsAround';
+import { type PitState, selectTrackNow } from './venue';
+
+export type NewRunPlacement = Extract<Placement, { kind: 'new' }>;
+
+const DAY_MINUTES = 24 * 60;
+
+/** A new run waits for the user to confirm its parts. */
+export function isReady({ kind, entry }: Placement): boolean {
+  return kind === 'joins' || (kind === 'new' && entry.carb !== undefined);
+}
+
+export function isWaiting(placement: Placement): boolean {
+  return !isReady(placement) && placement.kind !== 'known' && placement.kind !== 'repeated';
+}
+
+/** The track that the file names, else where the user was that day. A logger's names make no tracks. */
+export function selectTrackOf(state: PitState, { entry, endedAt }: NewRunPlacement): Track | undefined {
+  const thatDay = runsBetween(
+    selectRuns(state),
+    minutesAfter(endedAt, -DAY_MINUTES),
+    minutesAfter(endedAt, DAY_MINUTES),
+  ).filter(({ ranAt, trackId }) => trackId !== null && dayOf(ranAt) === dayOf(endedAt));
+  return (
+    knownTrack({ name: entry.session.trackName ?? '' }, state.logbook) ??
+    selectTrack(state, minBy(thatDay, ({ ranAt }) => minutesApart(ranAt, endedAt))?.trackId) ??
+    selectTrackNow(state, new Date(endedAt))
+  );
+}
+
+function runFor(placement: Placement, state: PitState, services: ThunkServices): Run[] {
+  if (placement.kind !== 'joins' && placement.kind !== 'new') return [];
+  const { session, carb, replaced, engineId = state.logbook.currentEngineId } = placement.entry;
+  const logged = { startedAt: placement.startedAt, laps: session.laps };
+  if (placement.kind === 'joins') {
+    const { run } = placement;
+    const figures = figuresToTake(run, session, replaced?.[run.id] ?? []);
+    return [revised(runSchema, run, { ...figures, logged }, services)];
+  }
+
+  if (!carb || engineId === null) return [];
+  const outing = {
+    engineId,
+    setupId: selectSetupIdFor(state, engineId, carb),
+    trackId: selectTrackOf(state, placement)?.id ?? null,
+    ranAt: placement.endedAt,
+  };
+  const kart = { carb, fuel: selectFuelOf(state, engineId), air: selectAirFor(state, outing) };
+  return [newRun({ ...BLANK_RUN, ...outing, ...kart, ...figuresOf(session), logged }, services)];
+}
+
+/** Saves the sessions that are ready, as one change. */
+export function importSessions(imports: readonly Import[]): Thunk<PitState> {
+  return (dispatch, getState, services) => {
+    const state = getState();
+    const runs = selectPlacements(state, imports, services.now()).flatMap((placement) =>
+      runFor(placement, state, services),
+    );
+    const fitments = runs.flatMap((run) =>
+      selectShakenFitments(state, state.logbook.runs[run.id], run),
+    );
+    dispatch(logChanged({ put: { runs, fitments } }));
+  };
+}

@@ -1,0 +1,133 @@
+import { omit } from 'es-toolkit';
+import type { Carb } from '../jetting/carb';
+import type { Run, RunDraft, Session } from '../logbook/run';
+import { selectEngine, selectFuelOf, selectTrack } from '../logbook/selectors';
+import type { Setup } from '../logbook/setup';
+import type { Air } from '../weather/airValue';
+import { type RunAir, selectAirFor, selectGivenAir, selectMovedAir } from './runAir';
+import { type PartsOption, selectCertainParts, selectSetupIdFor } from './runParts';
+import { selectNextKind, selectSessionNumber } from './sessions';
+import { type PitState, selectSurfaceNow, selectTrackNow } from './venue';
+
+/** What the editor was opened on, and for a new run when. */
+export type RunStart =
+  | { kind: 'log'; engineId: string; at: string }
+  | { kind: 'note'; setup: Setup; at: string }
+  | { kind: 'saved'; run: Run };
+
+type Setting = Pick<RunDraft, 'engineId' | 'trackId' | 'ranAt' | 'fuel' | 'surface' | 'logged'>;
+
+/** Only what the user has said. The rest follows from it, in whatever order it was said. */
+export interface Corrections extends Partial<Setting>, Partial<Pick<Session, 'kind' | 'number'>> {
+  /** The answer to "Which parts did it run?". */
+  option?: PartsOption;
+  carb?: Carb;
+  air?: Air;
+  isAirConfirmed?: boolean;
+}
+
+/** All of a run that Spillo can fill in. Its parts are `null` until the user has confirmed them. */
+export interface RunFacts extends Setting, RunAir, Pick<Session, 'kind' | 'number'> {
+  setupId: string | null;
+  carb: Carb | null;
+}
+
+/** Adds a correction, and drops the earlier ones that it overrules. */
+export function corrected(earlier: Corrections, change: Corrections, start: RunStart): Corrections {
+  const { option, ranAt = '' } = { ...earlier, ...change };
+  const overruled: (keyof Corrections)[] = [];
+  if ('kind' in change) overruled.push('number');
+  if ('air' in change) overruled.push('isAirConfirmed');
+  if ('option' in change) overruled.push('carb');
+  if ('engineId' in change && start.kind === 'log') overruled.push('option', 'carb', 'fuel');
+  if (option?.until !== undefined && ranAt >= option.until) {
+    if ('option' in change) overruled.push('ranAt');
+    else overruled.push('option', 'carb');
+  }
+  return { ...omit(earlier, overruled), ...change };
+}
+
+/** A run on parts that have since come out is timed before that, so it cannot unseat the later ones. */
+function timeOfRunOn(option: PartsOption | undefined, loggedAt: string): string {
+  return option?.until === undefined
+    ? loggedAt
+    : new Date(Date.parse(option.until) - 1).toISOString();
+}
+
+function usualSetting(state: PitState, start: RunStart, corrections: Corrections): Setting {
+  if (start.kind === 'saved') return start.run;
+  const trackId = selectTrackNow(state, new Date(start.at))?.id ?? null;
+  const surface = selectSurfaceNow(state, new Date(start.at));
+  const usual = { surface, ranAt: timeOfRunOn(corrections.option, start.at), logged: null };
+
+  if (start.kind === 'log') {
+    const { engineId = start.engineId } = corrections;
+    return { ...usual, engineId, trackId, fuel: selectFuelOf(state, engineId) };
+  }
+  const { engineId } = start.setup;
+  const fuel = selectEngine(state, engineId)?.fuel ?? start.setup.fuel;
+  return { ...usual, engineId, trackId: trackId ?? start.setup.trackId, fuel };
+}
+
+function partsOf(
+  state: PitState,
+  start: RunStart,
+  corrections: Corrections,
+  { engineId, ranAt }: Setting,
+): Pick<RunFacts, 'carb' | 'setupId'> {
+  const said = corrections.carb ?? corrections.option?.carb;
+  if (start.kind === 'note') return { carb: said ?? start.setup.carb, setupId: start.setup.id };
+
+  const run = start.kind === 'saved' ? start.run : undefined;
+  const carb = said ?? run?.carb ?? selectCertainParts(state, engineId, ranAt);
+  const setupId = run?.engineId === engineId ? run.setupId : selectSetupIdFor(state, engineId, carb);
+  return { carb, setupId };
+}
+
+function sessionOf(
+  state: PitState,
+  start: RunStart,
+  corrections: Corrections,
+  setting: Setting,
+): Pick<Session, 'kind' | 'number'> {
+  const run = start.kind === 'saved' ? start.run : undefined;
+  const outing = { ...setting, id: run?.id };
+  const usualKind = start.kind === 'log' ? selectNextKind(state, outing) : run?.session.kind;
+  const { kind = usualKind ?? null, number } = corrections;
+  if (kind === null) return { kind, number: null };
+  if (number !== undefined) return { kind, number };
+  const isAsSaved = run?.session.kind === kind;
+  return { kind, number: isAsSaved ? run.session.number : selectSessionNumber(state, outing, kind) };
+}
+
+function airOf(
+  state: PitState,
+  start: RunStart,
+  { air, isAirConfirmed }: Corrections,
+  outing: Pick<Run, 'setupId' | 'trackId' | 'ranAt'>,
+): RunAir {
+  if (air) {
+    const given = selectGivenAir(state, outing, air);
+    return isAirConfirmed ? { ...given, isAirAssumed: false } : given;
+  }
+  if (start.kind === 'saved') return selectMovedAir(state, outing, start.run);
+  return { air: selectAirFor(state, outing), isAirAssumed: false };
+}
+
+export function selectRunFacts(
+  state: PitState,
+  start: RunStart,
+  corrections: Corrections,
+): RunFacts {
+  const said = { ...usualSetting(state, start, corrections), ...corrections };
+  const { engineId, ranAt, fuel, surface, logged } = said;
+  const trackId = selectTrack(state, said.trackId)?.id ?? null;
+  const setting = { engineId, trackId, ranAt, fuel, surface, logged };
+  const parts = partsOf(state, start, corrections, setting);
+  return {
+    ...setting,
+    ...parts,
+    ...sessionOf(state, start, corrections, setting),
+    ...airOf(state, start, corrections, { ...setting, ...parts }),
+  };
+}
