@@ -2,12 +2,18 @@ import { pick } from 'es-toolkit';
 import type { z } from 'zod';
 import { keysOf } from '../../utils/keysOf';
 import type { Locale } from '../i18n/locale';
-import { BLANK_RUN, MAX_NOTE_LENGTH, MAX_SESSION_LENGTH, type Run, runSchema } from '../logbook/run';
+import {
+  BLANK_RUN,
+  MAX_NOTE_LENGTH,
+  MAX_SESSION_LENGTH,
+  type Run,
+  runSchema,
+} from '../logbook/run';
 import type { Figure } from '../pit/figures';
 import type { RunNotes } from '../pit/saveRun';
+import { LAP_TIME_SPEC } from './notations';
 import { type NumberSpec, type NumberText, numberTexts, optionalNumbers } from './numberField';
 import { optionalText } from './textField';
-import { LAP_TIME_SPEC } from './trackForm';
 
 const { shape } = runSchema;
 
@@ -18,7 +24,7 @@ export const FIGURE_SPECS = {
   peakWaterC: { schema: shape.peakWaterC.unwrap(), quantity: 'temperature' },
   peakRpm: { schema: shape.peakRpm.unwrap(), quantity: 'count' },
   topSpeedKmh: { schema: shape.topSpeedKmh.unwrap(), quantity: 'speed' },
-  minutes: { schema: shape.minutes.unwrap(), quantity: 'count' },
+  minutes: { schema: shape.minutes.unwrap(), quantity: 'minutes' },
 } satisfies Record<Figure, NumberSpec>;
 
 const choicesSchema = runSchema.pick({

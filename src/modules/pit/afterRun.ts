@@ -9,7 +9,7 @@ import { selectRun } from '../logbook/runSelectors';
 import { selectReferenceOf, selectSetupNames, selectTrack } from '../logbook/selectors';
 import { chooseReference, saveSetup } from '../logbook/setupEdits';
 import { jettingOf } from '../logbook/setup';
-import { verdictsOf } from '../logbook/verdicts';
+import { ranLean, verdictsOf } from '../logbook/verdicts';
 import { type AdviceState, selectAnswer } from './advice';
 import { correctRun } from './runCorrections';
 
@@ -30,7 +30,7 @@ export function needsFixing(run: RunDraft): boolean {
 const CHARACTER = ['needle', 'atomiser', 'idleJet'] as const;
 
 /** A good dry run in known air, on parts that neither the reference nor Adapt would give. */
-export function selectDeservesReference(state: AdviceState, run: Run): boolean {
+function selectDeservesReference(state: AdviceState, run: Run): boolean {
   const isGood = verdictsOf(run).main === 'good' && !needsFixing(run);
   const reference = selectReferenceOf(state, run.engineId);
   if (!isGood || run.surface === 'wet' || run.isLeftOut || !hasKnownAir(run) || !reference)
@@ -41,6 +41,14 @@ export function selectDeservesReference(state: AdviceState, run: Run): boolean {
   if (!answer || isUnderFloor(jettingOf(run), jettingOf(reference), answer.target.floors))
     return false;
   return changed.some((part) => run.carb[part] !== answer.carb[part]);
+}
+
+/** A lean or rich run can be fixed, and a good one made the reference. */
+export type Offer = Verdict;
+
+export function selectOfferAfter(state: AdviceState, run: Run): Offer | null {
+  if (needsFixing(run)) return ranLean(run) ? 'lean' : 'rich';
+  return selectDeservesReference(state, run) ? 'good' : null;
 }
 
 /** Saves a run's parts, fuel and air as its engine's new reference, which the run then joins. */

@@ -13,3 +13,13 @@ export const FIGURES = [
 export type Figure = (typeof FIGURES)[number];
 
 export type Figures = Pick<Run, Figure>;
+
+export const SHOWN_DECIMALS: Record<Figure, number> = {
+  bestLapS: 3,
+  lapCount: 0,
+  peakExhaustC: 0,
+  peakWaterC: 0,
+  peakRpm: 0,
+  topSpeedKmh: 1,
+  minutes: 1,
+};

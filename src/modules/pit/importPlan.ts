@@ -1,57 +1,58 @@
 import { sortBy, uniqBy } from 'es-toolkit';
 import { minutesApart } from '../../utils/time';
 import type { WallClock } from '../../utils/wallClock';
-import type { Carb } from '../jetting/carb';
 import type { LogState } from '../logbook/logbook';
 import type { Run } from '../logbook/run';
 import { originalIdOf, selectRuns } from '../logbook/runSelectors';
 import type { LoggerSession } from '../logger/session';
 import type { Figure } from './figures';
 import { isSameSession, selectRunHolding } from './loggedSession';
+import type { PartsAnswer } from './runParts';
 import { minutesAfter, runsBetween } from './runsAround';
-
-/** A session joins a run that was logged this close to its end. */
-const JOIN_MINUTES = 30;
+import { JOIN_MINUTES, possibleStarts, type SessionTime, sessionTime } from './sessionTime';
 
 /** A session that was read, with the user's answers about it. */
-export interface Import extends Partial<WallClock> {
+export interface Import extends Partial<WallClock>, PartsAnswer {
   name: string;
   session: LoggerSession;
   /** The run to join, or `null` for a new one. */
   runId?: string | null;
-  engineId?: string;
-  carb?: Carb;
+  /** For a new run, as are the track and the parts. */
+  engineId: string;
+  trackId?: string | null;
   /** The typed figures that the logger's may replace, by the run that holds them. */
   replaced?: Record<string, Figure[]>;
 }
 
-interface Timed {
+interface Timed extends SessionTime {
   entry: Import;
-  /** As `2026-06-05T14:05`. */
-  startedAt: string;
-  endedAt: string;
   /** The runs that it could join, the nearest first. */
   nearby: Run[];
 }
+
+export type TimedPlacement = Timed &
+  ({ kind: 'needsRun' } | { kind: 'new' } | { kind: 'joins'; run: Run });
 
 export type Placement =
   | { kind: 'known'; entry: Import; run: Run }
   | { kind: 'repeated'; entry: Import; first: Import }
   | { kind: 'needsStart'; entry: Import; isInFuture: boolean }
-  | (Timed & ({ kind: 'needsRun' } | { kind: 'new' } | { kind: 'joins'; run: Run }));
+  | TimedPlacement;
 
 /** What the user said, else what the file leaves no doubt of. */
 export function startOf({ session, day, time }: Import): Partial<WallClock> {
-  const only = (options: string[] = []): string | undefined =>
+  const only = (options: string[]): string | undefined =>
     options.length === 1 ? options[0] : undefined;
-  const [readDay, readTime] = session.startedAt?.split('T') ?? [];
-  return {
-    day: day ?? readDay ?? only(session.unsureStart?.days),
-    time: time ?? readTime ?? only(session.unsureStart?.times),
-  };
+  const { days, times } = possibleStarts(session);
+  return { day: day ?? only(days), time: time ?? only(times) };
 }
 
-function placeInTime(state: LogState, entry: Import, all: readonly Import[], now: Date): Placement | Timed {
+function placeInTime(
+  state: LogState,
+  entry: Import,
+  all: readonly Import[],
+  now: Date,
+): Placement | Timed {
   const { session } = entry;
   const run = selectRunHolding(state, session);
   if (run) return { kind: 'known', entry, run };
@@ -60,13 +61,11 @@ function placeInTime(state: LogState, entry: Import, all: readonly Import[], now
   if (first !== entry) return { kind: 'repeated', entry, first };
 
   const { day, time } = startOf(entry);
-  const startedAt = `${day}T${time}`;
   if (!day || !time) return { kind: 'needsStart', entry, isInFuture: false };
-  if (new Date(startedAt) > now) return { kind: 'needsStart', entry, isInFuture: true };
+  const when = sessionTime(session, { day, time }, now);
+  if (!when) return { kind: 'needsStart', entry, isInFuture: true };
 
-  // A logger's clock may be a little ahead, and a run cannot end after now.
-  const end = Math.min(new Date(startedAt).getTime() + session.durationS * 1000, now.getTime());
-  const endedAt = new Date(end).toISOString();
+  const { endedAt } = when;
   const free = runsBetween(
     selectRuns(state),
     minutesAfter(endedAt, -JOIN_MINUTES),
@@ -76,7 +75,7 @@ function placeInTime(state: LogState, entry: Import, all: readonly Import[], now
     ({ ranAt }) => minutesApart(ranAt, endedAt),
     ({ clashOf }) => clashOf !== null,
   ]);
-  return { entry, startedAt, endedAt, nearby: uniqBy(nearestFirst, originalIdOf) };
+  return { ...when, entry, nearby: uniqBy(nearestFirst, originalIdOf) };
 }
 
 /** Two sessions at once are two karts'. */
@@ -96,7 +95,8 @@ function matchRuns(sessions: Timed[]): Map<Timed, Run | 'ask'> {
   const open = sessions.filter((each) => each.entry.runId !== null && !matches.has(each));
   for (const each of open) {
     const runs = each.nearby.filter(isFree);
-    const hasRival = runs.length > 0 && open.some((other) => other !== each && overlap(each, other));
+    const hasRival =
+      runs.length > 0 && open.some((other) => other !== each && overlap(each, other));
     if (hasRival || uniqBy(runs, ({ engineId }) => engineId).length > 1) matches.set(each, 'ask');
   }
 
@@ -129,7 +129,12 @@ export function answered(
   answer: Partial<Import>,
 ): Import[] {
   return imports.map((entry, each) => {
-    if (each === index) return { ...entry, ...('engineId' in answer && { carb: undefined }), ...answer };
+    if (each === index)
+      return {
+        ...entry,
+        ...('engineId' in answer && { option: undefined, carb: undefined }),
+        ...answer,
+      };
     return answer.runId && entry.runId === answer.runId ? { ...entry, runId: undefined } : entry;
   });
 }

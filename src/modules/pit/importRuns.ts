@@ -7,46 +7,47 @@ import { BLANK_RUN, type Run, runSchema } from '../logbook/run';
 import { newRun } from '../logbook/runEdits';
 import { selectRuns } from '../logbook/runSelectors';
 import { selectFuelOf, selectTrack } from '../logbook/selectors';
-import type { Track } from '../logbook/track';
 import { knownTrack } from '../logbook/trackEdits';
-import { type Import, type Placement, selectPlacements } from './importPlan';
+import { type Import, type Placement, selectPlacements, type TimedPlacement } from './importPlan';
 import { figuresOf, figuresToTake } from './loggedSession';
 import { selectAirFor } from './runAir';
 import { selectShakenFitments } from './runCorrections';
-import { selectSetupIdFor } from './runParts';
+import { partsSaid, selectSetupIdFor } from './runParts';
 import { minutesAfter, runsBetween } from './runsAround';
 import { type PitState, selectTrackNow } from './venue';
-
-export type NewRunPlacement = Extract<Placement, { kind: 'new' }>;
 
 const DAY_MINUTES = 24 * 60;
 
 /** A new run waits for the user to confirm its parts. */
 export function isReady({ kind, entry }: Placement): boolean {
-  return kind === 'joins' || (kind === 'new' && entry.carb !== undefined);
+  return kind === 'joins' || (kind === 'new' && partsSaid(entry) !== undefined);
 }
 
 export function isWaiting(placement: Placement): boolean {
   return !isReady(placement) && placement.kind !== 'known' && placement.kind !== 'repeated';
 }
 
-/** The track that the file names, else where the user was that day. A logger's names make no tracks. */
-export function selectTrackOf(state: PitState, { entry, endedAt }: NewRunPlacement): Track | undefined {
+/** Unless the user says: the track that the file names, else where they were that day. */
+export function selectTrackIdOf(
+  state: PitState,
+  { entry, endedAt }: TimedPlacement,
+): string | null {
+  if (entry.trackId !== undefined) return selectTrack(state, entry.trackId)?.id ?? null;
   const thatDay = runsBetween(
     selectRuns(state),
     minutesAfter(endedAt, -DAY_MINUTES),
     minutesAfter(endedAt, DAY_MINUTES),
   ).filter(({ ranAt, trackId }) => trackId !== null && dayOf(ranAt) === dayOf(endedAt));
-  return (
+  const track =
     knownTrack({ name: entry.session.trackName ?? '' }, state.logbook) ??
     selectTrack(state, minBy(thatDay, ({ ranAt }) => minutesApart(ranAt, endedAt))?.trackId) ??
-    selectTrackNow(state, new Date(endedAt))
-  );
+    selectTrackNow(state, new Date(endedAt));
+  return track?.id ?? null;
 }
 
 function runFor(placement: Placement, state: PitState, services: ThunkServices): Run[] {
   if (placement.kind !== 'joins' && placement.kind !== 'new') return [];
-  const { session, carb, replaced, engineId = state.logbook.currentEngineId } = placement.entry;
+  const { session, replaced, engineId } = placement.entry;
   const logged = { startedAt: placement.startedAt, laps: session.laps };
   if (placement.kind === 'joins') {
     const { run } = placement;
@@ -54,11 +55,12 @@ function runFor(placement: Placement, state: PitState, services: ThunkServices):
     return [revised(runSchema, run, { ...figures, logged }, services)];
   }
 
-  if (!carb || engineId === null) return [];
+  const carb = partsSaid(placement.entry);
+  if (!carb) return [];
   const outing = {
     engineId,
     setupId: selectSetupIdFor(state, engineId, carb),
-    trackId: selectTrackOf(state, placement)?.id ?? null,
+    trackId: selectTrackIdOf(state, placement),
     ranAt: placement.endedAt,
   };
   const kart = { carb, fuel: selectFuelOf(state, engineId), air: selectAirFor(state, outing) };

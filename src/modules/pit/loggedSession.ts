@@ -6,7 +6,7 @@ import type { Run } from '../logbook/run';
 import { selectRuns } from '../logbook/runSelectors';
 import { highest } from '../logger/peaks';
 import type { LoggerSession, Peaks } from '../logger/session';
-import { type Figure, FIGURES, type Figures } from './figures';
+import { type Figure, FIGURES, type Figures, SHOWN_DECIMALS } from './figures';
 
 export type Logged = NonNullable<Run['logged']>;
 
@@ -40,10 +40,21 @@ function typedFigures(held: HeldFigures): Figure[] {
   return FIGURES.filter((figure) => held[figure] !== null && held[figure] !== imported[figure]);
 }
 
+export interface Clash {
+  figure: Figure;
+  typed: number;
+  read: number;
+}
+
 /** The typed figures for which the logger has another value. */
-export function clashingFigures(held: HeldFigures, session: LoggerSession): Figure[] {
-  const read = figuresOf(session);
-  return typedFigures(held).filter((figure) => ![null, held[figure]].includes(read[figure]));
+export function clashingFigures(held: HeldFigures, session: LoggerSession): Clash[] {
+  const figures = figuresOf(session);
+  return typedFigures(held).flatMap((figure) => {
+    const [typed, read] = [held[figure], figures[figure]];
+    if (typed === null || read === null) return [];
+    const decimals = SHOWN_DECIMALS[figure];
+    return roundTo(typed, decimals) === roundTo(read, decimals) ? [] : { figure, typed, read };
+  });
 }
 
 /** What a session writes into a run: no typed figure, unless the user chose to have it replaced. */
@@ -53,7 +64,9 @@ export function figuresToTake(
   replaced: readonly Figure[],
 ): Partial<Figures> {
   const typed = typedFigures(held);
-  const givenUp = clashingFigures(held, session).filter((figure) => replaced.includes(figure));
+  const givenUp = clashingFigures(held, session)
+    .map(({ figure }) => figure)
+    .filter((figure) => replaced.includes(figure));
   return pick(figuresOf(session), [...FIGURES.filter((each) => !typed.includes(each)), ...givenUp]);
 }
 

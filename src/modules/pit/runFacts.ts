@@ -1,11 +1,18 @@
-import { omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 import type { Carb } from '../jetting/carb';
 import type { Run, RunDraft, Session } from '../logbook/run';
-import { selectEngine, selectFuelOf, selectTrack } from '../logbook/selectors';
+import { selectRun } from '../logbook/runSelectors';
+import { selectEngine, selectFuelOf, selectSetup, selectTrack } from '../logbook/selectors';
 import type { Setup } from '../logbook/setup';
 import type { Air } from '../weather/airValue';
 import { type RunAir, selectAirFor, selectGivenAir, selectMovedAir } from './runAir';
-import { type PartsOption, selectCertainParts, selectSetupIdFor } from './runParts';
+import {
+  type PartsAnswer,
+  type PartsOption,
+  partsSaid,
+  selectCertainParts,
+  selectSetupIdFor,
+} from './runParts';
 import { selectNextKind, selectSessionNumber } from './sessions';
 import { type PitState, selectSurfaceNow, selectTrackNow } from './venue';
 
@@ -15,13 +22,25 @@ export type RunStart =
   | { kind: 'note'; setup: Setup; at: string }
   | { kind: 'saved'; run: Run };
 
+/** A saved run, a note on a setup, or with neither id a run of the current engine. */
+export function selectRunStart(
+  state: PitState,
+  { runId, setupId }: { runId?: string; setupId?: string },
+  now: Date,
+): RunStart | undefined {
+  const [run, setup] = [selectRun(state, runId), selectSetup(state, setupId)];
+  const engineId = state.logbook.currentEngineId;
+  const at = now.toISOString();
+  if (runId !== undefined) return run && { kind: 'saved', run };
+  if (setupId !== undefined) return setup && { kind: 'note', setup, at };
+  return engineId === null ? undefined : { kind: 'log', engineId, at };
+}
+
 type Setting = Pick<RunDraft, 'engineId' | 'trackId' | 'ranAt' | 'fuel' | 'surface' | 'logged'>;
 
 /** Only what the user has said. The rest follows from it, in whatever order it was said. */
-export interface Corrections extends Partial<Setting>, Partial<Pick<Session, 'kind' | 'number'>> {
-  /** The answer to "Which parts did it run?". */
-  option?: PartsOption;
-  carb?: Carb;
+export interface Corrections
+  extends Partial<Setting>, Partial<Pick<Session, 'kind' | 'number'>>, PartsAnswer {
   air?: Air;
   isAirConfirmed?: boolean;
 }
@@ -45,6 +64,23 @@ export function corrected(earlier: Corrections, change: Corrections, start: RunS
     else overruled.push('option', 'carb');
   }
   return { ...omit(earlier, overruled), ...change };
+}
+
+/** Handing back the air that a run holds confirms it if it was assumed, and otherwise says nothing. */
+export function airCorrection(held: RunAir, air: Air): Corrections {
+  if (!isEqual(air, held.air)) return { air };
+  return held.isAirAssumed ? { air, isAirConfirmed: true } : {};
+}
+
+/** The time for which Log run has to ask for the parts, or `null` where it need not. */
+export function selectPartsAskedAt(
+  state: PitState,
+  start: RunStart,
+  corrections: Corrections,
+): string | null {
+  if (start.kind !== 'log') return null;
+  const { engineId = start.engineId, ranAt = start.at, option } = corrections;
+  return option || !selectCertainParts(state, engineId, ranAt) ? ranAt : null;
 }
 
 /** A run on parts that have since come out is timed before that, so it cannot unseat the later ones. */
@@ -75,12 +111,13 @@ function partsOf(
   corrections: Corrections,
   { engineId, ranAt }: Setting,
 ): Pick<RunFacts, 'carb' | 'setupId'> {
-  const said = corrections.carb ?? corrections.option?.carb;
+  const said = partsSaid(corrections);
   if (start.kind === 'note') return { carb: said ?? start.setup.carb, setupId: start.setup.id };
 
   const run = start.kind === 'saved' ? start.run : undefined;
   const carb = said ?? run?.carb ?? selectCertainParts(state, engineId, ranAt);
-  const setupId = run?.engineId === engineId ? run.setupId : selectSetupIdFor(state, engineId, carb);
+  const setupId =
+    run?.engineId === engineId ? run.setupId : selectSetupIdFor(state, engineId, carb);
   return { carb, setupId };
 }
 
@@ -97,7 +134,10 @@ function sessionOf(
   if (kind === null) return { kind, number: null };
   if (number !== undefined) return { kind, number };
   const isAsSaved = run?.session.kind === kind;
-  return { kind, number: isAsSaved ? run.session.number : selectSessionNumber(state, outing, kind) };
+  return {
+    kind,
+    number: isAsSaved ? run.session.number : selectSessionNumber(state, outing, kind),
+  };
 }
 
 function airOf(

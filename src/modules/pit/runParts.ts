@@ -18,6 +18,16 @@ export interface PartsOption {
   until?: string;
 }
 
+/** What the user has said of a run's parts: an option, parts set by hand, or one and then the other. */
+export interface PartsAnswer {
+  option?: PartsOption;
+  carb?: Carb;
+}
+
+export function partsSaid({ option, carb }: PartsAnswer): Carb | undefined {
+  return carb ?? option?.carb;
+}
+
 /** The parts of a run at this time, only where the user has left no doubt of them. */
 export function selectCertainParts(state: LogState, engineId: string, ranAt: string): Carb | null {
   const moment = new Date(ranAt);
@@ -73,5 +83,7 @@ export function selectSetupIdFor(
   const reference = selectReferenceOf(state, engineId);
   if (!reference || !carb || isSameCarb(reference.carb, carb)) return reference?.id ?? null;
   const alike = selectSetupsByMainJet(state)[carb.mainJet] ?? [];
-  return (alike.find((each) => each.engineId === engineId && isSameCarb(each.carb, carb)) ?? reference).id;
+  return (
+    alike.find((each) => each.engineId === engineId && isSameCarb(each.carb, carb)) ?? reference
+  ).id;
 }

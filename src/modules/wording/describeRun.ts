@@ -1,9 +1,12 @@
+import { dotted } from '../../utils/text';
 import { dayOf } from '../../utils/time';
+import type { Quantity } from '../../utils/units';
 import { deviceWallClock } from '../../utils/wallClock';
 import type { Locale } from '../i18n/locale';
 import type { Run, Session } from '../logbook/run';
 import { hasDetonated, verdictsOf } from '../logbook/verdicts';
-import type { Figure } from '../pit/figures';
+import { type Figure, SHOWN_DECIMALS } from '../pit/figures';
+import { describeChanges } from './describeJetting';
 
 /** The user's own label, else as "Heat 3". Blank for a run that names no session. */
 export function describeSession({ kind, number, label }: Session, { t }: Locale): string {
@@ -44,21 +47,15 @@ export function describeMixture(run: Signs, locale: Locale): MixtureWords | null
   );
 }
 
+const QUANTITIES: Partial<Record<Figure, Quantity>> = {
+  peakExhaustC: 'temperature',
+  peakWaterC: 'temperature',
+  topSpeedKmh: 'speed',
+};
+
 export function describeFigure(figure: Figure, value: number, { format }: Locale): string {
-  switch (figure) {
-    case 'bestLapS':
-      return format.lapTime(value);
-    case 'peakExhaustC':
-    case 'peakWaterC':
-      return format.measure('temperature', value, 0);
-    case 'topSpeedKmh':
-      return format.measure('speed', value);
-    case 'minutes':
-      return format.number(value, 1);
-    case 'lapCount':
-    case 'peakRpm':
-      return format.number(value, 0);
-  }
+  if (figure === 'bestLapS') return format.lapTime(value);
+  return format.measure(QUANTITIES[figure] ?? 'count', value, SHOWN_DECIMALS[figure]);
 }
 
 /** As "today, 10:42". Before yesterday it has its date. */
@@ -74,5 +71,20 @@ export function describeRunAir(
   { t, format }: Locale,
 ): string {
   if (!air) return t('run.air.none');
-  return dotted(format.measure('airDensity', air.density), isAirAssumed && t('run.air.assumed'));
+  return dotted(format.air(air.density), isAirAssumed && t('run.air.assumed'));
+}
+
+/** As "Heat 3 · today, 10:42". */
+export function describeRun(
+  { session, ranAt }: Pick<Run, 'session' | 'ranAt'>,
+  now: Date,
+  locale: Locale,
+): string {
+  return dotted(runTitle(session, locale), describeRunTime(ranAt, now, locale));
+}
+
+/** One for each difference in parts or fuel, and in the air where both runs have theirs. */
+export function describeRunChanges(from: Run, to: Run, locale: Locale): string[] {
+  const [before, after] = from.air && to.air ? [from.air.density, to.air.density] : [0, 0];
+  return describeChanges({ ...from, airDensity: before }, { ...to, airDensity: after }, locale);
 }

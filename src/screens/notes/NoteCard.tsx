@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { FigureStats } from '../../components/logbook/FigureStats';
 import { Stars } from '../../components/logbook/Stars';
+import { useDeleteRun } from '../../components/logbook/useDeleteRun';
 import {
   Button,
   Caption,
@@ -13,42 +15,33 @@ import {
   Row,
   Text,
 } from '../../components/ui';
-import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
-import { useAppDispatch } from '../../context/store';
+import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
-import { describeCarb, describeChanges } from '../../modules/wording/describeJetting';
+import type { Run } from '../../modules/logbook/run';
+import { selectTrack } from '../../modules/logbook/selectors';
+import { needsFixing } from '../../modules/pit/afterRun';
+import { describeCarb } from '../../modules/wording/describeJetting';
+import { describeRunChanges, describeSession } from '../../modules/wording/describeRun';
 import { describeAir } from '../../modules/wording/describeWeather';
-import { wishedBands } from '../../modules/jetting/advisor/wish';
-import { noteDeleted } from '../../modules/logbook/logbookSlice';
-import type { Note } from '../../modules/logbook/note';
-import { wishAfter } from '../../modules/logbook/wishAfter';
 import { dotted } from '../../utils/text';
 import { Observations } from './Observations';
 
 interface Props {
-  note: Note;
-  previous: Note | undefined;
+  run: Run;
+  previous: Run | undefined;
 }
 
-export const NoteCard = memo(function NoteCard({ note, previous }: Props): ReactNode {
+export const NoteCard = memo(function NoteCard({ run, previous }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const navigation = useNavigation();
-  const dispatch = useAppDispatch();
-  const confirm = useConfirm();
-  const { id: noteId, setupId, session, text, rating, run } = note;
-  const changes = previous ? describeChanges(previous.run, run, locale) : [];
-  const date = format.dateTime(note.createdAt);
-
-  async function confirmAndDelete(): Promise<void> {
-    const isConfirmed = await confirm({
-      title: t('notes.deletion.title'),
-      message: t('notes.deletion.message'),
-      confirmLabel: t('common.delete'),
-    });
-    if (isConfirmed) dispatch(noteDeleted(noteId));
-  }
+  const deleteRun = useDeleteRun('notes');
+  const track = useAppSelector((state) => selectTrack(state, run.trackId));
+  const { id: runId, text, rating, air } = run;
+  const changes = previous ? describeRunChanges(previous, run, locale) : [];
+  const session = describeSession(run.session, locale);
+  const date = format.dateTime(run.ranAt);
 
   return (
     <Card isFlush role="article" aria-label={dotted(session, date)}>
@@ -56,19 +49,19 @@ export const NoteCard = memo(function NoteCard({ note, previous }: Props): React
         <Row spread align="flex-start">
           <Column fill gap="none">
             {session !== '' && <Heading>{session}</Heading>}
-            <Caption>{date}</Caption>
+            <Caption>{dotted(date, track?.name)}</Caption>
           </Column>
           {rating !== null && <Stars rating={rating} />}
         </Row>
         {text !== '' && <Text>{text}</Text>}
-        <Observations note={note} />
+        <Observations run={run} />
+        <FigureStats figures={run} />
         <Column gap="none">
           <Caption tone="text">{describeCarb(run.carb, null, locale)}</Caption>
           <Caption>
-            {dotted(
-              run.conditions && describeAir(run.conditions, locale),
-              format.measure('airDensity', run.airDensity),
-            )}
+            {air
+              ? dotted(describeAir(air, locale), run.isAirAssumed && t('run.air.assumed'))
+              : t('run.air.none')}
           </Caption>
           {changes.length > 0 && (
             <Caption tone="primary">{t('notes.changed', { changes: dotted(...changes) })}</Caption>
@@ -78,24 +71,24 @@ export const NoteCard = memo(function NoteCard({ note, previous }: Props): React
       <Divider />
       <Row gap="none" style={styles.actions}>
         <Row fill>
-          {wishedBands(wishAfter(note)).length > 0 && (
+          {needsFixing(run) && (
             <Button
               kind="quiet"
               icon="wrench-outline"
               label={t('notes.fix')}
-              onPress={() => navigation.navigate('Tune', { setupId, noteId })}
+              onPress={() => navigation.navigate('Tune', { runId })}
             />
           )}
         </Row>
         <IconButton
           icon="pencil-outline"
           label={t('note.edit')}
-          onPress={() => navigation.navigate('Note', { setupId, noteId })}
+          onPress={() => navigation.navigate('Run', { runId })}
         />
         <IconButton
           icon="trash-can-outline"
           label={t('notes.delete')}
-          onPress={() => void confirmAndDelete()}
+          onPress={() => void deleteRun(runId)}
         />
       </Row>
     </Card>

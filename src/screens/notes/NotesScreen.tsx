@@ -6,7 +6,8 @@ import { Screen } from '../../components/layout/Screen';
 import { Button, EmptyState } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { selectNotesOf, selectSetup } from '../../modules/logbook/selectors';
+import { selectRunsOfSetup } from '../../modules/logbook/runSelectors';
+import { selectSetup } from '../../modules/logbook/selectors';
 import type { ScreenProps } from '../routes';
 import { NoteCard } from './NoteCard';
 
@@ -14,7 +15,7 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactN
   const { setupId } = route.params;
   const { t } = useLocale();
   const setup = useAppSelector((state) => selectSetup(state, setupId));
-  const notes = useAppSelector((state) => selectNotesOf(state, setupId));
+  const runs = useAppSelector((state) => selectRunsOfSetup(state, setupId));
   if (!setup) return <Gone />;
 
   return (
@@ -28,15 +29,15 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactN
           kind="primary"
           icon="plus"
           label={t('notes.add')}
-          onPress={() => navigation.navigate('Note', { setupId })}
+          onPress={() => navigation.navigate('Run', { setupId })}
         />
       }
     >
       <FlatList
         {...PAGE_PROPS}
-        data={notes}
-        keyExtractor={(note) => note.id}
-        renderItem={({ item, index }) => <NoteCard note={item} previous={notes[index + 1]} />}
+        data={runs}
+        keyExtractor={(run) => run.id}
+        renderItem={({ item, index }) => <NoteCard run={item} previous={runs[index + 1]} />}
         ListEmptyComponent={
           <EmptyState
             icon="notebook-outline"

@@ -1,54 +1,41 @@
-import type { ReactNode } from 'react';
-import { Badge, Row, Stat } from '../../components/ui';
+import type { ComponentProps, ReactNode } from 'react';
+import { Badge, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { NOTE_SPECS } from '../../modules/forms/noteForm';
 import { BANDS } from '../../modules/jetting/bands';
-import type { Note } from '../../modules/logbook/note';
-import { keysOf } from '../../utils/keysOf';
+import type { Run, Verdict } from '../../modules/logbook/run';
+import { hasDetonated } from '../../modules/logbook/verdicts';
 
-/** What was felt, read and measured on a run. */
-export function Observations({ note }: { note: Note }): ReactNode {
-  const { t, format } = useLocale();
+type Pill = ComponentProps<typeof Badge> | false | null;
 
-  const verdicts = [
-    ...BANDS.map((band) => ({ label: t(`bandNames.${band}`), verdict: note.feel[band] })),
-    { label: t('note.plug'), verdict: note.plug },
-    { label: t('note.piston'), verdict: note.piston },
-  ].flatMap(({ label, verdict }) =>
-    verdict ? (
-      <Badge
-        key={label}
-        tone={verdict === 'good' ? 'text' : verdict}
-        label={t('common.labelled', { label, value: t(`verdicts.${verdict}`) })}
-      />
-    ) : (
-      []
-    ),
-  );
+/** What was felt and seen on a run, and how it counts. */
+export function Observations({ run }: { run: Run }): ReactNode {
+  const { t } = useLocale();
+  const verdict = (label: string, value: Verdict | null): Pill =>
+    value && {
+      label: t('common.labelled', { label, value: t(`verdicts.${value}`) }),
+      tone: value === 'good' ? 'text' : value,
+    };
 
-  const figures = keysOf(NOTE_SPECS).flatMap((field) => {
-    const value = note[field];
-    if (value === null) return [];
-    const text =
-      field === 'bestLapS'
-        ? format.lapTime(value)
-        : format.measure(NOTE_SPECS[field].quantity, value, 0);
-    return <Stat key={field} label={t(`note.figures.${field}`)} value={text} />;
-  });
+  const pills: Pill[] = [
+    verdict(t('note.piston'), run.piston),
+    run.detonation && {
+      label: t('common.labelled', {
+        label: t('note.detonation'),
+        value: t(`note.detonations.${run.detonation}`),
+      }),
+      tone: hasDetonated(run) ? 'lean' : 'text',
+    },
+    ...BANDS.map((band) => verdict(t(`bandNames.${band}`), run.feel[band])).reverse(),
+    verdict(t('note.plug'), run.plug),
+    run.surface === 'wet' && { label: t('note.surfaces.wet'), tone: 'text' },
+    run.isLeftOut && { label: t('run.leftOut'), tone: 'caution' },
+    run.clashOf !== null && { label: t('restore.otherVersion') },
+  ];
+  if (!pills.some(Boolean)) return null;
 
   return (
-    <>
-      {(verdicts.length > 0 || note.surface) && (
-        <Row wrap gap="xs">
-          {verdicts}
-          {note.surface && <Badge tone="text" label={t(`note.surfaces.${note.surface}`)} />}
-        </Row>
-      )}
-      {figures.length > 0 && (
-        <Row wrap gap="lg">
-          {figures}
-        </Row>
-      )}
-    </>
+    <Row wrap gap="xs">
+      {pills.map((pill) => pill && <Badge key={pill.label} {...pill} />)}
+    </Row>
   );
 }

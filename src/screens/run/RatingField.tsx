@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import { Heading, IconButton, Row } from '../../components/ui';
+import { IconButton, Row, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import type { NoteForm } from '../../modules/forms/noteForm';
-import { RATINGS } from '../../modules/logbook/note';
+import type { RunForm } from '../../modules/forms/runForm';
+import { RATINGS } from '../../modules/logbook/run';
 
 /** Starts with no rating, and a second tap on the same star returns to that. */
 export function RatingField(): ReactNode {
   const { t } = useLocale();
-  const { field } = useController<NoteForm, 'rating'>({ name: 'rating' });
+  const { field } = useController<RunForm, 'rating'>({ name: 'rating' });
   return (
     <Row spread wrap gap="none">
-      <Heading>{t('note.rating')}</Heading>
+      <Text aria-hidden>{t('note.rating')}</Text>
       <Row role="radiogroup" aria-label={t('note.rating')} gap="none">
         {RATINGS.map((rating) => {
           const isLit = rating <= (field.value ?? 0);

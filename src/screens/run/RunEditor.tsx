@@ -1,86 +1,120 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
-import { NumberFields } from '../../components/fields/NumberFields';
+import { StyleSheet, View } from 'react-native';
 import { TextField } from '../../components/fields/TextField';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { Page } from '../../components/layout/Page';
 import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
-import { Heading } from '../../components/ui';
-import { usePressureQuestion } from '../../components/weather/usePressureQuestion';
+import { useDeleteRun } from '../../components/logbook/useDeleteRun';
+import { IconButton } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { useAppStore } from '../../context/store';
-import { NOTE_SPECS, type NoteEntry, type NoteForm } from '../../modules/forms/noteForm';
-import { BANDS } from '../../modules/jetting/bands';
-import { type Note, runOf, SURFACES, VERDICTS } from '../../modules/logbook/note';
-import { selectDraftOf } from '../../modules/logbook/selectors';
-import type { Setup } from '../../modules/logbook/setup';
-import { saveNote } from '../../modules/logbook/thunks';
-import { OptionalChoice } from './OptionalChoice';
-import { RatingField } from './RatingField';
-import { RunWeather } from './RunWeather';
-import { SessionField } from './SessionField';
+import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useLayout } from '../../context/useLayout';
+import { useNow } from '../../context/useNow';
+import type { RunForm } from '../../modules/forms/runForm';
+import { selectEngine, selectTrack } from '../../modules/logbook/selectors';
+import { obstacleTo, type RunNotes, saveRun } from '../../modules/pit/saveRun';
+import { dotted } from '../../utils/text';
+import { Circumstances } from './Circumstances';
+import { FurtherFigures, MainFigures } from './FigureFields';
+import { LapsCard } from './LapsCard';
+import { LeaveOutField } from './LeaveOutField';
+import { MixtureFields } from './MixtureFields';
+import { SavedRunNotices } from './SavedRunNotices';
+import { useOfferAfterSaving } from './useOffers';
+import { type RunEdit, useRunEdit } from './useRunEdit';
 
-export function NoteEditor({ setup, note }: { setup: Setup; note: Note | undefined }): ReactNode {
+const TITLES = { log: 'run.log', note: 'note.new', saved: 'run.title' } as const;
+
+const OBSTACLES = {
+  parts: 'run.parts.needed',
+  future: 'run.when.future',
+  fields: 'fields.unfinished',
+} as const;
+
+export function RunEditor({ start }: Pick<RunEdit, 'start'>): ReactNode {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const store = useAppStore();
-  const form = useFormContext<NoteForm, unknown, NoteEntry>();
+  const dispatch = useAppDispatch();
+  const { isWide } = useLayout();
+  const now = useNow();
+  const edit = useRunEdit(start);
+  const { facts, corrections } = edit;
+  const form = useFormContext<RunForm, unknown, RunNotes>();
   const { isDirty, isValid } = useFormState({ control: form.control });
-  const [run] = useState(() => note?.run ?? runOf(selectDraftOf(store.getState(), setup)));
-  const settlePressure = usePressureQuestion();
-  const finish = useEditor(isDirty, () => navigation.goBack());
+  const engine = useAppSelector((state) => selectEngine(state, facts.engineId));
+  const track = useAppSelector((state) => selectTrack(state, facts.trackId));
+  const finish = useEditor(isDirty || Object.keys(corrections).length > 0, () =>
+    navigation.goBack(),
+  );
+  const deleteRun = useDeleteRun('run');
+  const offerAfterSaving = useOfferAfterSaving(start);
+
+  const saved = start.kind === 'saved' ? start.run : undefined;
+  const obstacle = obstacleTo(facts, corrections, now) ?? (isDirty && !isValid ? 'fields' : null);
 
   async function save(): Promise<boolean> {
-    const entry = (await settlePressure()) && (await validated(form));
-    if (!entry) return false;
-    const { weather, ...remarks } = entry;
-    const air = weather && { airDensity: weather.airDensity, conditions: weather };
-    store.dispatch(saveNote({ ...remarks, setupId: setup.id, run: { ...run, ...air } }, note));
-    return true;
+    const notes = await validated(form);
+    const run = notes && dispatch(saveRun(start, corrections, notes));
+    if (run) void offerAfterSaving(run);
+    return Boolean(run);
   }
 
-  const verdicts = VERDICTS.map((value) => ({
-    value,
-    label: t(`verdicts.${value}`),
-    tone: value === 'good' ? undefined : value,
-  }));
+  const about = (
+    <>
+      <Circumstances edit={edit} />
+      {saved && <SavedRunNotices run={saved} />}
+    </>
+  );
+  const findings = (
+    <>
+      <MainFigures edit={edit} />
+      <MixtureFields />
+      <TextField name="text" label={t('note.text')} multiline />
+      <FurtherFigures edit={edit} />
+    </>
+  );
+  const rest = (
+    <>
+      <LapsCard edit={edit} />
+      <LeaveOutField />
+    </>
+  );
 
   return (
     <Screen
-      title={t(note ? 'note.edit' : 'note.new')}
-      subtitle={setup.name}
+      title={t(TITLES[start.kind])}
+      subtitle={dotted(start.kind === 'note' ? start.setup.name : engine?.name, track?.name)}
       leading="close"
-      help="notes"
-      footnote={isDirty && !isValid ? t('fields.unfinished') : null}
-      footer={<SaveButton disabled={!isDirty || !isValid} onPress={() => finish(save)} />}
-    >
-      <Page>
-        <TextField name="text" label={t('note.text')} multiline />
-        <RatingField />
-        <Heading>{t('note.feel')}</Heading>
-        {BANDS.map((band) => (
-          <OptionalChoice
-            key={band}
-            name={`feel.${band}`}
-            label={t(`bandNames.${band}`)}
-            segments={verdicts}
+      help="run"
+      actions={
+        saved && (
+          <IconButton
+            icon="trash-can-outline"
+            label={t('run.delete')}
+            onPress={() => finish(() => deleteRun(saved.id))}
           />
-        ))}
-        <SessionField />
-        <Heading>{t('note.readings')}</Heading>
-        <OptionalChoice name="plug" label={t('note.plug')} segments={verdicts} />
-        <OptionalChoice name="piston" label={t('note.piston')} segments={verdicts} />
-        <OptionalChoice
-          name="surface"
-          label={t('note.surface')}
-          segments={SURFACES.map((value) => ({ value, label: t(`note.surfaces.${value}`) }))}
-        />
-        <NumberFields specs={NOTE_SPECS} labelOf={(field) => t(`note.figures.${field}`)} />
-        <RunWeather setup={setup} run={run} />
-      </Page>
+        )
+      }
+      footnote={obstacle && t(OBSTACLES[obstacle])}
+      footer={<SaveButton disabled={obstacle !== null} onPress={() => finish(save)} />}
+    >
+      <View style={styles.columns}>
+        <Page style={styles.column}>
+          {about}
+          {!isWide && findings}
+          {rest}
+        </Page>
+        {isWide && <Page style={styles.column}>{findings}</Page>}
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  column: { flex: 1 },
+});

@@ -1,36 +1,45 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { ChipChoice } from '../../components/fields/ChipChoice';
+import { Select } from '../../components/fields/Select';
 import { TextField } from '../../components/fields/TextField';
-import { Chip, Heading, Row } from '../../components/ui';
+import { Column, Grid } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import type { NoteForm } from '../../modules/forms/noteForm';
+import { SESSION_KINDS } from '../../modules/logbook/run';
+import { MAX_SESSION_NUMBER } from '../../modules/pit/sessions';
+import { NO_VALUE } from '../../modules/wording/describeJetting';
+import { sequence } from '../../utils/numbers';
+import type { RunEdit } from './useRunEdit';
 
-const QUICK_PICKS = ['practice', 'qualifying', 'heat', 'final'] as const;
-const GROW = { flexGrow: 1 };
+const NO_NUMBER = 0;
 
-export function SessionField(): ReactNode {
+const NUMBERS = sequence({ min: NO_NUMBER, max: MAX_SESSION_NUMBER }).map((value) => ({
+  value,
+  label: value === NO_NUMBER ? NO_VALUE : String(value),
+}));
+
+export function SessionField({ edit: { facts, correct } }: { edit: RunEdit }): ReactNode {
   const { t } = useLocale();
-  const { field } = useController<NoteForm, 'session'>({ name: 'session' });
   return (
-    <>
-      <Heading>{t('note.session')}</Heading>
-      <Row role="radiogroup" aria-label={t('note.session')} wrap gap="xs">
-        {QUICK_PICKS.map((pick) => {
-          const label = t(`note.sessions.${pick}`);
-          const isChecked = label === field.value;
-          return (
-            <Chip
-              key={pick}
-              role="radio"
-              label={label}
-              isChecked={isChecked}
-              onPress={() => field.onChange(isChecked ? '' : label)}
-              style={GROW}
-            />
-          );
-        })}
-      </Row>
-      <TextField name="session" label={t('note.sessionLabel')} />
-    </>
+    <Column gap="sm">
+      <ChipChoice
+        label={t('note.session')}
+        options={SESSION_KINDS.map((value) => ({ value, label: t(`note.sessions.${value}`) }))}
+        value={facts.kind ?? undefined}
+        onChange={(kind) => correct({ kind })}
+      />
+      <Grid>
+        {facts.kind !== null && (
+          <Select
+            label={t('note.sessionNumber')}
+            options={NUMBERS}
+            value={facts.number ?? NO_NUMBER}
+            onChange={(number) =>
+              correct({ kind: facts.kind, number: number === NO_NUMBER ? null : number })
+            }
+          />
+        )}
+        <TextField name="label" label={t('note.sessionLabel')} />
+      </Grid>
+    </Column>
   );
 }

@@ -1,0 +1,47 @@
+import type { Locale } from '../i18n/locale';
+import { MAX_FILE_BYTES } from '../logger/readSession';
+import type { LoggerFormat, LoggerSession } from '../logger/session';
+import type { FileFailure } from '../pit/readPickedFile';
+
+export const FORMAT_NAMES: Record<LoggerFormat, string> = {
+  alfanoArchive: 'Alfano',
+  alfanoSummary: 'Alfano',
+  alfanoExcel: 'Alfano Excel',
+  alfanoDashware: 'Alfano Dashware',
+  raceStudio3: 'AiM Race Studio 3',
+  raceStudio2: 'AiM Race Studio 2',
+};
+
+const REMEDIES = {
+  xrk: 'raceStudio',
+  xrz: 'raceStudio',
+  drk: 'raceStudio',
+  uni: 'type',
+  binary: 'either',
+  workbook: 'csv',
+  alfanoLap: 'alfano',
+  foreignZip: 'unpack',
+  severalSessions: 'unpack',
+  oversizedSummary: 'alfano',
+  tooLarge: 'smaller',
+  empty: 'again',
+  cutOff: 'again',
+  damaged: 'again',
+  noLaps: 'whole',
+  foreign: 'either',
+  unreadable: 'copy',
+} as const satisfies Record<FileFailure, string>;
+
+/** Why a file was not read, and what to do instead. */
+export function describeFailure(failure: FileFailure, { t }: Locale): string {
+  const cause = t(`logger.failures.${failure}`, { megabytes: MAX_FILE_BYTES / 1e6 });
+  return `${cause} ${t(`logger.remedies.${REMEDIES[failure]}`)}`;
+}
+
+/** As "Channels: Exhaust (T2), Water (T1)", with the logger's own names. */
+export function describeChannels({ channels }: LoggerSession, { t }: Locale): string {
+  const named = (['exhaust', 'water', 'rpm', 'speed'] as const)
+    .filter((role) => channels[role] !== null)
+    .map((role) => `${t(`logger.channels.${role}`)}\u00a0(${channels[role]})`);
+  return t('logger.channels.list', { channels: named.join(', ') || t('logger.channels.none') });
+}
