@@ -1,19 +1,66 @@
 import { type Carb, type Jetting, needleOf } from '../../src/modules/jetting/carb';
-import { ringMm2 } from '../../src/modules/jetting/metering';
+import { diameterAtMm } from '../../src/modules/jetting/needle';
 import { richness } from '../../src/modules/jetting/richness';
 
-// The advisor's rules, written out plainly and apart from its search, to check that search against.
+// The rules of docs/model.md, written out plainly and apart from the app's, to check those against.
 
-const THROTTLES = Array.from({ length: 21 }, (_, i) => i * 5);
+export const THROTTLES = Array.from({ length: 21 }, (_, i) => i * 5);
 const PROBES = { idle: 10, needle: 50, main: 100 };
 const SLACK = 1e-9;
 
 const unit = (share: number) => Math.min(1, Math.max(0, share));
+const shown = (pct: number) => Number(pct.toFixed(1));
 
-function venturi({ carb, airDensity }: Jetting) {
-  const a = ringMm2(needleOf(carb), carb.atomiser, 100);
+function secondOpinion({ carb, fuel, airDensity }: Jetting) {
+  const needle = needleOf(carb);
+  const lift = (carb.clipPos + (carb.clipShim ? 0.5 : 0) - 3) * (needle.grooves === 5 ? 1 : 1.2);
+  const raise = { 3: 2, 4: 0.5, 5: 0 }[needle.grooves] + 73.5 - (needle.lengthMm ?? 73.5);
+  const depth = (carb.atomiser[1] === 'Q' ? 15 : 13) - raise - lift;
+  const a = (Number(carb.atomiser.slice(2)) / 100) ** 2 - diameterAtMm(needle, depth) ** 2;
   const j = (carb.mainJet / 100) ** 2;
-  return (a * j) / Math.sqrt(a * a + j * j) / Math.sqrt(airDensity);
+  return (
+    ((a * j) / Math.hypot(a, j)) *
+    Math.sqrt(fuel.fuelDensity / airDensity) *
+    (1 - fuel.oilMixPct / 100)
+  );
+}
+
+/** `floors` maps a throttle opening to the least that it may be, in % against the reference. */
+export function createJudge({
+  reference,
+  airDensity,
+  fuel = reference.fuel,
+  shiftPct = {},
+  floors = {},
+}) {
+  const shift = { idle: 0, needle: 0, main: 0, ...shiftPct };
+  const curve = THROTTLES.map((x) => richness(reference, x));
+  const leastSecondOpinion = 0.97 * secondOpinion(reference) * Math.sqrt(1 + shift.main / 100);
+
+  const deltaAt = (carb: Carb, x: number) =>
+    (richness({ carb, fuel, airDensity }, x) / curve[x / 5] - 1) * 100;
+
+  function errorAt(carb: Carb, x: number) {
+    const [idle, main] = [unit((25 - x) / 10), unit((x - 70) / 10)];
+    const blended = idle * shift.idle + (1 - idle - main) * shift.needle + main * shift.main;
+    return ((100 + deltaAt(carb, x)) / (100 + blended) - 1) * 100;
+  }
+
+  const between = (from: number, to: number) => THROTTLES.slice(from / 5, to / 5 + 1);
+  const errorsOf = (carb: Carb, from = 0, to = 100) =>
+    between(from, to).map((x) => errorAt(carb, x));
+  const worstError = (carb: Carb, from = 0, to = 100) =>
+    Math.max(...errorsOf(carb, from, to).map(Math.abs));
+  const isOnTarget = (carb: Carb, from = 0, to = 100) =>
+    between(from, to).every((x) => Math.abs(shown(errorAt(carb, x))) <= 2);
+
+  const isLean = (carb: Carb, from = 0, to = 100) =>
+    between(from, to).some(
+      (x) => shown(errorAt(carb, x)) < -2 || (x in floors && deltaAt(carb, x) < floors[x] - SLACK),
+    ) ||
+    (to === 100 && secondOpinion({ carb, fuel, airDensity }) < leastSecondOpinion);
+
+  return { deltaAt, errorsOf, worstError, isOnTarget, isLean };
 }
 
 function workOf(from: Carb, to: Carb) {
@@ -34,52 +81,37 @@ function workOf(from: Carb, to: Carb) {
   );
 }
 
-export function createJudge({ reference, airDensity, wishPct = {} }) {
+export function createWishJudge({ reference, airDensity, wishPct = {} }) {
   const wish = { idle: 0, needle: 0, main: 0, ...wishPct };
-  const targets = THROTTLES.map((x) => {
-    const [idle, main] = [unit((25 - x) / 10), unit((x - 70) / 10)];
-    return (
-      richness(reference, x) *
-      (1 + (idle * wish.idle + (1 - idle - main) * wish.needle + main * wish.main) / 100)
-    );
-  });
-  const leastVenturi = 0.98 * venturi(reference) * Math.sqrt(1 + wish.main / 100) - SLACK;
-  const jettingOf = (carb: Carb) => ({ carb, fuel: reference.fuel, airDensity });
+  const wantsRicher = Object.values(wish).some((pct) => pct > 0);
+  const wishAt = {
+    10: wish.idle,
+    25: wish.needle,
+    50: wish.needle,
+    75: Math.min(wish.needle, wish.main),
+    100: wish.main,
+  };
+  const floors = Object.fromEntries(
+    Object.entries(wishAt)
+      .filter(([, pct]) => wantsRicher && pct >= 0)
+      .map(([x]) => [x, 0]),
+  );
+  const judge = createJudge({ reference, airDensity, shiftPct: wish, floors });
 
-  /** In %, at every 5 % of throttle up to `lastThrottlePct`. */
-  function errorsOf(carb: Carb, lastThrottlePct = 100) {
-    const jetting = jettingOf(carb);
-    return targets
-      .slice(0, lastThrottlePct / 5 + 1)
-      .map((target, i) => (richness(jetting, THROTTLES[i]) / target - 1) * 100);
-  }
-
-  /** `null` for a build that breaks a lean limit. */
-  function judge(carb: Carb) {
-    const jetting = jettingOf(carb);
-    const errors = errorsOf(carb);
-    if (Math.min(...errors) < -2 - SLACK || venturi(jetting) < leastVenturi) return null;
-
-    const worstErrorPct = Math.max(...errors.map(Math.abs));
+  /** `null` for a build that the advisor may not offer. */
+  function rate(carb: Carb) {
+    if ((100 in floors && carb.mainJet < reference.carb.mainJet) || judge.isLean(carb)) return null;
     const granted = Object.entries(PROBES)
       .filter(([band]) => wish[band] !== 0)
-      .map(
-        ([band, x]) =>
-          ((richness(jetting, x) / richness(reference, x) - 1) * 100) / wish[band] >= 0.5,
-      );
+      .map(([band, x]) => judge.deltaAt(carb, x) / wish[band] >= 0.5 - SLACK);
+    if (granted.length > 0 && !granted.includes(true)) return null;
     return {
       carb,
-      worstErrorPct,
+      worstErrorPct: judge.worstError(carb),
       work: workOf(reference.carb, carb),
-      isMatch: worstErrorPct <= 2 + SLACK && granted.every(Boolean),
-      isAnswer: granted.length === 0 || granted.some(Boolean),
+      isMatch: judge.isOnTarget(carb) && !granted.includes(false),
     };
   }
 
-  return { errorsOf, judge };
-}
-
-export function byRank(a, b) {
-  if (a.isMatch !== b.isMatch) return a.isMatch ? -1 : 1;
-  return (a.isMatch && a.work - b.work) || a.worstErrorPct - b.worstErrorPct;
+  return { ...judge, rate };
 }

@@ -52,7 +52,9 @@ export function adapt(
   const clipPos = clamp(wantedClip, { min: 1, max: needleOf(carb).grooves });
 
   // Rounds a tie down, to the screw further in, which is richer.
-  const quarterTurns = Math.ceil(Math.log(densityRatio) / Math.log(FLOW_PER_QUARTER_TURN) - 0.5);
+  const quarterTurns = Math.ceil(
+    withoutNoise(Math.log(densityRatio) / Math.log(FLOW_PER_QUARTER_TURN)) - 0.5,
+  );
   const wantedTurns = carb.airScrewTurns + quarterTurns * AIR_SCREW_STEP;
   const airScrewTurns = clamp(wantedTurns, SCREW_RANGE);
 

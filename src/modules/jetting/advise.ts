@@ -56,5 +56,6 @@ export function purchaseToMatch(request: AdviceRequest): Purchase<AdvisedBuild> 
   const build = minBy(matches, ({ work }) => work);
   if (!build) return null;
   const parts = partsNotInBox(build.carb, withFitted(request.parts, request.reference.carb));
-  return parts.length > 0 ? { parts, build } : null;
+  const unowned = partsNotInBox(build.carb, request.parts);
+  return parts.length > 0 ? { parts, build: { ...build, unowned } } : null;
 }

@@ -1,4 +1,5 @@
 import { changePct, sequence } from '../../utils/numbers';
+import { bandWeights } from './bands';
 import type { Jetting } from './carb';
 import { richness } from './richness';
 import { shiftAt, type Target } from './target';
@@ -32,7 +33,7 @@ export function curveOf(jetting: Jetting, against?: Jetting): number[] {
 /** The target as a line of the graph: the index, or % against the reference. */
 export function targetCurve({ reference, shiftPct }: Target, view: GraphView): number[] {
   return THROTTLES_PCT.map((x) => {
-    const pct = shiftAt(shiftPct, x);
+    const pct = shiftAt(shiftPct, bandWeights(x));
     return view === 'delta' ? pct : richness(reference, x) * (1 + pct / 100);
   });
 }

@@ -1,82 +1,98 @@
-import { aJetting, CLUB_BOX } from '../../../test/support/builders';
-import { comingHours, hourAt } from '../weather/forecastHours';
-import { partsToBring, planSpans } from './dayPlan';
+import { sumBy, uniq } from 'es-toolkit';
+import fc from 'fast-check';
+import { aJetting } from '../../../test/support/builders';
+import {
+  anyClubJetting,
+  anyMove,
+  anyRunsOn,
+  anyShare,
+  anySparseBox,
+  densityOf,
+} from '../../../test/support/jetting';
+import { answer, targetFor } from './answer';
+import { assess } from './build';
+import { partsToBring, partsToBuy, spansFor } from './dayPlan';
+import { DEFAULT_BOX } from './parts';
 
-function forecastOf(firstHour, temperatures, timeZone = 'Europe/Rome') {
-  const hours = temperatures
-    .map((tempC, index) => ({
-      time: new Date(Date.parse(firstHour) + index * 3_600_000).toISOString(),
-      tempC,
-      humidityPct: 50,
-      pressureHpa: 1013,
-    }))
-    .filter(({ tempC }) => tempC !== null);
-  return {
-    hours,
-    altitudeM: 130,
-    timeZone,
-    utcOffsetS: 7200,
-    fetchedAt: new Date(firstHour).toISOString(),
-  };
-}
+const basis = { reference: aJetting({}, 1.2), parts: DEFAULT_BOX };
 
-function spansOf(firstHour, temperatures, parts = CLUB_BOX) {
-  return planSpans(
-    aJetting(),
-    comingHours(forecastOf(firstHour, temperatures), new Date(firstHour)),
-    parts,
+it('has no spans for no air', () => {
+  expect(spansFor(basis, [])).toEqual([]);
+});
+
+it('groups neighbours within 2.5 %, and gives each the answer for its densest air', () => {
+  const spans = spansFor(basis, [1.21, 1.23, 1.2, 1.199, 1.17, 1.26]);
+  expect(spans).toEqual([
+    { ...answer({ ...basis, airDensity: 1.23 }), count: 3, densities: { min: 1.2, max: 1.23 } },
+    { ...answer({ ...basis, airDensity: 1.199 }), count: 2, densities: { min: 1.17, max: 1.199 } },
+    { ...answer({ ...basis, airDensity: 1.26 }), count: 1, densities: { min: 1.26, max: 1.26 } },
+  ]);
+});
+
+test.each([
+  [[1.28, 1.24, 1.2], 1.28],
+  [[1.2, 1.24, 1.28], 1.28],
+])('joins %j, which take the same parts, and is as lean as the worst', (densities, worst) => {
+  const reference = aJetting({ clipPos: 5, airScrewTurns: 0 }, 1.2);
+  const parts = { mainJets: [], idleJets: [], needles: [], atomisers: [] };
+  expect(spansFor({ reference, parts }, densities)).toMatchObject([
+    { count: 3, densities: { min: 1.2, max: 1.28 }, isLean: true, target: { airDensity: worst } },
+  ]);
+});
+
+it('keeps to one needle through a day of 10 to 20 °C', () => {
+  const reference = aJetting({ mainJet: 170, needle: 'K21', clipPos: 4 }, densityOf(30));
+  const day = [10, 12, 14, 16, 18, 19, 20, 19, 17].map((tempC) => densityOf(tempC));
+  const spans = spansFor({ reference, parts: DEFAULT_BOX }, day);
+  expect(spans).toHaveLength(2);
+  expect(uniq(spans.map(({ carb }) => carb.needle))).toEqual(['K21']);
+});
+
+it('lists what to bring, apart from what is fitted', () => {
+  const spans = spansFor(basis, [1.32, 1.26, 1.2, 1.26]);
+  expect(partsToBring(spans, basis.reference.carb)).toEqual([
+    { part: 'mainJet', sizes: [185, 188] },
+    { part: 'idleJet', sizes: [63] },
+  ]);
+  expect(partsToBring(spans, null).map(({ sizes }) => sizes)).toEqual([
+    [180, 185, 188],
+    [60, 63],
+    ['K98'],
+    ['DP268'],
+  ]);
+  expect(partsToBuy(spans)).toEqual([]);
+});
+
+it('names what to buy when the whole day needs more than the box has', () => {
+  const parts = { ...DEFAULT_BOX, mainJets: [170, 175, 180] };
+  expect(partsToBuy(spansFor({ ...basis, parts }, [1.27, 1.235, 1.27]))).toEqual([
+    { part: 'mainJet', size: 182 },
+    { part: 'mainJet', size: 185 },
+  ]);
+});
+
+it('is lean in no hour without saying so', () => {
+  const days = anyMove(
+    anyClubJetting,
+    fc.oneof(fc.constant(DEFAULT_BOX), anySparseBox),
+    (reference) => ({
+      runs: anyRunsOn(reference),
+      ratios: fc.array(anyShare(0.98, 1.02), { minLength: 8, maxLength: 12 }),
+    }),
   );
-}
-
-const summary = (spans) =>
-  spans.map(({ startTime, endTime, carb }) => `${startTime}–${endTime} ${carb.mainJet}`);
-
-it('folds hours with the same jetting, in the track’s time, and leaves gaps open', () => {
-  const spans = spansOf('2026-06-06T06:00Z', [5, 5, 20, 20, null, 20, -30, 20]);
-  expect(summary(spans)).toEqual([
-    '08:00–10:00 185',
-    '10:00–12:00 180',
-    '13:00–14:00 180',
-    '15:00–16:00 180',
-  ]);
-  expect(partsToBring(spans, aJetting().carb)).toEqual([{ part: 'mainJet', sizes: [185] }]);
-});
-
-it('starts a new span at midnight', () => {
-  expect(summary(spansOf('2026-06-06T21:00Z', [20, 20]))).toEqual([
-    '23:00–24:00 180',
-    '00:00–01:00 180',
-  ]);
-});
-
-it('plans no lean hour while a richer jet is at hand, and marks one where none is', () => {
-  const box = { idleJets: [], needles: [], atomisers: [] };
-  expect(spansOf('2026-06-06T06:00Z', [5], { ...box, mainJets: [180, 192] })).toMatchObject([
-    { carb: { mainJet: 192 }, isLean: false },
-  ]);
-  expect(spansOf('2026-06-06T06:00Z', [5], { ...box, mainJets: [180] })).toMatchObject([
-    { isLean: true },
-  ]);
-});
-
-it('follows the clocks through the Sunday when they change', () => {
-  const times = (timeZone) =>
-    comingHours(forecastOf('2026-10-24T23:00Z', [9, 9, 9, 9], timeZone), new Date(0)).map(
-      ({ start }) => start.time,
-    );
-  expect(times('Europe/Rome')).toEqual(['01:00', '02:00', '02:00', '03:00']);
-  expect(times('Unknown/Zone')).toEqual(['01:00', '02:00', '03:00', '04:00']);
-});
-
-it('knows the hour that holds a moment, and none outside the forecast', () => {
-  const forecast = forecastOf('2026-06-06T06:00Z', [5, 6, null, 8]);
-  const tempAt = (time) => hourAt(forecast, new Date(`2026-06-06T${time}Z`))?.weather.tempC;
-  expect(['05:59', '06:00', '07:59', '08:30', '09:30', '10:00'].map(tempAt)).toEqual([
-    undefined,
-    5,
-    6,
-    undefined,
-    8,
-    undefined,
-  ]);
+  fc.assert(
+    fc.property(days, ({ airDensity, ratios, ...day }) => {
+      const densities = ratios.map((ratio) => airDensity * ratio);
+      const spans = spansFor(day, densities);
+      expect(sumBy(spans, ({ count }) => count)).toBe(densities.length);
+      spans
+        .flatMap((span) => Array(span.count).fill(span))
+        .forEach(({ carb, isLean }, hour) => {
+          if (!isLean)
+            expect(assess(carb, targetFor({ ...day, airDensity: densities[hour] })).lean).toEqual(
+              [],
+            );
+        });
+    }),
+  );
 });

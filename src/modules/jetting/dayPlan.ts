@@ -1,7 +1,7 @@
 import { isEqual, sortBy, uniq, uniqWith } from 'es-toolkit';
 import { changePct, type Range, withoutNoise } from '../../utils/numbers';
-import { type Answer, answerTo, type Basis, type LearntTarget, targetFor } from './answer';
-import { byBand } from './bands';
+import { type Answer, answerTo, type Basis, targetFor } from './answer';
+import { BANDS, byBand } from './bands';
 import { assess } from './build';
 import type { Carb } from './carb';
 import { isSameCarb } from './differences';
@@ -54,17 +54,23 @@ export function spansOfGroups(
   groups: readonly number[][],
   learning: Learning,
 ): Span[] {
-  const targetIn = (airDensity: number): LearntTarget =>
-    targetFor({ ...basis, airDensity }, learning);
-
   function spanOf(group: number[]): Span {
     const densities = rangeOf(group);
-    const densest = targetIn(densities.max);
+    const densest = targetFor({ ...basis, airDensity: densities.max }, learning);
     let answer = answerTo(densest, basis.parts);
+
     // A learnt shift varies with the air, so now and then a thinner air asks for more fuel.
-    const targets = group.map(targetIn);
-    if (!answer.isLean && targets.some((target) => assess(answer.carb, target).isLean)) {
-      const shiftPct = byBand((band) => Math.max(...targets.map((each) => each.shiftPct[band])));
+    const shiftsMore = (airDensity: number): boolean => {
+      const lessons = learning.lessonsIn(airDensity);
+      return BANDS.some((band) => lessons[band].shiftPct > densest.shiftPct[band]);
+    };
+    const others = group
+      .filter(shiftsMore)
+      .map((airDensity) => targetFor({ ...basis, airDensity }, learning));
+    if (others.some((target) => assess(answer.carb, target).lean.length > answer.lean.length)) {
+      const shiftPct = byBand((band) =>
+        Math.max(...[densest, ...others].map((each) => each.shiftPct[band])),
+      );
       answer = answerTo({ ...densest, ...createTarget({ ...densest, shiftPct }) }, basis.parts);
     }
     return { ...answer, count: group.length, densities };

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit';
+import { isSubset, union } from 'es-toolkit';
 import type { Band } from './bands';
 import type { Build } from './build';
 import type { Carb } from './carb';
@@ -41,15 +41,16 @@ export function partsNotInBox(carb: Carb, parts: Parts): Part[] {
 }
 
 /** What would mend a lean build. If nothing sold mends it fully, the purchase's build is lean too. */
-export function purchaseToMend({ lean }: Build, target: Target, box: Parts): Purchase | null {
-  if (lean.length === 0) return null;
-  const forLeanBands = lean.flatMap(({ band }) => BOXED_PARTS_OF[band]);
-  let build = chooseBuild(target, withSoldSizes(box, forLeanBands));
-  if (build.isLean) {
-    // Another needle can call for other jets too.
-    const fromAllSold = chooseBuild(target, withSoldSizes(box, BOXED_PARTS));
-    if (!fromAllSold.isLean) build = fromAllSold;
-  }
+export function purchaseToMend(best: Build, target: Target, box: Parts): Purchase | null {
+  const isShortOf = (part: BoxedPart): boolean =>
+    !isSubset<Size>(box[LIST_OF[part]], DEFAULT_BOX[LIST_OF[part]]);
+  const withSold = (kinds: readonly BoxedPart[]): Build =>
+    kinds.some(isShortOf) ? chooseBuild(target, withSoldSizes(box, kinds)) : best;
+
+  const forLeanBands = withSold(best.lean.flatMap(({ band }) => BOXED_PARTS_OF[band]));
+  // Another needle can call for other jets too.
+  const forAll = forLeanBands.isLean ? withSold(BOXED_PARTS) : forLeanBands;
+  const build = forAll.isLean ? forLeanBands : forAll;
   const parts = partsNotInBox(build.carb, box);
   return parts.length > 0 ? { parts, build } : null;
 }

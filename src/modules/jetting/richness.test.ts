@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { aJetting } from '../../../test/support/builders';
-import { anyJetting } from '../../../test/support/arbitraries';
+import { aJetting, OWN_NEEDLE } from '../../../test/support/builders';
+import { anyJetting } from '../../../test/support/jetting';
 import { roundTo } from '../../utils/numbers';
-import { carbSchema, needleOf, STANDARD_CARB, withNeedle } from './carb';
+import { carbSchema, carbShapeSchema, needleOf, STANDARD_CARB, withNeedle } from './carb';
 import { deltaPct, deltas, mixtureOf } from './deltas';
-import { CATALOGUE_NEEDLES, needleSchema } from './needle';
+import { CATALOGUE_NEEDLES, hasSameShape, needleSchema } from './needle';
 import { richness } from './richness';
 
 const anyThrottle = fc.integer({ min: 0, max: 100 });
@@ -97,6 +97,19 @@ describe('parts', () => {
     expect(withNeedle(copy, needleOf(STANDARD_CARB))).toStrictEqual(STANDARD_CARB);
   });
 
+  it('hangs a shorter needle’s tip that much higher', () => {
+    const k21 = aJetting({ needle: 'K21', clipPos: 2, atomiser: 'DQ267' });
+    const u16 = { ...OWN_NEEDLE, tipMm: 1.8, taperLengthMm: 32, grooves: 4 };
+    const atHalfThrottle = (lengthMm) =>
+      roundTo(deltaPct(aJetting(withNeedle(k21.carb, { ...u16, lengthMm })), k21, 50), 1);
+    expect([68, 73.5, null, undefined].map(atHalfThrottle)).toEqual([5.3, -29.8, -29.8, -29.8]);
+    expect([68, 73.5, null].map((lengthMm) => hasSameShape(u16, { ...u16, lengthMm }))).toEqual([
+      false,
+      true,
+      true,
+    ]);
+  });
+
   it.each([
     ['a groove that the needle lacks', { needle: 'K22', clipPos: 5 }],
     ['an unknown needle', { needle: 'K10' }],
@@ -104,7 +117,15 @@ describe('parts', () => {
       'a needle as thick as the bore',
       withNeedle(STANDARD_CARB, { ...needleOf(STANDARD_CARB), name: 'Fat', shankMm: 2.68 }),
     ],
-  ])('refuses %s', (_case, change) => {
-    expect(carbSchema.safeParse({ ...STANDARD_CARB, ...change }).success).toBe(false);
+    ['a needle thicker than the bore', { atomiser: 'DP240' }],
+    ['parts that no table lists', { atomiser: 'AQ280', idleDiffuser: 'CD2', slideCutaway: '60' }],
+  ])('refuses %s as input, but reads and draws it once stored', (_case, change) => {
+    const carb = { ...STANDARD_CARB, ...change };
+    expect(carbSchema.safeParse(carb).success).toBe(false);
+    const stored = aJetting(carbShapeSchema.parse(carb));
+    for (const x of [0, 20, 25, 50, 100]) {
+      expect(richness(stored, x)).toBeGreaterThan(0);
+      expect(richness(stored, x)).toBeLessThan(Infinity);
+    }
   });
 });

@@ -40,8 +40,7 @@ const NO_SHIFT = byBand(() => 0);
 const FLOOR_SLACK_PCT = 1e-9;
 
 /** The shift at one opening: neighbouring bands blend as their flows do. */
-export function shiftAt(shiftPct: Record<Band, number>, throttlePct: number): number {
-  const weights = bandWeights(throttlePct);
+export function shiftAt(shiftPct: Record<Band, number>, weights: Record<Band, number>): number {
   return sumBy(BANDS, (band) => weights[band] * shiftPct[band]);
 }
 
@@ -54,13 +53,14 @@ export function createTarget({
 }: Pick<Aim, 'reference' | 'airDensity'> & Partial<Aim>): Target {
   const factor = airAndFuelFactor({ fuel, airDensity });
   const openings = CHECKED_THROTTLES_PCT.map((throttlePct) => {
+    const weights = bandWeights(throttlePct);
     const referenceFlow = richness(reference, throttlePct) / factor;
-    const wantedFlow = referenceFlow * (1 + shiftAt(shiftPct, throttlePct) / 100);
+    const wantedFlow = referenceFlow * (1 + shiftAt(shiftPct, weights) / 100);
     const floorFlows = floors
       .filter((floor) => floor.throttlePct === throttlePct)
       .map(({ pct }) => referenceFlow * (1 + (pct - FLOOR_SLACK_PCT) / 100));
     const leastFlow = Math.max(wantedFlow * (1 - NEUTRAL_EDGE_PCT / 100), ...floorFlows);
-    return { throttlePct, weights: bandWeights(throttlePct), wantedFlow, leastFlow };
+    return { throttlePct, weights, wantedFlow, leastFlow };
   });
   const wantedSecondOpinion = secondOpinion(reference) * Math.sqrt(1 + shiftPct.main / 100);
   return { reference, airDensity, fuel, shiftPct, floors, openings, wantedSecondOpinion };

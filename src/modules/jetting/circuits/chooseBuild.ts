@@ -1,16 +1,15 @@
 import { clamp, withoutNoise } from '../../../utils/numbers';
 import { adapt } from '../adapt';
 import type { Band } from '../bands';
-import { assess, type Build } from '../build';
+import { assess, type Build, secondOpinionMiss } from '../build';
 import { type Carb, needleOf } from '../carb';
-import { boreMm, needlesOf, type Parts } from '../parts';
-import { FLOW_PER_GROOVE } from '../richness';
+import type { Parts } from '../parts';
+import { FLOW_PER_GROOVE, flowAt, mainJetFlow, mainRingFlow } from '../richness';
 import { equivalentDensity, type Target } from '../target';
 import { withSafeIdle, withSafeMain } from './chooseJets';
 import {
   createNeedleCircuit,
   isSafe,
-  type NeedleCircuit,
   type NeedleSetting,
   withNeedleSetting,
 } from './needleCircuit';
@@ -34,13 +33,22 @@ function correctionFor(target: Target, { mainJets }: Parts): Carb {
   };
 }
 
-/** The carb's own groove, the richer ones, and then each larger atomiser from its leanest groove. */
-function* richerSettings(carb: Carb, circuit: NeedleCircuit): Generator<NeedleSetting> {
-  const needle = needleOf(carb);
-  yield* circuit.settingsOf(needle, carb.atomiser).slice(carb.clipPos - 1);
-  for (const atomiser of circuit.atomisersFor(needle)) {
-    if (boreMm(atomiser) > boreMm(carb.atomiser)) yield* circuit.settingsOf(needle, atomiser);
-  }
+/**
+ * Another needle may not mend the mid range at the cost of the top end: on the largest jet, that
+ * must be safe, or no leaner than with the `richest` carb that keeps the reference's needle.
+ */
+function topEndCheck(richest: Carb, target: Target): (setting: NeedleSetting) => boolean {
+  const limits = target.openings
+    .filter(({ weights }) => weights.main === 1)
+    .map(({ throttlePct: x, leastFlow }) => ({ x, flow: Math.min(leastFlow, flowAt(richest, x)) }))
+    .reverse();
+  const jetFlow = mainJetFlow(richest.mainJet);
+  const missPct = (carb: Carb): number => secondOpinionMiss(carb, target)?.pct ?? 0;
+  const allowedPct = missPct(richest);
+  return (setting) =>
+    limits.every(
+      ({ x, flow }) => jetFlow * mainRingFlow(setting.needle, setting.atomiser, x) >= flow,
+    ) && missPct(withNeedleSetting(richest, setting)) <= allowedPct;
 }
 
 function leanPct({ lean }: Build, band: Band): number {
@@ -62,34 +70,31 @@ export function chooseBuild(target: Target, parts: Parts): Build {
     return assess(withSafeMain(carb, reach, target, parts), target);
   }
 
-  let richest: NeedleSetting | undefined;
-  for (richest of richerSettings(start, circuit)) {
-    const build = isSafe(richest) && buildAround(richest);
+  let onOwnNeedle: NeedleSetting | undefined;
+  for (onOwnNeedle of circuit.richerSettings(start)) {
+    const build = isSafe(onOwnNeedle) && buildAround(onOwnNeedle);
     if (build && leanPct(build, 'needle') === 0) return build;
   }
-  const sameNeedle = richest ? buildAround(richest) : assess(start, target);
+  const richest = onOwnNeedle ? buildAround(onOwnNeedle) : assess(start, target);
 
-  // Another needle may not mend the mid range at the cost of the top end.
-  const sparesTopEnd = (build: Build): boolean =>
-    leanPct(build, 'main') <= leanPct(sameNeedle, 'main');
-  for (const setting of circuit.safeSettings()) {
-    const build = buildAround(setting);
-    if (leanPct(build, 'needle') === 0 && sparesTopEnd(build)) return build;
+  const sparesTopEnd = topEndCheck(
+    { ...richest.carb, mainJet: Math.max(...parts.mainJets) },
+    target,
+  );
+  function firstSwap(
+    settings: Iterable<NeedleSetting>,
+    accepts: (midLeanPct: number) => boolean,
+  ): Build | undefined {
+    for (const setting of settings) {
+      const build = sparesTopEnd(setting) && buildAround(setting);
+      if (build && accepts(leanPct(build, 'needle'))) return build;
+    }
+    return undefined;
   }
 
-  const safestFirst = needlesOf(parts)
-    .flatMap((needle) =>
-      circuit
-        .atomisersFor(needle)
-        .slice(-1)
-        .flatMap((largest) => circuit.settingsOf(needle, largest).slice(-1)),
-    )
-    .filter(({ margin }) => margin > (richest?.margin ?? 0))
-    .sort((a, b) => b.margin - a.margin);
-  for (const setting of safestFirst) {
-    const build = buildAround(setting);
-    if (leanPct(build, 'needle') < leanPct(sameNeedle, 'needle') && sparesTopEnd(build))
-      return build;
-  }
-  return sameNeedle;
+  return (
+    firstSwap(circuit.safeSettings(), (pct) => pct === 0) ??
+    firstSwap(circuit.richestSettings(), (pct) => pct < leanPct(richest, 'needle')) ??
+    richest
+  );
 }

@@ -16,7 +16,7 @@ export interface Demand {
   /** Anything less is lean. */
   leastFlow: number;
   /** The furthest that a flow is off the target, either way. */
-  errorPct(flow: number): number;
+  errorPct: (flow: number) => number;
 }
 
 /** A jet is judged where it works `alone`, or also where it is `blended` with the needle. */
@@ -60,17 +60,18 @@ export interface IdleSetting {
 
 /** Each of these idle jets, at each position of the screw within `turns`. */
 export function idleSettings(
-  { idleDiffuser, slideCutaway }: Carb,
+  { idleJet: fitted, idleDiffuser, slideCutaway }: Carb,
   idleJets: readonly number[],
   turns: Range,
 ): IdleSetting[] {
-  return AIR_SCREW_TURNS.filter((each) => isWithin(each, turns)).flatMap((airScrewTurns) =>
-    idleJets.map((idleJet) => ({
-      idleJet,
-      airScrewTurns,
-      flow: idleFlow({ idleJet, airScrewTurns, idleDiffuser, slideCutaway }),
-    })),
-  );
+  const flowOf = (idleJet: number, airScrewTurns: number): number =>
+    idleFlow({ idleJet, airScrewTurns, idleDiffuser, slideCutaway });
+  const closed = idleJets.map((idleJet) => ({ idleJet, flow: flowOf(idleJet, 0) }));
+  return AIR_SCREW_TURNS.filter((each) => isWithin(each, turns)).flatMap((airScrewTurns) => {
+    // The screw scales every jet's flow alike.
+    const share = flowOf(fitted, airScrewTurns) / flowOf(fitted, 0);
+    return closed.map(({ idleJet, flow }) => ({ idleJet, airScrewTurns, flow: flow * share }));
+  });
 }
 
 /** The first of these sizes, in rising order, that is not lean beside this carb's needle. */

@@ -5,7 +5,7 @@ import { bandWeights } from '../bands';
 import { type Carb, fitsAtomiser, needleOf, withNeedle } from '../carb';
 import { CHECKED_THROTTLES_PCT, NEUTRAL_EDGE_PCT } from '../deltas';
 import type { Needle } from '../needle';
-import { needlesOf, type Parts, seriesOf } from '../parts';
+import { boreMm, needlesOf, type Parts, seriesOf } from '../parts';
 import { clipFlow, ringFlow } from '../richness';
 import type { Target } from '../target';
 
@@ -22,14 +22,18 @@ export interface NeedleSetting {
   richPct: number;
 }
 
+/** The settings that a box allows. They keep the reference's shim and series of atomiser. */
 export interface NeedleCircuit {
-  /** The atomisers of the reference's series that take this needle, smallest first. */
-  atomisersFor(needle: Needle): string[];
-  /** One for each groove, leanest first. */
-  settingsOf(needle: Needle, atomiser: string): NeedleSetting[];
+  /** The carb's own groove, the richer ones, then each larger atomiser from its leanest groove. */
+  richerSettings(carb: Carb): Generator<NeedleSetting>;
+  /** Each needle on its last groove in the largest atomiser, least lean first. */
+  richestSettings(): NeedleSetting[];
   /** Every setting in the box that is not lean, closest first, worked out as far as it is read. */
   safeSettings(): Generator<NeedleSetting>;
 }
+
+/** Before the clip: the smallest margin, and the lowest and highest share of the target. */
+type Extremes = Record<'margin' | 'lowest' | 'highest', number>;
 
 const OWN_THROTTLES_PCT = CHECKED_THROTTLES_PCT.filter((x) => bandWeights(x).needle === 1);
 const GROOVES = [1, 2, 3, 4, 5];
@@ -64,18 +68,24 @@ export function createNeedleCircuit(target: Target, parts: Parts): NeedleCircuit
     return atomisers.slice(firstIndexWhere(atomisers, (each) => fitsAtomiser(needle, each)));
   }
 
-  function settingsOf(needle: Needle, atomiser: string): NeedleSetting[] {
-    // The clip scales the whole band alike, so the extremes are found once for all grooves.
+  /** The clip scales the whole band alike, so the extremes are found once for all grooves. */
+  function extremesOf(needle: Needle, atomiser: string): Extremes {
     const flows = ringFlowsOf(needle, atomiser);
     let margin = Infinity;
     let lowest = Infinity;
     let highest = 0;
-    openings.forEach(({ wantedFlow, leastFlow }, index) => {
-      const flow = flows[index] ?? 0;
-      margin = Math.min(margin, flow / leastFlow);
-      lowest = Math.min(lowest, flow / wantedFlow);
-      highest = Math.max(highest, flow / wantedFlow);
-    });
+    for (let i = 0, opening = openings[0]; opening; opening = openings[++i]) {
+      const flow = flows[i] ?? 0;
+      const share = flow / opening.wantedFlow;
+      if (flow / opening.leastFlow < margin) margin = flow / opening.leastFlow;
+      if (share < lowest) lowest = share;
+      if (share > highest) highest = share;
+    }
+    return { margin, lowest, highest };
+  }
+
+  function settingsOf(needle: Needle, atomiser: string): NeedleSetting[] {
+    const { margin, lowest, highest } = extremesOf(needle, atomiser);
     return clips.slice(0, needle.grooves).map(({ clipPos, flow }) => {
       const richPct = (flow * highest - 1) * 100;
       const errorPct = withoutNoise(Math.max(richPct, (1 - flow * lowest) * 100));
@@ -83,10 +93,31 @@ export function createNeedleCircuit(target: Target, parts: Parts): NeedleCircuit
     });
   }
 
+  function* richerSettings(carb: Carb): Generator<NeedleSetting> {
+    const needle = needleOf(carb);
+    yield* settingsOf(needle, carb.atomiser).slice(carb.clipPos - 1);
+    for (const atomiser of atomisersFor(needle)) {
+      if (boreMm(atomiser) > boreMm(carb.atomiser)) yield* settingsOf(needle, atomiser);
+    }
+  }
+
+  function richestSettings(): NeedleSetting[] {
+    return needlesOf(parts)
+      .flatMap((needle) => {
+        const largest = atomisersFor(needle).at(-1);
+        return largest ? settingsOf(needle, largest).slice(-1) : [];
+      })
+      .sort((a, b) => b.margin - a.margin);
+  }
+
   function* safeSettings(): Generator<NeedleSetting> {
     const queues = needlesOf(parts).map((needle) => {
       const all = atomisersFor(needle);
-      const firstSafe = firstIndexWhere(all, (each) => settingsOf(needle, each).some(isSafe));
+      const lastGroove = clipFlow({ clipPos: needle.grooves, clipShim });
+      const firstSafe = firstIndexWhere(
+        all,
+        (each) => lastGroove * extremesOf(needle, each).margin >= 1,
+      );
       return { needle, untried: all.slice(firstSafe), reachedPct: 0 };
     });
     let waiting: NeedleSetting[] = [];
@@ -107,5 +138,5 @@ export function createNeedleCircuit(target: Target, parts: Parts): NeedleCircuit
     }
   }
 
-  return { atomisersFor, settingsOf, safeSettings };
+  return { richerSettings, richestSettings, safeSettings };
 }

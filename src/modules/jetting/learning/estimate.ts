@@ -18,17 +18,20 @@ export interface Estimate {
   spreadPct: number;
 }
 
-const chanceOfLean = (errorPct: number): number => 1 / (1 + Math.exp(NEUTRAL_PCT + errorPct));
+const EDGE = Math.exp(NEUTRAL_PCT);
+const TRUE_RATE = 1 - SLIP_RATE;
+const BY_SLIP = SLIP_RATE / 3;
 
-const CHANCES: Record<Verdict, (errorPct: number) => number> = {
-  lean: chanceOfLean,
-  rich: (errorPct) => chanceOfLean(-errorPct),
-  good: (errorPct) => 1 - chanceOfLean(errorPct) - chanceOfLean(-errorPct),
+/** Logistic curves of a run's error in %. They take its exponential, which the grid gets cheaply. */
+const LIKELIHOODS: Record<Verdict, (expError: number) => number> = {
+  lean: (x) => BY_SLIP + TRUE_RATE / (1 + EDGE * x),
+  rich: (x) => BY_SLIP + TRUE_RATE / (1 + EDGE / x),
+  good: (x) => BY_SLIP + TRUE_RATE * (1 - 1 / (1 + EDGE * x) - 1 / (1 + EDGE / x)),
 };
 
 /** How likely this verdict is of a run that was `errorPct` richer than the engine's best. */
 export function likelihood(verdict: Verdict, errorPct: number): number {
-  return (1 - SLIP_RATE) * CHANCES[verdict](errorPct) + SLIP_RATE / 3;
+  return LIKELIHOODS[verdict](Math.exp(errorPct));
 }
 
 function bell(value: number, spread: number): number {
@@ -38,13 +41,17 @@ function bell(value: number, spread: number): number {
 /** Weighs the runs once. The function returned gives the estimate for any air at little cost. */
 export function estimateFrom(evidence: readonly Evidence[]): (airPct: number) => Estimate {
   const bySlope = SLOPES.map((slope) => {
+    const runs = evidence.map(({ verdict, mixturePct, airPct }) => ({
+      likelihoodAt: LIKELIHOODS[verdict],
+      expMixture: Math.exp(mixturePct - slope * airPct),
+    }));
     const sums = { slope, weight: 0, offset: 0, offsetSquared: 0 };
     for (const offset of OFFSETS_PCT) {
-      const weight = evidence.reduce(
-        (product, run) =>
-          product * likelihood(run.verdict, run.mixturePct - offset - slope * run.airPct),
-        bell(offset, OFFSET_SPREAD_PCT) * bell(slope, SLOPE_SPREAD),
-      );
+      const expOffset = Math.exp(offset);
+      let weight = bell(offset, OFFSET_SPREAD_PCT) * bell(slope, SLOPE_SPREAD);
+      for (let i = 0, run = runs[0]; run; run = runs[++i]) {
+        weight *= run.likelihoodAt(run.expMixture / expOffset);
+      }
       sums.weight += weight;
       sums.offset += weight * offset;
       sums.offsetSquared += weight * offset ** 2;

@@ -1,8 +1,8 @@
 import { changePct } from '../../../utils/numbers';
 import { type Band, BAND_PROBES_PCT } from '../bands';
 import type { Jetting } from '../carb';
-import { deltaPct } from '../deltas';
 import { seriesOf } from '../parts';
+import { richness } from '../richness';
 
 export type Verdict = 'lean' | 'good' | 'rich';
 
@@ -40,6 +40,7 @@ export function evidenceFor(
   runs: readonly JudgedRun[],
 ): Evidence[] {
   const series = seriesOf(reference.carb.atomiser);
+  const referenceRichness = richness(reference, BAND_PROBES_PCT[band]);
   const evidence: Evidence[] = [];
   let later = 0;
   for (let index = runs.length - 1; later < RUNS_REMEMBERED; index--) {
@@ -54,7 +55,7 @@ export function evidenceFor(
     if (isWeighed) later++;
     else if (!setsFloor) continue;
 
-    const mixturePct = deltaPct(run, reference, BAND_PROBES_PCT[band]);
+    const mixturePct = changePct(richness(run, BAND_PROBES_PCT[band]), referenceRichness);
     const airPct = changePct(run.airDensity, reference.airDensity);
     evidence.push({ index, verdict, mixturePct, airPct, isWeighed, setsFloor });
   }

@@ -29,7 +29,7 @@ export type Lessons = Record<Band, Lesson>;
 
 export interface Learning {
   floors: Floor[];
-  lessonsIn(airDensity: number): Lessons;
+  lessonsIn: (airDensity: number) => Lessons;
 }
 
 interface RunFloor extends Floor {
