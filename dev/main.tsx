@@ -25,6 +25,7 @@ if (toolbar) {
   createRoot(toolbar).render(
     <Toolbar
       standIns={standIns}
+      now={device.now}
       onLoadSeason={() => void replaceStore(storedEntries(sampleSeason({ until: device.now() })))}
       onEmpty={() => void replaceStore({})}
     />,

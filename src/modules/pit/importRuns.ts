@@ -1,7 +1,6 @@
 import { minBy } from 'es-toolkit';
 import type { Thunk, ThunkServices } from '../../utils/thunk';
 import { dayOf, minutesApart } from '../../utils/time';
-import { logChanged } from '../logbook/logbookSlice';
 import { revised } from '../logbook/record';
 import { BLANK_RUN, type Run, runSchema } from '../logbook/run';
 import { newRun } from '../logbook/runEdits';
@@ -11,7 +10,7 @@ import { knownTrack } from '../logbook/trackEdits';
 import { type Import, type Placement, selectPlacements, type TimedPlacement } from './importPlan';
 import { figuresOf, figuresToTake } from './loggedSession';
 import { selectAirFor } from './runAir';
-import { selectShakenFitments } from './runCorrections';
+import { putPastRuns } from './runCorrections';
 import { partsSaid, selectSetupIdFor } from './runParts';
 import { minutesAfter, runsBetween } from './runsAround';
 import { type PitState, selectTrackNow } from './venue';
@@ -74,9 +73,6 @@ export function importSessions(imports: readonly Import[]): Thunk<PitState> {
     const runs = selectPlacements(state, imports, services.now()).flatMap((placement) =>
       runFor(placement, state, services),
     );
-    const fitments = runs.flatMap((run) =>
-      selectShakenFitments(state, state.logbook.runs[run.id], run),
-    );
-    dispatch(logChanged({ put: { runs, fitments } }));
+    dispatch(putPastRuns(runs));
   };
 }

@@ -22,7 +22,7 @@ function isShaken(fitment: Fitment, before: Run | undefined, after: Run | undefi
 }
 
 /** The fitments that are no longer certain once a run is corrected, deleted or added afterwards. */
-export function selectShakenFitments(
+function selectShakenFitments(
   state: LogState,
   before: Run | undefined,
   after: Run | undefined,
@@ -38,13 +38,23 @@ export function selectShakenFitments(
     });
 }
 
+/** Stores runs that are told after the fact. They can put what is fitted in doubt, and never confirm it. */
+export function putPastRuns(runs: readonly Run[]): LogThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const fitments = runs.flatMap((run) =>
+      selectShakenFitments(state, selectRun(state, run.id), run),
+    );
+    dispatch(logChanged({ put: { runs, fitments } }));
+  };
+}
+
 export function correctRun(id: string, fields: Partial<RunDraft>): LogThunk<Run | undefined> {
   return (dispatch, getState, services) => {
     const before = selectRun(getState(), id);
     if (!before) return undefined;
     const run = revised(runSchema, before, fields, services);
-    const fitments = selectShakenFitments(getState(), before, run);
-    dispatch(logChanged({ put: { runs: [run], fitments } }));
+    dispatch(putPastRuns([run]));
     return run;
   };
 }

@@ -1,11 +1,12 @@
 import type { Thunk } from '../../utils/thunk';
-import { dayOf } from '../../utils/time';
+import { dayOf, MINUTE_MS } from '../../utils/time';
 import { isSameCarb } from '../jetting/differences';
 import { editEngine } from '../logbook/engineEdits';
 import type { Run, RunDraft } from '../logbook/run';
-import { addRun } from '../logbook/runEdits';
+import { addRun, newRun } from '../logbook/runEdits';
+import { selectRunsOfEngine } from '../logbook/runSelectors';
 import { logRun, selectFitment } from './fitted';
-import { correctRun } from './runCorrections';
+import { correctRun, putPastRuns } from './runCorrections';
 import { type Corrections, type RunFacts, type RunStart, selectRunFacts } from './runFacts';
 import { chooseVenue, type PitState, recordAirNow } from './venue';
 
@@ -14,14 +15,22 @@ export interface RunNotes extends Omit<RunDraft, keyof RunFacts | 'session'> {
   label: string;
 }
 
-/** Why a run cannot be saved yet. */
+/** Why a run cannot be saved yet. A screen's `now` may be up to a minute old. */
 export function obstacleTo(
   { carb }: RunFacts,
   { ranAt }: Corrections,
   now: Date,
 ): 'parts' | 'future' | null {
-  if (ranAt !== undefined && ranAt > now.toISOString()) return 'future';
+  if (ranAt !== undefined && Date.parse(ranAt) > now.getTime() + MINUTE_MS) return 'future';
   return carb ? null : 'parts';
+}
+
+/** A run that is logged out of order says nothing of how things stand now. */
+function selectHasLaterRun(
+  state: PitState,
+  { engineId, ranAt }: Pick<Run, 'engineId' | 'ranAt'>,
+): boolean {
+  return (selectRunsOfEngine(state, engineId)[0]?.ranAt ?? '') > ranAt;
 }
 
 /** Whether saving will put other parts in the place of those last fitted. */
@@ -31,7 +40,8 @@ export function selectReplacesFitted(
   { engineId, carb, ranAt }: RunFacts,
 ): boolean {
   const { fitted } = selectFitment(state, engineId);
-  if (kind !== 'log' || !fitted || !carb) return false;
+  if (kind !== 'log' || !fitted || !carb || selectHasLaterRun(state, { engineId, ranAt }))
+    return false;
   return ranAt >= fitted.at && !isSameCarb(carb, fitted.carb);
 }
 
@@ -55,14 +65,19 @@ export function saveRun(
   corrections: Corrections,
   { label, ...notes }: RunNotes,
 ): Thunk<PitState, Run | undefined> {
-  return (dispatch, getState, { now }) => {
+  return (dispatch, getState, services) => {
     const facts = selectRunFacts(getState(), start, corrections);
     const { carb, kind, number, ...rest } = facts;
-    if (!carb || obstacleTo(facts, corrections, now())) return undefined;
+    if (!carb || obstacleTo(facts, corrections, services.now())) return undefined;
 
     const draft = { ...notes, ...rest, carb, session: { kind, number, label } };
     if (start.kind === 'saved') return dispatch(correctRun(start.run.id, draft));
     if (start.kind === 'note') return dispatch(addRun(draft));
+    if (selectHasLaterRun(getState(), draft)) {
+      const past = newRun(draft, services);
+      dispatch(putPastRuns([past]));
+      return past;
+    }
     const run = dispatch(logRun(draft));
     dispatch(carryOn(run, start.at, corrections));
     return run;
