@@ -134,3 +134,21 @@ export function aLog(drafts: DraftFields[], ...actions) {
   for (const action of actions) store.dispatch(action);
   return store.getState();
 }
+
+/** A store that holds these setups, with a clock that stands until it is set, in local time. */
+export function aGarage(drafts: DraftFields[] = [{}]) {
+  let time = new Date('2026-06-06T08:00');
+  const { newId } = clockAndIds(undefined, 'new');
+  const store = createStore({ now: () => time, newId }, aLog(drafts));
+  const setup = (number = 1) => store.getState().logbook.setups[`id-${number}`];
+  return {
+    dispatch: store.dispatch,
+    state: () => store.getState(),
+    log: () => store.getState().logbook,
+    now: () => time,
+    /** Sets the clock to `10:30`, or to `2026-06-07T10:30`, and returns that as a timestamp. */
+    at: (moment: string) => (time = new Date(moment.padStart(16, '2026-06-06T'))).toISOString(),
+    setup,
+    engineId: setup()?.engineId,
+  };
+}

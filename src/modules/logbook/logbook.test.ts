@@ -1,110 +1,234 @@
 import fc from 'fast-check';
-import { anyName } from '../../../test/support/arbitraries';
-import { aDraft, aNote, aTrack, clockAndIds } from '../../../test/support/builders';
-import { createLocale } from '../i18n/locale';
-import { createStore } from '../store/store';
-import { referenceChosen, setupDeletionUndone, visibilityToggled } from './logbookSlice';
-import { adaptedName, copyName } from './names';
-import { selectBaselineOf, selectGoodRunsOf, whatWorked } from './recall';
-import { selectReference, selectSetup, selectSetupsMatching } from './selectors';
-import { deleteSetup, saveNote, saveSetup } from './thunks';
-import { wishAfter } from './wishAfter';
+import { addRunOn, addSetup, aDraft, aGarage, anAir, aTrack } from '../../../test/support/builders';
+import { deleteEngine, saveRenewal, switchEngine } from './engineEdits';
+import { logChanged, undoable } from './logbookSlice';
+import { selectRunsOfEngine, selectRunsOfSetup } from './runSelectors';
+import {
+  selectDraftOf,
+  selectEngines,
+  selectReference,
+  selectReferenceOf,
+  selectTracks,
+  selectVisibleSetups,
+} from './selectors';
+import { crowdedOut } from './settle';
+import { chooseReference, deleteSetup, saveSetup, showOnly, toggleVisibility } from './setupEdits';
+import { selectLinesMatching, selectSetupsMatching } from './setupSearch';
+import { deleteTrack, saveTrack } from './trackEdits';
 
-function storeWith(...names) {
-  const store = createStore(clockAndIds());
-  return [
-    store,
-    ...names.map((name) => store.dispatch(saveSetup(aDraft({ name, track: aTrack() })))),
-  ];
-}
+const SPARE = { brand: 'TM', model: 'KZ10C', name: 'Spare' };
+const namesOf = (records) => records.map(({ name }) => name);
+const edit = (id, fields, options?) => (dispatch, getState) =>
+  dispatch(
+    saveSetup(
+      { ...selectDraftOf(getState(), getState().logbook.setups[id]), ...fields },
+      id,
+      options,
+    ),
+  );
 
-it('passes the reference to the most recently updated setup, and shows it', () => {
-  const [store, a, b, c] = storeWith('A', 'B', 'C');
-  store.dispatch(saveSetup(aDraft({ name: 'B, edited' }), b));
-  store.dispatch(visibilityToggled(b.id));
-  store.dispatch(saveNote(aNote(c)));
-  store.dispatch(referenceChosen(c.id));
-  store.dispatch(referenceChosen(a.id));
-  store.dispatch(deleteSetup(a));
-  expect(selectReference(store.getState())).toMatchObject({
-    name: 'B, edited',
-    visible: true,
-    lineColor: b.lineColor,
-  });
-  expect(selectSetup(store.getState(), c.id)).toEqual(c);
-});
-
-it('undoes a deletion whole', () => {
-  const [store, a] = storeWith('A', 'B');
-  store.dispatch(saveNote(aNote(a)));
-  const before = store.getState();
-  const deleted = store.dispatch(deleteSetup(a));
-  expect(store.getState().logbook.notes).toEqual({});
-  store.dispatch(setupDeletionUndone(deleted));
-  expect(store.getState()).toEqual(before);
-});
-
-it('finds setups by any words of name, engine and track, whatever the accents', () => {
-  const [store] = storeWith('Préfinale', 'Heat');
-  expect(
-    selectSetupsMatching(store.getState(), ' garda PREFIN kz10 ').map(({ name }) => name),
-  ).toEqual(['Préfinale']);
-});
-
-describe('generated names', () => {
-  const inLocale = (tag) => createLocale({ language: null, units: 'metric' }, [tag]);
-  const JUNE = '2026-06-05T12:00:00.000Z';
-
-  it('drop an earlier suffix, keep the user’s own words, and count up', () => {
-    const english = inLocale('en-GB');
-    expect(adaptedName('Lonato copy', JUNE, [], english)).toBe('Lonato adapted 5 Jun 2026');
-    expect(copyName('Lonato copy', ['Lonato copy'], english)).toBe('Lonato copy (2)');
-    expect(copyName('Well adapted for rain', [], english)).toBe('Well adapted for rain copy');
+describe('the reference', () => {
+  it('passes to the most recently updated setup, which is shown', () => {
+    const { dispatch, state } = aGarage([{ name: 'A' }, { name: 'B' }, { name: 'C' }]);
+    dispatch(edit('id-2', { name: 'B, edited' }));
+    dispatch(toggleVisibility('id-2'));
+    dispatch(addRunOn('id-3'));
+    dispatch(chooseReference('id-3'));
+    dispatch(chooseReference('id-1'));
+    dispatch(deleteSetup('id-1'));
+    expect(selectReference(state())).toMatchObject({ name: 'B, edited', visible: true });
   });
 
-  it('fit 40 characters and never pile up, in any language', () => {
-    const anyLocale = fc
-      .constantFrom('en-US', 'en-GB', 'it-IT', 'es-ES', 'es-CO', 'fr-FR', 'fr-CA')
-      .map(inLocale);
-    const anyDay = fc.nat(365).map((day) => new Date(Date.UTC(2026, 0, day)).toISOString());
-    fc.assert(
-      fc.property(anyName, anyDay, anyLocale, anyLocale, (name, day, first, second) => {
-        expect(adaptedName(name, day, [], first).length).toBeLessThanOrEqual(40);
-        expect(adaptedName(adaptedName('Zuera', day, [], first), JUNE, [], second)).toBe(
-          adaptedName('Zuera', JUNE, [], second),
-        );
+  it('passes across engines, and the old engine takes its own latest setup', () => {
+    const { dispatch, state, engineId } = aGarage([
+      {},
+      { name: 'Own' },
+      { engine: SPARE },
+      { name: 'Latest', engine: SPARE },
+    ]);
+    dispatch(deleteSetup('id-1'));
+    expect(selectReference(state()).name).toBe('Latest');
+    expect(selectReferenceOf(state(), engineId).name).toBe('Own');
+
+    dispatch(deleteSetup('id-2'));
+    expect(selectReferenceOf(state(), engineId)).toBeUndefined();
+    dispatch(switchEngine(engineId));
+    expect(selectReference(state()).name).toBe('Latest');
+  });
+
+  it('follows the engine, and the engine follows it', () => {
+    const { dispatch, state, log, setup, engineId } = aGarage([
+      {},
+      { engine: SPARE },
+      { engine: SPARE },
+    ]);
+    dispatch(chooseReference('id-3'));
+    expect(log().currentEngineId).toBe(setup(3).engineId);
+    dispatch(switchEngine(engineId));
+    expect(selectReference(state()).id).toBe('id-1');
+    dispatch(switchEngine(setup(3).engineId));
+    expect(selectReference(state()).id).toBe('id-3');
+  });
+});
+
+it('keeps the runs of a deleted setup, and undoes the deletion whole', () => {
+  const { dispatch, state, engineId } = aGarage([{ track: aTrack() }, { engine: SPARE }]);
+  dispatch(addRunOn('id-1'));
+  const before = state();
+  const undo = dispatch(undoable(deleteSetup('id-1')));
+  expect(selectRunsOfEngine(state(), engineId)).toHaveLength(1);
+  dispatch(logChanged(undo));
+  expect(state()).toEqual(before);
+  expect(selectRunsOfSetup(state(), 'id-1')).toHaveLength(1);
+});
+
+it('makes a new version for an edit, and none for the eye or an unchanged save', () => {
+  const { dispatch, setup } = aGarage();
+  dispatch(toggleVisibility('id-1'));
+  dispatch(edit('id-1', {}));
+  expect(setup().revisions).toEqual(['id-1']);
+  dispatch(edit('id-1', { name: 'Renamed' }));
+  expect(setup()).toMatchObject({ revisions: ['id-1', 'new-1'], visible: false });
+});
+
+describe('engines', () => {
+  it('of one model stay apart, with a name each', () => {
+    const { dispatch, state } = aGarage();
+    dispatch(saveSetup(aDraft()));
+    expect(namesOf(selectEngines(state()))).toEqual(['TM KZ10C', 'TM KZ10C (2)']);
+  });
+
+  test.each([
+    [true, 1],
+    [false, 0],
+  ])('take a moved setup’s runs when asked: %s', (takesRuns, count) => {
+    const { dispatch, state, setup } = aGarage([{}, { engine: SPARE }]);
+    dispatch(addRunOn('id-1'));
+    dispatch(edit('id-1', { engine: { id: setup(2).engineId } }, { takesRuns }));
+    expect(selectRunsOfEngine(state(), setup(2).engineId)).toHaveLength(count);
+  });
+
+  it('that are in use go only to an heir, which keeps its own reference', () => {
+    const { dispatch, state, log, setup, engineId, at } = aGarage([{}, { engine: SPARE }]);
+    const heirId = setup(2).engineId;
+    dispatch(addRunOn('id-1'));
+    dispatch(saveRenewal({ engineId, part: 'piston', renewedAt: at('09:00'), hoursOnPart: 0 }));
+    for (const none of [null, engineId, 'unknown']) dispatch(deleteEngine(engineId, none));
+    expect(selectEngines(state())).toHaveLength(2);
+
+    dispatch(deleteEngine(engineId, heirId));
+    const records = [log().setups, log().runs, log().renewals].flatMap(Object.values);
+    expect(records.map((record) => record.engineId)).toEqual(Array(4).fill(heirId));
+    expect(namesOf(selectEngines(state()))).toEqual(['Spare']);
+    expect(selectReference(state()).id).toBe('id-2');
+  });
+});
+
+describe('a track', () => {
+  it('keeps its corrections when an old setup is renamed, or its name is typed again', () => {
+    const { dispatch, state, setup } = aGarage([{ track: aTrack() }]);
+    dispatch(saveTrack(aTrack({ altitudeM: 135 }), setup().trackId));
+    dispatch(edit('id-1', { name: 'Renamed' }));
+    dispatch(
+      addSetup({
+        track: { name: ' south gardà', lengthM: null, coordinates: null, altitudeM: null },
       }),
     );
+    expect(selectTracks(state())).toMatchObject([aTrack({ altitudeM: 135 })]);
+  });
+
+  it('is not renamed by a setup that names another', () => {
+    const { dispatch, state, setup } = aGarage([{ track: aTrack() }]);
+    dispatch(edit('id-1', { track: aTrack({ id: setup().trackId, name: 'Sarno' }) }));
+    expect(namesOf(selectTracks(state()))).toEqual(['Sarno', 'South Garda']);
+  });
+
+  it('moves fetched pressures with its altitude, and leaves measured ones', () => {
+    const fetched = anAir({
+      source: 'station',
+      pressureHpa: 1000,
+      altitudeM: 130,
+      reported: { pressureHpa: 1000, atM: 130 },
+    });
+    const { dispatch, log, setup } = aGarage([
+      { track: aTrack(), air: fetched },
+      { track: aTrack() },
+      { air: fetched },
+    ]);
+    const run = dispatch(addRunOn('id-1'));
+    dispatch(saveTrack(aTrack({ altitudeM: 630 }), setup().trackId));
+    const records = [setup(1), log().runs[run.id], setup(2), setup(3)];
+    expect(records.map(({ air }) => air.conditions.pressureHpa)).toEqual([
+      943.1, 943.1, 1013, 1000,
+    ]);
+  });
+
+  it('hands its setups and runs to its heir', () => {
+    const { dispatch, state, log, setup } = aGarage([
+      { track: aTrack() },
+      { track: aTrack({ name: 'Lonato' }) },
+    ]);
+    const run = dispatch(addRunOn('id-1'));
+    dispatch(deleteTrack(setup().trackId, setup(2).trackId));
+    expect([setup().trackId, log().runs[run.id].trackId]).toEqual(Array(2).fill(setup(2).trackId));
+    expect(namesOf(selectTracks(state()))).toEqual(['Lonato']);
   });
 });
 
-describe('recalling runs', () => {
-  const [store, setup] = storeWith('A');
-  const log = (text, note, run = {}) =>
-    store.dispatch(saveNote(aNote({ ...setup, ...run }, { text, ...note })));
-  log('cold', { rating: 5 }, { airDensity: 1.26 });
-  log('near, good', { rating: 4 }, { airDensity: 1.15 });
-  log('near, best, wet', { rating: 5, surface: 'wet' }, { airDensity: 1.155 });
-  log('poor', { rating: 3 }, { airDensity: 1.15 });
-  log('fast but lean', { rating: 5, plug: 'lean' }, { airDensity: 1.15 });
-  log('other engine', { rating: 5 }, { airDensity: 1.15, engineModel: 'K9' });
+describe('the graph', () => {
+  const setups = (count) =>
+    Array.from({ length: count }, (_, index) => ({ name: `S${index + 1}` }));
 
-  it('finds the engine’s good runs in the nearest air', () => {
-    expect(
-      whatWorked(selectGoodRunsOf(store.getState(), setup), 1.15).map(({ text }) => text),
-    ).toEqual(['near, best, wet', 'near, good', 'cold']);
+  it('hides the oldest line for a ninth, and tells which', () => {
+    const { dispatch, log } = aGarage(setups(9));
+    const crowding = (action) => {
+      const before = log();
+      dispatch(action);
+      return namesOf(crowdedOut(before, log()));
+    };
+    expect(crowding(addSetup())).toEqual(['S2']);
+    expect(crowding(toggleVisibility('id-2'))).toEqual(['S3']);
+    expect(crowding(toggleVisibility('id-1'))).toEqual([]);
+    expect(crowding(toggleVisibility('id-5'))).toEqual([]);
   });
 
-  it('takes the best dry one as the baseline', () => {
-    expect(selectBaselineOf(store.getState(), setup).text).toBe('cold');
-    expect(
-      selectBaselineOf(store.getState(), { engineBrand: 'TM', engineModel: 'K9B' }),
-    ).toBeUndefined();
+  it('never shares a colour, and never recolours a line that stays', () => {
+    const actions = [
+      toggleVisibility,
+      chooseReference,
+      deleteSetup,
+      (id) => showOnly([id]),
+      () => addSetup(),
+    ];
+    const anyStep = fc.tuple(
+      fc.constantFrom(...actions, toggleVisibility),
+      fc.integer({ min: 1, max: 12 }),
+    );
+    fc.assert(
+      fc.property(fc.array(anyStep, { maxLength: 20 }), (steps) => {
+        const { dispatch, state } = aGarage(setups(12));
+        const lines = () =>
+          selectVisibleSetups(state()).filter((each) => each !== selectReference(state()));
+        for (const [action, number] of steps) {
+          const colors = new Map(lines().map(({ id, lineColor }) => [id, lineColor]));
+          dispatch(action(`id-${number}`));
+          expect(new Set(lines().map(({ lineColor }) => lineColor)).size).toBe(lines().length);
+          for (const { id, lineColor } of lines())
+            expect(colors.get(id) ?? lineColor).toBe(lineColor);
+        }
+      }),
+      { numRuns: 40 },
+    );
   });
 
-  it('never asks for a leaner top end over a lean piston', () => {
-    const feel = { idle: 'lean', needle: 'rich', main: 'rich' };
-    expect(wishAfter(aNote(setup, { feel }))).toEqual({ idle: 4, needle: -2, main: -2 });
-    expect(wishAfter(aNote(setup, { feel, piston: 'lean' })).main).toBe(4);
+  it('follows the search and the engine filter, beside the reference', () => {
+    const { state, setup } = aGarage([
+      { name: 'Base' },
+      { name: 'Préfinale', track: aTrack() },
+      { name: 'Heat', engine: SPARE },
+    ]);
+    expect(namesOf(selectSetupsMatching(state(), ' garda PREFIN kz10 '))).toEqual(['Préfinale']);
+    expect(namesOf(selectLinesMatching(state(), 'garda'))).toEqual(['Base', 'Préfinale']);
+    expect(namesOf(selectLinesMatching(state(), '', setup(3).engineId))).toEqual(['Base', 'Heat']);
   });
 });
