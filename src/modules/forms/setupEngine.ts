@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import { freeName } from '../../utils/text';
 import type { Locale } from '../i18n/locale';
 import { findRecommendation } from '../jetting/recommendations';
 import { type EngineModel, modelKey, modelName } from '../logbook/engine';
 import type { LogState } from '../logbook/logbook';
 import { MAX_NAME_LENGTH } from '../logbook/record';
-import { selectEnginesOfModel } from '../logbook/selectors';
+import { selectEnginesOfModel, selectSetupNames } from '../logbook/selectors';
 import type { SetupDraft } from '../logbook/setup';
+import { isNamedAfterModel } from '../logbook/setupSaving';
 import { optionalText, requiredText } from './textField';
 
 /** The wizard's first page, without its fuel. */
@@ -33,10 +35,16 @@ function likeliestEngineId(
   );
 }
 
+/** The model's name, numbered if another setup has it. */
+function nameAfter(model: EngineModel, state: LogState, ownName?: string): string {
+  const taken = new Set(selectSetupNames(state));
+  return freeName(modelName(model), MAX_NAME_LENGTH, (name) => name !== ownName && taken.has(name));
+}
+
 export function engineSection(
   state: LogState,
   { brand, model, id }: EngineModel & { id?: string } = { brand: '', model: '' },
-  name = modelName({ brand, model }),
+  name = nameAfter({ brand, model }, state),
 ): EngineSection {
   return {
     name,
@@ -48,17 +56,26 @@ export function engineSection(
   };
 }
 
-/** The engine follows the model, and so does the setup's name until the user types one. */
+/**
+ * The engine follows the model, and so does the setup's name until the user types one. Going back to
+ * the model that the wizard `opened` with goes back to that engine.
+ */
 export function afterModelChange(
   section: EngineSection,
   change: Partial<EngineSection>,
   state: LogState,
-  preferredId?: string | null,
+  opened: EngineSection,
 ): EngineSection {
   const changed = { ...section, ...change };
-  if (section.name === '' || section.name === modelName(section)) changed.name = modelName(changed);
+  if (modelName(changed) === modelName(section)) return changed;
+  if (section.name === '' || isNamedAfterModel(section))
+    changed.name = nameAfter(changed, state, opened.name);
   if (modelKey(changed) === modelKey(section)) return changed;
-  return { ...changed, engineId: likeliestEngineId(state, changed, preferredId), engineName: '' };
+  return {
+    ...changed,
+    engineId: likeliestEngineId(state, changed, opened.engineId),
+    engineName: '',
+  };
 }
 
 export function engineSectionSchema(

@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import { keysOf } from '../../utils/keysOf';
 import type { Jetting } from '../jetting/carb';
 import { changedFactors, isSameCarb } from '../jetting/differences';
-import { type Engine, modelKey, modelName } from './engine';
+import { type Engine, type EngineModel, modelKey, modelName } from './engine';
 import { deleteEngine, editEngine, newEngine } from './engineEdits';
 import type { Logbook, LogState, LogThunk } from './logbook';
 import { selectRunsOfEngine, selectRunsOfSetup } from './runSelectors';
@@ -53,14 +53,15 @@ export function moveOf(state: LogState, setup: Setup, { engine }: SetupDraft): M
   };
 }
 
-function hasModelName(engine: Engine): boolean {
-  return engine.name.replace(/ \(\d+\)$/, '') === modelName(engine);
+/** As "TM KZ10C" or "TM KZ10C (2)". */
+export function isNamedAfterModel(named: EngineModel & { name: string }): boolean {
+  return named.name.replace(/ \(\d+\)$/, '') === modelName(named);
 }
 
 /** Whether the user has entered nothing on it since the wizard made it. */
 function isAsCreated(engine: Engine, { renewals }: Logbook): boolean {
   return (
-    hasModelName(engine) &&
+    isNamedAfterModel(engine) &&
     Object.values(engine.limitHours).every((hours) => hours === null) &&
     Object.values(renewals).every(({ engineId }) => engineId !== engine.id)
   );
@@ -81,7 +82,7 @@ export function overwriteSetup(setup: Setup, draft: SetupDraft, takesRuns: boole
 
     const choice = draft.engine;
     if (isEmptied && !('id' in choice) && modelKey(choice) !== modelKey(left)) {
-      const ownName = choice.name || (hasModelName(left) ? undefined : left.name);
+      const ownName = choice.name || (isNamedAfterModel(left) ? undefined : left.name);
       const others = { ...state.logbook, engines: omit(state.logbook.engines, [left.id]) };
       const { brand, model, name } = newEngine({ ...choice, name: ownName }, others, services);
       dispatch(editEngine(left.id, { brand, model, name }));

@@ -20,12 +20,12 @@ import { WhichEngine } from './WhichEngine';
 const OTHER = 'other';
 
 interface Props {
-  /** The engine that the wizard opened with. Going back to its model goes back to it. */
-  firstEngineId: string | null;
+  /** The page as the wizard opened it. */
+  opened: EngineSection;
   onUseRecommendation: (row: Recommendation) => void;
 }
 
-export function EnginePage({ firstEngineId, onUseRecommendation }: Props): ReactNode {
+export function EnginePage({ opened, onUseRecommendation }: Props): ReactNode {
   const { t } = useLocale();
   const store = useAppStore();
   const { control, setValue } = useSetupForm();
@@ -34,7 +34,7 @@ export function EnginePage({ firstEngineId, onUseRecommendation }: Props): React
   const recommendation = findRecommendation(brand, model);
 
   function change(fields: Partial<EngineSection>): void {
-    setValue('engine', afterModelChange(section, fields, store.getState(), firstEngineId), AS_EDIT);
+    setValue('engine', afterModelChange(section, fields, store.getState(), opened), AS_EDIT);
   }
 
   return (

@@ -5,9 +5,9 @@ import { useFormState } from 'react-hook-form';
 import { validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
 import { useLatestCallback } from '../../components/hooks/useLatestCallback';
+import { useEditedParts } from '../../components/jetting/useEditedParts';
 import { useGraphRoom } from '../../components/jetting/useGraphRoom';
 import { Panes } from '../../components/layout/Panes';
-import { usePartsOnScreen } from '../../components/logbook/usePartsOnScreen';
 import { useSaveSetup } from '../../components/logbook/useSaveSetup';
 import { Column } from '../../components/ui';
 import { useVenueWeather } from '../../components/weather/useVenueWeather';
@@ -50,7 +50,7 @@ export function Wizard({ start }: { start: SetupStart }): ReactNode {
   const finish = useEditor(isDirty || hasNewParts, () =>
     navigation.dispatch(StackActions.popToTop()),
   );
-  usePartsOnScreen(draft.engineId, draft.carb, original ? hasNewParts : step !== 'engine');
+  useEditedParts(draft.engineId ?? '', draft.carb, original ? hasNewParts : step !== 'engine');
 
   const enterParts = (parts: CarbDraft): void => setEntry(enteredParts(parts));
 
@@ -118,9 +118,7 @@ export function Wizard({ start }: { start: SetupStart }): ReactNode {
         <Panes pinned={pinsGraph ? graph : step === 'carb' && figures}>
           {isSplit && steps}
           <SwipedPage key={step} onSwipe={(pages) => turn(stepBeside(step, pages) ?? step)}>
-            {step === 'engine' && (
-              <EnginePage firstEngineId={start.engine.engineId} onUseRecommendation={follow} />
-            )}
+            {step === 'engine' && <EnginePage opened={start.engine} onUseRecommendation={follow} />}
             {step === 'track' && <TrackPage />}
             {step === 'weather' ? (
               <WeatherPage weather={weather} notice={notice}>

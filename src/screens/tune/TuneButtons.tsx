@@ -24,7 +24,7 @@ export function TuneButtons({
     <>
       <Button
         grow
-        label={t(isFitted ? 'tune.fitted' : 'tune.fit')}
+        label={t(isFitted ? 'tune.fitted' : 'fitted.confirm')}
         disabled={isFitted || !canFit}
         onPress={onFit}
       />

@@ -5,11 +5,11 @@ import { FIRST_READ_PCT } from '../../components/graph/RichnessGraph';
 import { CarbControls } from '../../components/jetting/CarbControls';
 import { DeltaStrip } from '../../components/jetting/DeltaStrip';
 import { EmptyBoxNotice } from '../../components/jetting/EmptyBoxNotice';
+import { useEditedParts } from '../../components/jetting/useEditedParts';
 import { useGraphRoom } from '../../components/jetting/useGraphRoom';
 import { Page } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
 import { SetupSelect } from '../../components/logbook/SetupSelect';
-import { usePartsOnScreen } from '../../components/logbook/usePartsOnScreen';
 import { Button, Column, Segmented } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useLayout } from '../../context/useLayout';
@@ -50,7 +50,7 @@ export function Tuner({ tuning }: { tuning: Tuning }): ReactNode {
     [tab, tuning, own, wish],
   );
   const untried = untriedSuggestion(suggestions, carb);
-  usePartsOnScreen(engine.id, untried ?? carb, !isSameCarb(untried ?? carb, start.carb));
+  useEditedParts(engine.id, untried ?? carb, !isSameCarb(untried ?? carb, start.carb));
 
   const other = chosen ?? reference;
   const before = useMemo(

@@ -1,0 +1,13 @@
+import { useState } from 'react';
+import type { Carb } from '../../modules/jetting/carb';
+import { useFittedOnScreen, usePartsOnScreen } from '../engine/usePartsOnScreen';
+
+/**
+ * Records the parts that an editor shows for an engine, from the first time that `areNew`. Until then
+ * the user is only looking at a record.
+ */
+export function useEditedParts(engineId: string, carb: Carb | null, areNew: boolean): void {
+  const [wereNew, setWereNew] = useState(areNew);
+  if (areNew && !wereNew) setWereNew(true);
+  usePartsOnScreen(engineId, wereNew && carb ? carb : undefined, useFittedOnScreen(engineId));
+}
