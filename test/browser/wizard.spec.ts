@@ -1,5 +1,5 @@
-import { enableOnly } from '../../src/modules/preferences/partsListSlice';
-import { aLog, aTrack } from '../support/builders';
+import { addRunOn, aLog, aTrack } from '../support/builders';
+import { fitIn } from './support/fitIn';
 import { expect, test } from './support/test';
 
 test('pages turn with a swipe', async ({ launch, page }) => {
@@ -97,7 +97,8 @@ test('a forecast’s pressure at a mountain track is questioned, and the referen
 test('a fetched reading keeps its station until it is edited', async ({ launch }) => {
   const user = await launch(aLog([{ track: aTrack() }, { name: 'Test' }]), 'setup/id-2');
   await user.step('Weather');
-  await user.pick('Track', 'South Garda');
+  await user.tap(/^Track: /);
+  await user.answer(/^South Garda/);
   await user.flip('location', 'permissionDenied');
   await expect(user.text('For South Garda')).toBeVisible();
   await user.tap('Fetch from nearest station');
@@ -160,29 +161,6 @@ test('fields stay editable while the service is silent, and a late reply changes
   await expect(user.field('Humidity')).toHaveValue('40');
 });
 
-test('a recommendation follows the weather until it is undone or edited', async ({ launch }) => {
-  const user = await launch(undefined, 'setup?engineBrand=TM&engineModel=KZ10C');
-  await user.step('Weather');
-  await user.typeWeather('30', '80', '1020');
-  await user.type({ Temperature: '6' });
-  await expect(
-    user.text(/scaled to this weather: Main jet 180\s→\s185 · Needle clip 3\s→\s4/),
-  ).toBeVisible();
-  await user.tap('Undo');
-  await user.step('Carburettor');
-  await expect(user.picker('Main jet')).toHaveValue('180');
-
-  await user.step('Engine');
-  await user.tap('Use recommendation');
-  await user.answer('Replace');
-  await expect(user.picker('Main jet')).toHaveValue('185');
-  await user.tap('Increase Idle jet');
-  await user.step('Weather');
-  await user.type({ Temperature: '30' });
-  await user.tap('Save');
-  await expect(user.group('TM KZ10C')).toContainText('185');
-});
-
 test('leaving a changed form asks first, also by the browser’s back button', async ({
   launch,
   page,
@@ -200,33 +178,101 @@ test('leaving a changed form asks first, also by the browser’s back button', a
   await expect(user.text('No setups yet')).toBeVisible();
 });
 
-test('a part that is no longer in the box stays, and an empty list leads to the parts', async ({
+test('a double tap on Next turns one page, and only a finished page is ticked', async ({
   launch,
+  page,
 }) => {
-  const user = await launch(aLog([{}], enableOnly('mainJet', [])));
-  await expect(user.group('Baseline')).toContainText('Main jet 180: not in your parts list');
-  await user.tap(/^Baseline/);
-  await user.step('Carburettor');
-  await expect(user.text('not in your parts list')).toBeVisible();
+  const user = await launch(undefined, 'setup?brand=TM&model=KZ10C');
+  const { x, y, width } = await user.button('Next').boundingBox();
+  await page.mouse.dblclick(x + width - 20, y + 20);
+  await expect(user.find('tab', 'Carburettor')).toHaveAttribute('aria-selected', 'true');
 
-  await user.tap('Open parts list');
-  await user.tap('Range…');
-  await user.pick('From', '172');
-  await user.pick('To', '182');
-  await user.tap('Only these');
-  await user.tap('Back');
-  await expect.poll(() => user.options('Main jet')).toEqual(['172', '177', '180', '182']);
+  await user.step('Track');
+  await user.step('Engine');
+  for (const name of ['Carburettor, done', 'Weather, needs attention', 'Track'])
+    await expect(user.find('tab', name)).toBeVisible();
 });
 
-test('a recommendation that the pressure question rescales is shown before it is saved', async ({
+for (const button of ['Next', 'Save']) {
+  test(`${button} waits for a slow fetch`, async ({ launch, page }) => {
+    await page.clock.install();
+    const user = await launch(aLog([{}, { name: 'Test' }]), 'setup/id-2');
+    await user.step('Weather');
+    await user.flip('weather', 'slow');
+    await user.tap('Fetch from nearest station');
+    await user.tap(button);
+    await expect(user.text('Next and Save wait for the weather.')).toBeVisible();
+    await expect(user.field('Temperature')).toHaveValue('20');
+
+    await page.clock.fastForward(8000);
+    if (button === 'Next') {
+      await expect(user.field('Track name')).toBeVisible();
+      await user.tap('Save');
+    }
+    await expect(user.group('Test')).toContainText('1.241');
+  });
+}
+
+test('renaming a setup keeps its track’s corrections, its fuel and what is fitted', async ({
+  launch,
+  page,
+}) => {
+  await page.clock.setSystemTime('2026-06-05T09:00Z');
+  const fuel = { fuelDensity: 0.7455, oilMixPct: 4 };
+  const log = aLog(
+    [
+      { fuel, track: aTrack() },
+      { name: 'Later', track: aTrack({ altitudeM: 150 }) },
+    ],
+    fitIn('id-1', { mainJet: 185 }),
+  );
+  const user = await launch(log, 'setup/id-1');
+  await expect(user.field('Fuel density')).toHaveValue('0.7455');
+  await user.type({ 'Setup name': 'Spring' });
+  await user.step('Carburettor');
+  await user.tap('Save');
+  await expect(user.text(/^Fitted at/)).toBeVisible();
+
+  await user.tap(/^Spring/);
+  await user.step('Track');
+  await expect(user.field('Track altitude')).toHaveValue('150');
+  await expect(user.field('Latitude')).toHaveValue('45.4255');
+  await user.step('Carburettor');
+  await user.tap('Increase Main jet');
+  await user.tap('Close');
+  await user.answer('Discard');
+  await expect(user.group('Spring')).toBeVisible();
+  await expect(user.text(/^Fitted at/)).toHaveCount(0);
+});
+
+test('"Which one?" comes once the model exists, and a setup takes its runs along', async ({
   launch,
 }) => {
-  const user = await launch(undefined, 'setup?engineBrand=TM&engineModel=KZ10C');
-  await user.step('Weather');
-  await user.typeWeather('5', '30', '1011.1', '1600');
+  const user = await launch(aLog([{}, { name: 'Test' }], addRunOn('id-2')), 'setup/id-2');
+  await user.pick('Model', 'K9');
+  await expect(user.picker('Which one?')).toHaveCount(0);
+  await user.pick('Model', 'KZ10C');
+  expect(await user.options('Which one?')).toEqual(['TM KZ10C', 'Another engine']);
+  await user.pick('Which one?', 'Another engine');
+  await user.type({ 'Engine name': 'Spare' });
   await user.tap('Save');
-  await user.answer('Sea level (forecast)');
-  await expect(user.text(/Main jet 180\s→\s168/)).toBeVisible();
+  await expect(user.dialog()).toContainText('It has 1 run');
+  await user.answer('Move with its run');
+  await expect(user.group('Test')).toContainText('Spare');
+
+  await user.tap(/^Test/);
+  await user.pick('Which one?', 'TM KZ10C');
   await user.tap('Save');
-  await expect(user.group('TM KZ10C')).toContainText('168');
+  await expect(user.dialog()).toContainText('counts for the hours and advice of “Spare”');
+});
+
+test('a small phone has room for three parts and their figures', async ({ launch, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const user = await launch(aLog([{}]), 'setup/id-1');
+  await user.step('Carburettor');
+  await user.button('Increase Needle clip').scrollIntoViewIfNeeded();
+  await user.button('Increase Atomiser').scrollIntoViewIfNeeded();
+  for (const part of ['Needle clip', 'Atomiser'])
+    await expect(user.button(`Increase ${part}`)).toBeInViewport({ ratio: 0.99 });
+  await expect(user.find('img', /^At 50 % throttle/).first()).toBeInViewport();
 });

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
-import { selectSetups } from '../../modules/logbook/selectors';
 import type { Setup } from '../../modules/logbook/setup';
-import { dotted, matcherFor } from '../../utils/text';
+import { selectSetupsMatching } from '../../modules/logbook/setupSearch';
+import { dotted } from '../../utils/text';
 import { SearchList } from '../fields/SearchList';
 import { ListRow, Sheet } from '../ui';
 
@@ -16,17 +16,14 @@ interface Props {
 function Setups({ onChoose, onClose }: Props): ReactNode {
   const { t, format } = useLocale();
   const [query, setQuery] = useState('');
-  const setups = useAppSelector(selectSetups);
+  const setups = useAppSelector((state) => selectSetupsMatching(state, query));
   const engines = useAppSelector((state) => state.logbook.engines);
-  const matches = matcherFor(query);
-  const isFound = ({ name, engineId }: Setup): boolean =>
-    matches(dotted(name, engines[engineId]?.name));
 
   return (
     <SearchList
       query={query}
       onQuery={setQuery}
-      items={query === '' ? setups : setups.filter(isFound)}
+      items={setups}
       keyOf={(setup) => setup.id}
       renderItem={(setup) => (
         <ListRow

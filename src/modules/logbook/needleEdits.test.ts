@@ -57,6 +57,17 @@ describe('the needle form', () => {
     expect(deltaPct({ ...k21, carb: withNeedle(k21.carb, u16) }, k21, 50)).toBeCloseTo(5, 0);
   });
 
+  test.each([
+    [{ tipMm: 2.5, shankMm: 2.4 }, 'tipMm'],
+    [{ shankMm: 25 }, 'shankMm'],
+    [{ breakDiameterMm: 2.1 }, 'breakFromTipMm'],
+    [{ breakDiameterMm: 2.6, breakFromTipMm: 18 }, 'breakDiameterMm'],
+    [{ breakDiameterMm: 2.1, breakFromTipMm: 45 }, 'breakFromTipMm'],
+    [{ breakDiameterMm: 2.1, breakFromTipMm: 18, parallelTipMm: 20 }, 'parallelTipMm'],
+  ])('finds a needle with %j at fault in its %s', (needle, field) =>
+    expect(submit(needle)).toEqual([field]),
+  );
+
   it('does not guess the length of a new needle', () =>
     expect(needleForm(undefined, locale).lengthMm.text).toBe(''));
 

@@ -48,8 +48,11 @@ describe('fixing a run', () => {
 
   it('richens a lean mid range on the last groove with the atomiser alone', () => {
     const carb = { needle: 'K21', clipPos: 4 };
-    const box = enableOnly('mainJet', sequence({ min: 150, max: 200 }, 2));
-    const { builds } = fixOf(aLog([{ carb }], box, addRunOn('id-1', felt({ needle: 'lean' }))));
+    const box = [
+      enableOnly('mainJet', sequence({ min: 150, max: 200 }, 2)),
+      enableOnly('atomiser', ['DP266', 'DP268', 'DP270']),
+    ];
+    const { builds } = fixOf(aLog([{ carb }], ...box, addRunOn('id-1', felt({ needle: 'lean' }))));
     expect(builds[0].carb).toEqual({ ...STANDARD_CARB, ...carb, atomiser: 'DP270' });
   });
 
@@ -116,7 +119,8 @@ describe('the advisor', () => {
     expect(bought).toMatchObject({
       needsPurchase: true,
       isLean: false,
-      unowned: [{ part: 'atomiser' }],
+      unowned: [{ size: 'DP265' }],
+      carb: { needle: 'K28', atomiser: 'DP265' },
     });
     expect(bought.stepPct.needle).toBeGreaterThan(1);
   });

@@ -12,7 +12,7 @@ import { modelName } from '../../modules/logbook/engine';
 import { selectBaselineOf } from '../../modules/pit/recall';
 import type { Routes } from '../routes';
 
-const OTHER_PARTS = ['atomiser', 'idleJet', 'idleDiffuser', 'slideCutaway'] as const;
+const OTHER_PARTS = ['idleJet', 'idleDiffuser', 'slideCutaway'] as const;
 
 interface Props {
   row: Recommendation;
