@@ -1,4 +1,3 @@
-import { isEqual, uniqWith } from 'es-toolkit';
 import type { Coordinates } from './geography';
 import { roundTo } from './numbers';
 import { withPlainSigns } from './parseMeasure';
@@ -44,19 +43,19 @@ export function parseCoordinate(text: string, axis: Axis): number | null {
 }
 
 /** `45,42` and `45 25` are one coordinate, so each half must be more than a whole number. */
-function pairOf(first: string, second: string): Coordinates[] {
-  const [lat, lon] = [parseCoordinate(first, 'lat'), parseCoordinate(second, 'lon')];
-  const isMarked = [first, second].every((half) => /[.,°a-z]/.test(half));
-  return isMarked && lat !== null && lon !== null ? [{ lat, lon }] : [];
+function isHalf(text: string, axis: Axis): boolean {
+  return /[.,°a-z]/.test(withPlainSigns(text)) && parseCoordinate(text, axis) !== null;
 }
 
-/** Reads a latitude and a longitude, as a map copies them, if they can be split in only one way. */
-export function parseCoordinates(typed: string): Coordinates | null {
-  const text = withPlainSigns(typed).replace(/^[(@]|\)$/g, '');
+/** Splits a latitude and a longitude, as a map copies them, if there is only one way to do so. */
+export function splitCoordinates(typed: string): Record<Axis, string> | null {
+  const text = typed.trim().replace(/^[(@]|\)$/g, '');
   if (text.length > MAX_PAIR_LENGTH || parseCoordinate(text, 'lat') !== null) return null;
-  const readings = [...text.matchAll(/ ?[,;/] ?| /g)].flatMap(({ 0: gap, index }) =>
-    pairOf(text.slice(0, index), text.slice(index + gap.length)),
-  );
-  const [only, rival] = uniqWith(readings, isEqual);
-  return only && !rival ? only : null;
+  const [only, rival] = [...text.matchAll(/\s*[,;/]\s*|\s+/g)]
+    .map(({ 0: gap, index }) => ({
+      lat: text.slice(0, index),
+      lon: text.slice(index + gap.length),
+    }))
+    .filter(({ lat, lon }) => isHalf(lat, 'lat') && isHalf(lon, 'lon'));
+  return only && !rival && parseCoordinate(text, 'lon') === null ? only : null;
 }

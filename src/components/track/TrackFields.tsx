@@ -2,46 +2,65 @@ import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
-import type { Position } from '../../modules/device/locator';
-import { numberText } from '../../modules/forms/numberField';
-import { TRACK_SPECS, type TrackForm } from '../../modules/forms/trackForm';
-import { roundTo } from '../../utils/numbers';
+import {
+  atDevice,
+  TRACK_SPECS,
+  type TrackForm,
+  withCoordinatesApart,
+} from '../../modules/forms/trackForm';
 import { NumberFields } from '../fields/NumberFields';
 import { TextField } from '../fields/TextField';
 import { AS_EDIT } from '../fields/useValidatedForm';
-import { Button, Caption } from '../ui';
-import { FailureNotice } from '../weather/FailureNotice';
+import { Button, Notice } from '../ui';
 import { useRequest } from '../weather/useRequest';
 
-const COORDINATES = ['lat', 'lon'] as const;
+interface Props {
+  onAltitudeChanged?: () => void;
+  onNamed?: () => void;
+}
 
 /** The `track` section of the surrounding form. */
-export function TrackFields(): ReactNode {
+export function TrackFields({ onAltitudeChanged, onNamed }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { locator } = useServices();
-  const { setValue } = useFormContext<{ track: TrackForm }>();
+  const { getValues, setValue, setFocus } = useFormContext<{ track: TrackForm }>();
   const request = useRequest();
 
-  function fill(position: Position): void {
-    for (const field of COORDINATES) {
-      setValue(
-        `track.${field}`,
-        numberText(roundTo(position[field], 4), TRACK_SPECS[field], locale),
-        AS_EDIT,
-      );
-    }
+  function locate(): void {
+    request.start(
+      () => locator.locate(),
+      (device) => {
+        setValue('track', atDevice(getValues('track'), device, locale), AS_EDIT);
+        onAltitudeChanged?.();
+      },
+    );
   }
-  const locate = (): void => request.start(() => locator.locate(), fill);
+
+  function follow(field: keyof typeof TRACK_SPECS): void {
+    if (field === 'altitudeM') onAltitudeChanged?.();
+    if (field !== 'lat' && field !== 'lon') return;
+    request.cancel();
+    const apart = withCoordinatesApart(getValues('track'), field);
+    if (!apart) return;
+    setValue('track', apart, AS_EDIT);
+    // Someone who types the pair is by now in the middle of the longitude.
+    setFocus('track.lon');
+  }
 
   return (
     <>
-      <TextField name="track.name" label={t('track.name')} autoCapitalize="words" />
+      <TextField
+        name="track.name"
+        label={t('track.name')}
+        autoCapitalize="words"
+        {...(onNamed && { onBlur: onNamed })}
+      />
       <NumberFields
         section="track"
         specs={TRACK_SPECS}
         labelOf={(field) => t(`track.fields.${field}`)}
-        onEdited={(field) => (field === 'lat' || field === 'lon') && request.cancel()}
+        onEdited={follow}
       />
       <Button
         icon="crosshairs-gps"
@@ -49,8 +68,7 @@ export function TrackFields(): ReactNode {
         isBusy={request.isRunning}
         onPress={locate}
       />
-      <FailureNotice failure={request.failure} onRetry={locate} />
-      <Caption>{t('track.optional')}</Caption>
+      {request.failure && <Notice kind="caution" message={t('tracks.notLocated')} />}
     </>
   );
 }

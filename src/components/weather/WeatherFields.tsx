@@ -1,69 +1,69 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useLocale } from '../../context/locale';
-import { afterEdit } from '../../modules/forms/weatherEdits';
+import { useServices } from '../../context/services';
+import { otherUnitHint } from '../../modules/forms/numberField';
+import { afterTyping, claimedFor, withPressureKind } from '../../modules/forms/weatherEdits';
 import {
-  airOf,
-  isPressureInDoubt,
-  isPressureKnownLocal,
-  PRESSURE_KINDS,
+  CONDITIONS,
+  isWeatherFromElsewhere,
   WEATHER_SPECS,
+  type WeatherField,
   type WeatherForm,
 } from '../../modules/forms/weatherForm';
-import type { Conditions } from '../../modules/weather/weather';
+import type { TrackPlace } from '../../modules/weather/place';
 import { NumberFields } from '../fields/NumberFields';
 import { AS_EDIT } from '../fields/useValidatedForm';
-import { Caption, Column, Segmented } from '../ui';
-import { WeatherOrigin } from './WeatherOrigin';
+import { Button, Notice } from '../ui';
+import { PressureKindField } from './PressureKindField';
 
-interface Props extends PropsWithChildren {
-  onEdited?: () => void;
+interface Props {
+  track: TrackPlace;
+  /** The track gives it, and it is corrected there. */
+  hidesAltitude?: boolean;
+  onEdited: (field: WeatherField) => void;
 }
 
-/** The `weather` section of the surrounding form. Its children follow the four fields. */
-export function WeatherFields({ onEdited, children }: Props): ReactNode {
+/** The `weather` section of the surrounding form. */
+export function WeatherFields({ track, hidesAltitude, onEdited }: Props): ReactNode {
   const locale = useLocale();
-  const { t, format } = locale;
+  const { t } = locale;
+  const { now } = useServices();
   const { control, getValues, setValue } = useFormContext<{ weather: WeatherForm }>();
   const form = useWatch({ control, name: 'weather' });
-  const converted = form.pressureKind === 'seaLevel' ? airOf(form, locale) : null;
+  const change = (changed: WeatherForm): void => setValue('weather', changed, AS_EDIT);
 
-  function follow(field: keyof Conditions): void {
-    const edited = getValues('weather');
-    const followed = afterEdit(field, edited, locale);
-    if (followed !== edited) setValue('weather', followed, AS_EDIT);
-    onEdited?.();
+  function follow(field: WeatherField): void {
+    change(afterTyping(getValues('weather'), field, now(), locale));
+    onEdited(field);
   }
 
   return (
     <>
-      <WeatherOrigin form={form} />
       <NumberFields
         section="weather"
         specs={WEATHER_SPECS}
+        rows={hidesAltitude ? [CONDITIONS] : undefined}
         labelOf={(field) => t(`weather.fields.${field}`)}
+        hintOf={(field) => otherUnitHint(form[field], WEATHER_SPECS[field], locale)}
         onEdited={follow}
       />
-      {children}
-      {!isPressureKnownLocal(form) && (
-        <Column gap="xs">
-          <Segmented
-            label={t('weather.pressureKind')}
-            segments={PRESSURE_KINDS.map((kind) => ({
-              value: kind,
-              label: t(`weather.pressureKinds.${kind}`),
-            }))}
-            value={form.pressureKind ?? (isPressureInDoubt(form, locale) ? null : 'local')}
-            onChange={(kind) => setValue('weather.pressureKind', kind, AS_EDIT)}
-          />
-          {converted && (
-            <Caption>
-              {t('weather.converted', {
-                pressure: format.measure('pressure', converted.pressureHpa),
-              })}
-            </Caption>
+      {isWeatherFromElsewhere(form, track) ? (
+        <Notice kind="caution" message={t('weather.elsewhere')}>
+          {form.basis.kind === 'saved' && (
+            <Button
+              grow
+              label={t('weather.wasReadHere')}
+              onPress={() => change(claimedFor(form, track))}
+            />
           )}
-        </Column>
+        </Notice>
+      ) : (
+        <PressureKindField
+          form={form}
+          track={track}
+          onChange={(kind) => change(withPressureKind(form, kind))}
+        />
       )}
     </>
   );

@@ -2,8 +2,15 @@ import { DENSITY, RAD } from '../i18n/chosenUnits';
 import type { Locale } from '../i18n/locale';
 import { type Air, airDensitySchema, airOfDensity } from '../weather/airValue';
 import type { TrackPlace } from '../weather/place';
-import { isTyped, type NumberSpec, type NumberText, numberText, readNumber } from './numberField';
-import { weatherForm } from './weatherEdits';
+import {
+  BLANK,
+  isTyped,
+  type NumberSpec,
+  type NumberText,
+  numberText,
+  readNumber,
+} from './numberField';
+import { afterFetch, weatherForm } from './weatherEdits';
 import { airOf, isPressureInDoubt, weatherFaults, type WeatherForm } from './weatherForm';
 
 export const GAUGE_SPEC: NumberSpec = {
@@ -26,6 +33,10 @@ export function airForm(air: Air | null, track: TrackPlace, locale: Locale): Air
     gauge: numberText(air?.conditions ? null : air?.density, GAUGE_SPEC, locale),
     typedFor: null,
   };
+}
+
+export function fetchedInto(form: AirForm, air: Air, track: TrackPlace, locale: Locale): AirForm {
+  return { weather: afterFetch(form.weather, air, track, locale), gauge: BLANK, typedFor: null };
 }
 
 function gaugedAir(gauge: NumberText, track: TrackPlace, locale: Locale): Air | null {

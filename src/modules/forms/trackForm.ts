@@ -1,7 +1,8 @@
+import { mapValues } from 'es-toolkit';
 import { z } from 'zod';
 import type { Coordinates, Place } from '../../utils/geography';
 import { roundTo } from '../../utils/numbers';
-import { parseCoordinate, parseCoordinates } from '../../utils/parseCoordinates';
+import { parseCoordinate, splitCoordinates } from '../../utils/parseCoordinates';
 import type { Locale } from '../i18n/locale';
 import {
   isSameTrackName,
@@ -75,21 +76,18 @@ export function isTrackTyped(form: TrackForm): boolean {
   return hasTypedNumber(form, TRACK_SPECS) || (form.name.trim() !== '' && !wasPicked);
 }
 
-/** Both coordinates, if this text holds both. */
-export function pastedCoordinates(
-  text: string,
-  locale: Locale,
-): Pick<TrackForm, keyof Coordinates> | null {
-  const pair = parseCoordinates(text);
-  return pair && numberTexts(pair, COORDINATE_SPECS, locale);
+/** Where this field holds both coordinates, puts each in its own. */
+export function withCoordinatesApart(form: TrackForm, field: keyof Coordinates): TrackForm | null {
+  const halves = splitCoordinates(form[field].text);
+  return halves && { ...form, ...mapValues(halves, (text) => ({ text, exact: null })) };
 }
 
 /** An altitude that is already there is likely better than the device's. */
-export function atDevice<Form extends TrackForm>(
-  form: Form,
+export function atDevice(
+  form: TrackForm,
   device: Place & { coordinates: Coordinates },
   locale: Locale,
-): Form {
+): TrackForm {
   const { lat, lon } = device.coordinates;
   const gpsM = gpsAltitudeAt(device.coordinates, device);
   return {

@@ -98,6 +98,5 @@ export async function storedAirHere(
   locator: Locator,
 ): Promise<Air | null> {
   const { coordinates, gpsM } = await locateTrack(track, locator);
-  const here = airAtTrack(air, { id: track.id, coordinates, altitudeM: track.altitudeM ?? gpsM });
-  return here && { ...here, trackId: track.id ?? null };
+  return airAtTrack(air, { id: track.id, coordinates, altitudeM: track.altitudeM ?? gpsM });
 }

@@ -16,7 +16,12 @@ export function hasPassed({ time }: ForecastHour, now: Date): boolean {
   return Date.parse(time) + HOUR_MS <= now.getTime();
 }
 
-/** The forecast from the current hour on, less any hour that is outside the app's ranges. */
+/** From 0 to 23, on the track's clocks. */
+export function hourOfDay({ start }: Hour): number {
+  return Number(start.time.slice(0, 2));
+}
+
+/** The forecast from the current hour on. Its weather may lie outside the app's ranges. */
 export function comingHours(forecast: PlacedForecast, now: Date): Hour[] {
   const { coordinates, altitudeM, trackId, fetchedAt } = forecast;
   const clockAt = wallClockIn(forecast.timeZone, forecast.utcOffsetS);
@@ -34,12 +39,13 @@ export function comingHours(forecast: PlacedForecast, now: Date): Hour[] {
         trackId,
         reported: { pressureHpa: conditions.pressureHpa, atM: altitudeM },
       }),
-    }))
-    .filter(({ air }) => airSchema.safeParse(air).success);
+    }));
 }
 
-/** The forecast's hour that holds this moment. */
+/** The forecast's hour that holds this moment, unless its weather is outside the app's ranges. */
 export function hourAt(forecast: PlacedForecast, moment: Date): Hour | undefined {
   const begun = forecast.hours.filter(({ time }) => Date.parse(time) <= moment.getTime());
-  return comingHours({ ...forecast, hours: begun }, moment)[0];
+  return comingHours({ ...forecast, hours: begun }, moment).find(
+    ({ air }) => airSchema.safeParse(air).success,
+  );
 }

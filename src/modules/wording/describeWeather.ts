@@ -1,8 +1,11 @@
+import type { Place } from '../../utils/geography';
 import { roundTo } from '../../utils/numbers';
 import { dotted } from '../../utils/text';
 import { PRESSURE } from '../../utils/units';
 import type { Locale } from '../i18n/locale';
 import type { Track } from '../logbook/track';
+import type { WhatIf } from '../pit/whatIf';
+import { isAirOfTime } from '../weather/airAtTrack';
 import type { Air } from '../weather/airValue';
 import type { PlacedForecast } from '../weather/forecast';
 
@@ -58,6 +61,25 @@ export function describeHeight({ reported, place }: Air, { t, format }: Locale):
   return reported.atM === place.altitudeM
     ? t('weather.atHeight', { height: to })
     : t('weather.pressureMoved', { from: format.measure('length', reported.atM), to });
+}
+
+/** Which position a fetch will use. */
+export function describeFetchPlace(place: Place, name: string | undefined, { t }: Locale): string {
+  if (!place.coordinates) return t('weather.forHere');
+  return name?.trim() ? t('weather.forTrack', { name }) : t('weather.forCoordinates');
+}
+
+/** Why the latest reading is not air now. */
+export function describeLapsedAir(air: Air, now: Date, locale: Locale): string {
+  return air.readAt === null || isAirOfTime(air, now)
+    ? locale.t('air.lastElsewhere')
+    : locale.t('air.lastRead', { age: describeAge(air.readAt, now, locale) });
+}
+
+export function describeWhatIf(whatIf: WhatIf, { t, format }: Locale): string {
+  if (whatIf.kind === 'setup') return t('air.whatIf.setup', { name: whatIf.name });
+  const { day, time } = whatIf.start;
+  return t('air.whatIf.forecast', { day: format.weekday(day), time });
 }
 
 export function describeDensityChange(pct: number, name: string, { t, format }: Locale): string {

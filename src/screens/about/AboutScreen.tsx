@@ -24,6 +24,7 @@ export function AboutScreen(): ReactNode {
         {SECTIONS.map((section) => (
           <Card key={section} title={t(`about.${section}.title`)}>
             <Paragraphs text={t(`about.${section}.body`)} />
+            {section === 'credits' && <Text>{t('tracks.credit')}</Text>}
             {section === 'credits' && <OpenMeteoCredit />}
           </Card>
         ))}

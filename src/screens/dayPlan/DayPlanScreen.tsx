@@ -1,23 +1,32 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { EngineSelect } from '../../components/engine/EngineSelect';
 import { Page } from '../../components/layout/Page';
+import { Panes } from '../../components/layout/Panes';
 import { Screen } from '../../components/layout/Screen';
 import { NeedsReference } from '../../components/logbook/NeedsReference';
-import { SetupSelect } from '../../components/logbook/SetupSelect';
-import { TrackSelect } from '../../components/track/TrackSelect';
-import { Button, EmptyState, Grid, Notice } from '../../components/ui';
+import { TrackField } from '../../components/track/TrackField';
+import { Button } from '../../components/ui';
+import { AltitudeQuestion } from '../../components/weather/AltitudeQuestion';
 import { FailureNotice } from '../../components/weather/FailureNotice';
 import { useRequest } from '../../components/weather/useRequest';
 import { useLocale } from '../../context/locale';
 import { useIsOnline, useServices } from '../../context/services';
 import { useAppDispatch, useAppSelector } from '../../context/store';
+import { useLayout } from '../../context/useLayout';
 import { useNow } from '../../context/useNow';
+import { selectReference, selectTrack } from '../../modules/logbook/selectors';
+import { selectTrackNow } from '../../modules/pit/venue';
+import { forecastFetched } from '../../modules/pit/venueSlice';
+import { fetchForecast } from '../../modules/weather/fetchWeather';
+import type { Hour } from '../../modules/weather/forecastHours';
+import { UNKNOWN_PLACE } from '../../modules/weather/place';
 import { describeForecast } from '../../modules/wording/describeWeather';
-import { selectKnownTracks, selectReference, selectSetup } from '../../modules/logbook/selectors';
-import { fetchForecast, hasCoordinates, HERE } from '../../modules/weather/fetchWeather';
-import { comingHours, hasPassed } from '../../modules/weather/forecastHours';
-import { forecastFetched, storedForecastSchema } from '../../modules/weather/forecastSlice';
 import type { ScreenProps } from '../routes';
-import { Plan } from './Plan';
+import { Days } from './Days';
+import { NoPlan } from './NoPlan';
+import { PartsForPlan } from './PartsForPlan';
+import { TrackHoursField } from './TrackHoursField';
+import { usePlan } from './usePlan';
 
 export function DayPlanScreen({ navigation }: ScreenProps<'DayPlan'>): ReactNode {
   const locale = useLocale();
@@ -25,39 +34,52 @@ export function DayPlanScreen({ navigation }: ScreenProps<'DayPlan'>): ReactNode
   const services = useServices();
   const dispatch = useAppDispatch();
   const isOnline = useIsOnline();
+  const { isSplit } = useLayout();
   const now = useNow();
   const request = useRequest();
 
+  const reference = useAppSelector(selectReference);
   const forecast = useAppSelector((state) => state.forecast);
-  // The plan is worked out again when an hour passes, not with every tick of the clock.
-  const firstHour = forecast?.hours.find((hour) => !hasPassed(hour, now));
-  const hours = useMemo(
-    () => (forecast && firstHour ? comingHours(forecast, new Date(firstHour.time)) : []),
-    [forecast, firstHour],
+  // Planning for the next track must not move today's runs there, so the choice is this screen's own.
+  const [chosenId, setChosenId] = useState<string | null>();
+  const track = useAppSelector((state) =>
+    chosenId === undefined
+      ? (selectTrackNow(state, now) ?? selectTrack(state, forecast?.trackId))
+      : selectTrack(state, chosenId),
   );
-  const tracks = useAppSelector(selectKnownTracks);
-  const [track, setTrack] = useState(forecast?.track ?? null);
-  const [baseId, setBaseId] = useState<string>();
-  const base = useAppSelector((state) => selectSetup(state, baseId) ?? selectReference(state));
-  if (!base) return <NeedsReference title={t('dayPlan.title')} help="dayPlan" />;
+  const trackId = track?.id ?? null;
+  const { trackHours, plan } = usePlan(reference, track, now);
+  if (!reference) return <NeedsReference title={t('dayPlan.title')} help="dayPlan" />;
 
   const refresh = (): void =>
     request.start(
-      async (signal) =>
-        storedForecastSchema.parse({
-          ...(await fetchForecast(services, track ?? HERE, signal)),
-          track,
-        }),
+      (signal) => fetchForecast(services, track ?? UNKNOWN_PLACE, signal),
       (fetched) => dispatch(forecastFetched(fetched)),
     );
 
-  const isForElsewhere = forecast !== null && forecast.track?.name !== track?.name;
-  const fetchLabel = hours.length > 0 && !isForElsewhere ? 'dayPlan.refresh' : 'dayPlan.fetch';
+  function chooseTrack(id: string | null): void {
+    request.cancel();
+    setChosenId(id);
+  }
+
+  function openHour({ time }: Hour): void {
+    // Adapt takes the hour to the forecast's track, which may have been a neighbour of this one.
+    if (forecast && forecast.trackId !== trackId)
+      dispatch(forecastFetched({ ...forecast, trackId }));
+    navigation.navigate('Adapt', { forecastHour: time });
+  }
+
+  const fetchLabel = plan ? 'dayPlan.refresh' : 'dayPlan.fetch';
+  const days = plan ? (
+    <Days plan={plan} onOpenHour={openHour} />
+  ) : (
+    <NoPlan hasForecast={forecast !== null} trackHours={trackHours} track={track} />
+  );
 
   return (
     <Screen
       title={t('dayPlan.title')}
-      subtitle={forecast ? describeForecast(forecast, now, locale) : undefined}
+      subtitle={forecast && trackHours ? describeForecast(forecast, track, now, locale) : undefined}
       help="dayPlan"
       footer={
         <Button
@@ -66,41 +88,24 @@ export function DayPlanScreen({ navigation }: ScreenProps<'DayPlan'>): ReactNode
           icon={isOnline ? 'refresh' : 'wifi-off'}
           label={t(isOnline ? fetchLabel : 'dayPlan.offline')}
           isBusy={request.isRunning}
-          disabled={!isOnline}
+          disabled={!isOnline || track?.coordinates === null}
           onPress={() => !request.isRunning && refresh()}
         />
       }
     >
-      <Page>
-        <FailureNotice failure={request.failure} onRetry={refresh} />
-        <Grid minWidth={200}>
-          <SetupSelect label={t('adapt.base')} value={base} onChange={({ id }) => setBaseId(id)} />
-          <TrackSelect
-            tracks={tracks.filter(hasCoordinates)}
-            name={track?.name ?? ''}
-            noneLabel={t('dayPlan.here')}
-            onChange={setTrack}
-          />
-        </Grid>
-        {hours.length > 0 && isForElsewhere && (
-          <Notice kind="caution" message={t('dayPlan.elsewhere')} />
-        )}
-        {hours.length > 0 ? (
-          <Plan
-            base={base}
-            hours={hours}
-            onOpenHour={(hour) =>
-              navigation.navigate('Adapt', { baseId: base.id, forecastHour: hour.time })
-            }
-          />
-        ) : (
-          <EmptyState
-            icon={forecast ? 'clock-alert-outline' : 'weather-partly-cloudy'}
-            title={t(forecast ? 'dayPlan.expired.title' : 'dayPlan.empty.title')}
-            message={t(forecast ? 'dayPlan.expired.message' : 'dayPlan.empty.message')}
-          />
-        )}
-      </Page>
+      <Panes pinned={isSplit && days} isPinnedLast>
+        <Page>
+          <FailureNotice failure={request.failure} onRetry={refresh} />
+          <TrackField trackId={trackId} noneLabel={t('dayPlan.here')} onChange={chooseTrack} />
+          <EngineSelect />
+          {plan && track?.altitudeM === null && (
+            <AltitudeQuestion key={trackId} track={track} offeredM={forecast?.altitudeM ?? null} />
+          )}
+          {plan && <PartsForPlan plan={plan} />}
+          {!isSplit && days}
+          {trackHours && <TrackHoursField />}
+        </Page>
+      </Panes>
     </Screen>
   );
 }

@@ -2,32 +2,34 @@ import type { ReactNode } from 'react';
 import { Caption, Column, Divider, Row, Text, Touchable } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS, SPACE, TOUCH_SIZE } from '../../context/theme';
-import { describeCarb } from '../../modules/wording/describeJetting';
 import type { Carb } from '../../modules/jetting/carb';
-import type { Span } from '../../modules/jetting/dayPlan';
+import type { PlannedSpan } from '../../modules/pit/plan';
 import type { Hour } from '../../modules/weather/forecastHours';
+import { describeLeanness, describeRemedy } from '../../modules/wording/describeAdvice';
+import { describeCarb } from '../../modules/wording/describeJetting';
 
 interface Props {
-  span: Span;
-  /** Its needle, atomiser and idle jet go without saying. */
-  fitted: Carb | null;
+  span: PlannedSpan;
+  /** Parts that it shares with all of these go without saying. */
+  comparedWith: readonly Carb[];
   onOpenHour: (hour: Hour) => void;
 }
 
-export function SpanRow({ span, fitted, onOpenHour }: Props): ReactNode {
+export function SpanRow({ span, comparedWith, onOpenHour }: Props): ReactNode {
   const styles = useStyles();
   const locale = useLocale();
   const { t, format } = locale;
-  const times = `${span.startTime}–${span.endTime}`;
+  const times = `${span.hours[0]?.start.time}–${span.hours.at(-1)?.end.time.replace(/^00:00/, '24:00')}`;
 
   return (
     <>
-      <Divider />
       <Row role="group" aria-label={times} wrap spread>
         <Column gap="none" style={styles.jetting}>
           <Caption>{times}</Caption>
-          <Text variant="heading">{describeCarb(span.carb, fitted, locale)}</Text>
-          {span.isLean && <Caption tone="lean">{t('dayPlan.lean')}</Caption>}
+          <Text variant="heading">{describeCarb(span.carb, comparedWith, locale)}</Text>
+          {span.isLean && (
+            <Caption tone="lean">{`${describeLeanness(span, locale)} ${describeRemedy(span, locale)}`}</Caption>
+          )}
         </Column>
         <Row wrap shrink gap="xs">
           {span.hours.map((hour) => (
@@ -45,6 +47,7 @@ export function SpanRow({ span, fitted, onOpenHour }: Props): ReactNode {
           ))}
         </Row>
       </Row>
+      <Divider />
     </>
   );
 }

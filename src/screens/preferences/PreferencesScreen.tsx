@@ -11,8 +11,8 @@ import { APPEARANCES, type Preferences } from '../../modules/preferences/prefere
 import { changePreferences } from '../../modules/preferences/preferencesSlice';
 import { availableService } from '../../modules/weather/fetchWeather';
 import { WEATHER_SERVICES } from '../../modules/weather/weatherSource';
-import { UNIT_SYSTEMS } from '../../utils/units';
 import type { ScreenProps } from '../routes';
+import { UnitChoices } from './UnitChoices';
 import { useDeleteAll } from './useDeleteAll';
 
 export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): ReactNode {
@@ -39,6 +39,14 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
           <Divider />
           <ListRow
             leadsOn
+            icon="map-marker-outline"
+            title={t('tracks.title')}
+            detail={t('tracks.summary')}
+            onPress={() => navigation.navigate('Tracks')}
+          />
+          <Divider />
+          <ListRow
+            leadsOn
             icon="tray-arrow-down"
             title={t('backup.title')}
             detail={lastBackup}
@@ -60,15 +68,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
           value={preferences.theme}
           onChange={(theme) => change({ theme })}
         />
-        <Segmented
-          label={t('preferences.units')}
-          segments={UNIT_SYSTEMS.map((value) => ({
-            value,
-            label: t(`preferences.unitSystems.${value}`),
-          }))}
-          value={preferences.units}
-          onChange={(units) => change({ units })}
-        />
+        <UnitChoices preferences={preferences} onChange={change} />
         <Column gap="xs">
           <Caption>{t('preferences.weatherService')}</Caption>
           <Card isFlush role="radiogroup" aria-label={t('preferences.weatherService')}>

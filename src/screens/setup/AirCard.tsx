@@ -2,20 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Caption, Card, Row, Stat, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
+import { DENSITY } from '../../modules/i18n/chosenUnits';
 import { NO_VALUE } from '../../modules/wording/describeJetting';
-import {
-  type Air,
-  airDensity,
-  densityAltitudeM,
-  dewPointC,
-  relativeDensityPct,
-} from '../../modules/weather/air';
+import { densityAltitudeM, dewPointC, relativeDensityPct } from '../../modules/weather/air';
+import type { Air } from '../../modules/weather/airValue';
 import type { Quantity } from '../../utils/units';
 
-/** What follows from temperature, humidity and pressure. */
+/** What follows from the weather, in all the units for air. */
 export function AirCard({ air }: { air: Air | null }): ReactNode {
   const { t, format } = useLocale();
-  const density = air && airDensity(air);
+  const density = air && air.density;
   const shown = (quantity: Quantity, value: number | null, decimals?: number): string =>
     value === null ? NO_VALUE : format.measure(quantity, value, decimals);
 
@@ -25,9 +21,9 @@ export function AirCard({ air }: { air: Air | null }): ReactNode {
         <Caption>{t('factors.airDensity')}</Caption>
         <Row align="baseline">
           <Text variant="display">
-            {density === null ? NO_VALUE : format.amount('airDensity', density)}
+            {density === null ? NO_VALUE : format.fixed(density, DENSITY.decimals)}
           </Text>
-          <Text tone="muted">{format.unit('airDensity').symbol}</Text>
+          <Text tone="muted">{DENSITY.symbol}</Text>
         </Row>
       </View>
       <Row spread wrap>
@@ -39,7 +35,10 @@ export function AirCard({ air }: { air: Air | null }): ReactNode {
           label={t('weather.densityAltitude')}
           value={shown('length', density && densityAltitudeM(density))}
         />
-        <Stat label={t('weather.dewPoint')} value={shown('temperature', air && dewPointC(air))} />
+        <Stat
+          label={t('weather.dewPoint')}
+          value={shown('temperature', air?.conditions ? dewPointC(air.conditions) : null)}
+        />
       </Row>
     </Card>
   );

@@ -1,50 +1,50 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import { DeltaRow } from '../../components/jetting/DeltaRow';
-import { KnownTrackField } from '../../components/track/KnownTrackField';
-import { Caption, Card } from '../../components/ui';
+import { TrackFormPicker } from '../../components/track/TrackFormPicker';
 import { FetchWeather } from '../../components/weather/FetchWeather';
+import { useVenueEdit, type VenueWeather } from '../../components/weather/useVenueWeather';
 import { WeatherFields } from '../../components/weather/WeatherFields';
+import { WeatherOrigin } from '../../components/weather/WeatherOrigin';
 import { useLocale } from '../../context/locale';
-import { useAppSelector } from '../../context/store';
 import { placeOf } from '../../modules/forms/trackForm';
-import { airOf } from '../../modules/forms/weatherForm';
-import { deltas } from '../../modules/jetting/deltas';
-import { selectReference } from '../../modules/logbook/selectors';
-import { STANDARD_DENSITY } from '../../modules/weather/air';
+import { afterAltitudeTyped, afterPicking, type VenueForm } from '../../modules/forms/venueForm';
+import { airOf, type WeatherField } from '../../modules/forms/weatherForm';
+import { describeFetchPlace } from '../../modules/wording/describeWeather';
 import { AirCard } from './AirCard';
-import { useDraftJetting } from './useDraftJetting';
-import { useSetupForm } from './useSetupForm';
+import { TrackCorrectionNotice } from './TrackCorrectionNotice';
 
-interface Props {
-  /** For a window with no room for the graph. */
-  showsDeltas: boolean;
+interface Props extends PropsWithChildren {
+  weather: VenueWeather;
   /** Stands below the fields, so that it never moves one that is being typed in. */
-  notice: ReactNode;
+  notice?: ReactNode;
 }
 
-export function WeatherPage({ showsDeltas, notice }: Props): ReactNode {
+export function WeatherPage({ weather: { request }, notice, children }: Props): ReactNode {
   const locale = useLocale();
-  const [weather, track] = useWatch({
-    control: useSetupForm().control,
-    name: ['weather', 'track'],
-  });
-  const reference = useAppSelector(selectReference);
-  const { jetting, hasOwnAir } = useDraftJetting(STANDARD_DENSITY);
+  const edit = useVenueEdit();
+  const [form, track] = useWatch<VenueForm, ['weather', 'track']>({ name: ['weather', 'track'] });
+  const place = placeOf(track, locale);
+  const air = airOf(form, place, locale);
+
+  function follow(field: WeatherField): void {
+    request.yieldToTyping();
+    if (field === 'altitudeM') edit((venue) => afterAltitudeTyped(venue, locale));
+  }
 
   return (
     <>
-      <KnownTrackField />
-      <FetchWeather place={placeOf(track, locale)} trackName={track.name} />
-      <WeatherFields />
+      <TrackFormPicker onPick={(picked) => edit((venue) => afterPicking(venue, picked, locale))} />
+      <FetchWeather
+        request={request}
+        caption={describeFetchPlace(place, track.name, locale)}
+        onFetch={(service) => request.fetchFor(place, service)}
+      />
+      <WeatherFields track={place} onEdited={follow} />
+      {air && form.basis.kind !== 'typed' && <WeatherOrigin air={air} />}
+      <TrackCorrectionNotice />
       {notice}
-      <AirCard air={airOf(weather, locale)} />
-      {showsDeltas && reference && jetting && hasOwnAir && (
-        <Card>
-          <Caption>{locale.t('setup.against', { name: reference.name })}</Caption>
-          <DeltaRow deltas={deltas(jetting, reference)} />
-        </Card>
-      )}
+      <AirCard air={air} />
+      {children}
     </>
   );
 }

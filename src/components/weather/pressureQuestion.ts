@@ -1,6 +1,4 @@
-import { useFormContext } from 'react-hook-form';
-import { type Question, useFeedback } from '../../context/feedback';
-import { useLocale } from '../../context/locale';
+import type { Question } from '../../context/feedback';
 import { readNumbers } from '../../modules/forms/numberField';
 import {
   isPressureInDoubt,
@@ -9,7 +7,6 @@ import {
   type WeatherForm,
 } from '../../modules/forms/weatherForm';
 import type { Locale } from '../../modules/i18n/locale';
-import { AS_EDIT } from '../fields/useValidatedForm';
 
 const LIKELIER_FIRST = ['seaLevel', 'local'] as const;
 
@@ -28,20 +25,5 @@ export function pressureQuestion(form: WeatherForm, locale: Locale): Question<Pr
       label: t(`weather.pressureKinds.${kind}`),
       value: kind,
     })),
-  };
-}
-
-/** Asks that question before a save. Resolves to `false` when the user backs out. */
-export function usePressureQuestion(): () => Promise<boolean> {
-  const locale = useLocale();
-  const { ask } = useFeedback();
-  const { getValues, setValue } = useFormContext<{ weather: WeatherForm }>();
-
-  return async () => {
-    const question = pressureQuestion(getValues('weather'), locale);
-    if (!question) return true;
-    const kind = await ask(question);
-    if (kind) setValue('weather.pressureKind', kind, AS_EDIT);
-    return kind !== null;
   };
 }
