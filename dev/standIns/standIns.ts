@@ -1,11 +1,11 @@
-import { LocationError } from '../../src/modules/device/locator';
+import { LocationError, type Locator } from '../../src/modules/device/locator';
 import type { Services } from '../../src/modules/services';
 import type { KeyValueStorage } from '../../src/modules/store/keyValueStorage';
 import { createWeatherStandIns, WEATHER_POSITIONS } from './weatherStandIns';
 
 export const SWITCH_POSITIONS = {
   network: ['online', 'offline'],
-  location: ['found', 'permissionDenied', 'noPosition'],
+  location: ['found', 'noAltitude', 'inTheHills', 'permissionDenied', 'noPosition'],
   weather: WEATHER_POSITIONS,
   storage: ['works', 'diskFull', 'writeFails', 'readFails'],
 } as const;
@@ -20,6 +20,19 @@ export interface StandIns {
   switches: () => Switches;
   flip: (change: Partial<Switches>) => void;
   subscribe: (onFlip: () => void) => () => void;
+}
+
+const SOUTH_GARDA = { lat: 45.4255, lon: 10.506 };
+const PLACES = {
+  found: { coordinates: SOUTH_GARDA, altitudeM: 130 },
+  noAltitude: { coordinates: SOUTH_GARDA, altitudeM: null },
+  inTheHills: { coordinates: { lat: 45.9, lon: 10.6 }, altitudeM: 900 },
+};
+
+function locate(position: Switches['location']): ReturnType<Locator['locate']> {
+  return position === 'permissionDenied' || position === 'noPosition'
+    ? Promise.reject(new LocationError(position))
+    : Promise.resolve(PLACES[position]);
 }
 
 /** An outside world with a switch for each way that it can go wrong. */
@@ -48,12 +61,7 @@ export function createStandIns(now: () => Date, initial: Partial<Switches> = {})
     services: {
       weatherSources: createWeatherStandIns(now, () => switches.weather),
       connectivity: { isOnline: () => switches.network === 'online', subscribe },
-      locator: {
-        locate: () =>
-          switches.location === 'found'
-            ? Promise.resolve({ lat: 45.4255, lon: 10.506, altitudeM: 130 })
-            : Promise.reject(new LocationError(switches.location)),
-      },
+      locator: { locate: () => locate(switches.location) },
     },
     withFaults: (storage) => ({
       readAll: () =>

@@ -1,3 +1,4 @@
+import { type Conditions, pressureAfterClimbHpa } from '../../src/modules/weather/air';
 import type { ForecastHour } from '../../src/modules/weather/forecast';
 import { WeatherError } from '../../src/modules/weather/weatherError';
 import type { Reading, WeatherSources } from '../../src/modules/weather/weatherSource';
@@ -20,6 +21,7 @@ const HOUR_MS = 3_600_000;
 const DAY_MS = 24 * HOUR_MS;
 const UTC_OFFSET_MS = 2 * HOUR_MS;
 const SLOW_MS = 8000;
+const GROUND_M = 130;
 
 function untilAborted(signal: AbortSignal): Promise<never> {
   return new Promise((_resolve, reject) =>
@@ -39,6 +41,14 @@ function forecastHours(now: Date): ForecastHour[] {
       pressureHpa: roundTo(1004 - hour / 24, 1),
     };
   });
+}
+
+/** Like the real model, the stand-in answers for the altitude that it is given. */
+function atAltitude<T extends Conditions>(ground: T, altitudeM: number): T {
+  return {
+    ...ground,
+    pressureHpa: roundTo(pressureAfterClimbHpa(ground, altitudeM - GROUND_M), 1),
+  };
 }
 
 export function createWeatherStandIns(
@@ -67,17 +77,16 @@ export function createWeatherStandIns(
   return {
     station: { fetchNearest: (_lat, _lon, signal) => answer(signal, stationReading, true) },
     model: {
-      fetchNearest: (_lat, _lon, signal, altitudeM = 130) =>
+      fetchNearest: (_lat, _lon, signal, altitudeM = GROUND_M) =>
         answer(signal, () => ({
           ...stationReading(),
-          tempC: 8,
-          pressureHpa: 1003.8,
+          ...atAltitude({ tempC: 8, humidityPct: 80, pressureHpa: 1003.8 }, altitudeM),
           altitudeM,
           station: null,
         })),
-      fetchForecast: (_lat, _lon, signal, altitudeM = 130) =>
+      fetchForecast: (_lat, _lon, signal, altitudeM = GROUND_M) =>
         answer(signal, () => ({
-          hours: forecastHours(now()),
+          hours: forecastHours(now()).map((hour) => atAltitude(hour, altitudeM)),
           altitudeM,
           timeZone: 'Etc/GMT-2',
           utcOffsetS: UTC_OFFSET_MS / 1000,

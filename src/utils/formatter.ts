@@ -1,5 +1,6 @@
 import { roundTo } from './numbers';
 import type { Quantity, Unit, UnitsOf } from './units';
+import { deviceWallClock } from './wallClock';
 
 export interface Formatter {
   decimalMark: string;
@@ -19,6 +20,8 @@ export interface Formatter {
   lapTime: (seconds: number) => string;
   date: (timestamp: string) => string;
   dateTime: (timestamp: string) => string;
+  /** As `08:10`, on the device's clock. */
+  time: (timestamp: string) => string;
   /** A calendar day, given as `2026-06-05`. */
   weekday: (day: string) => string;
 }
@@ -83,6 +86,7 @@ export function createFormatter(localeTag: string, units: UnitsOf): Formatter {
     },
     date: dates(day),
     dateTime: dates({ ...day, hour: 'numeric', minute: '2-digit' }),
+    time: (timestamp) => deviceWallClock(new Date(timestamp)).time,
     weekday: dates({ weekday: 'short', day: 'numeric', timeZone: 'UTC' }),
   };
 }

@@ -42,7 +42,9 @@ export function SpanRow({ span, comparedWith, onOpenHour }: Props): ReactNode {
               <Text variant="label" tone="primary">
                 {hour.start.time}
               </Text>
-              <Caption>{format.measure('temperature', hour.weather.tempC, 0)}</Caption>
+              {hour.air.conditions && (
+                <Caption>{format.measure('temperature', hour.air.conditions.tempC, 0)}</Caption>
+              )}
             </Touchable>
           ))}
         </Row>

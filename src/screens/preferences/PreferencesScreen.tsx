@@ -23,7 +23,7 @@ export function PreferencesScreen({ navigation }: ScreenProps<'Preferences'>): R
   const preferences = useAppSelector((state) => state.preferences);
   const lastBackup = useLastBackup();
   const deleteAll = useDeleteAll(() => navigation.popToTop());
-  const change = (changed: Partial<Preferences>): void => dispatch(changePreferences(changed));
+  const change = (changed: Partial<Preferences>): void => void dispatch(changePreferences(changed));
 
   return (
     <Screen title={t('preferences.title')} help="preferences">
