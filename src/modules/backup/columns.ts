@@ -9,6 +9,8 @@ import { type Logbook, recordIn } from '../logbook/logbook';
 import type { Run, Verdict } from '../logbook/run';
 import type { Setup } from '../logbook/setup';
 import type { Track } from '../logbook/track';
+import type { Figure } from '../pit/figures';
+import { describeSession } from '../wording/describeRun';
 
 export type Cell = string | number | boolean | null | undefined;
 
@@ -21,12 +23,15 @@ const CONDITIONS = {
   pressureHpa: 'pressure',
 } as const;
 
-const RUN_FIGURES = {
+const FIGURE_QUANTITIES: Record<Figure, Quantity> = {
   bestLapS: 'seconds',
+  lapCount: 'count',
+  minutes: 'count',
   peakRpm: 'count',
+  topSpeedKmh: 'speed',
   peakExhaustC: 'temperature',
   peakWaterC: 'temperature',
-} as const;
+};
 
 export function localTime(timestamp: string): string {
   const { day, time } = deviceWallClock(new Date(timestamp));
@@ -48,7 +53,7 @@ export function columnsOfPart<Row, Part>(
   ]);
 }
 
-function fuelColumns({ t }: Locale): Column<Fuel>[] {
+export function fuelColumns({ t }: Locale): Column<Fuel>[] {
   return [
     [t('factors.fuelDensity'), (fuel) => fuel.fuelDensity, 'fuelDensity'],
     [t('factors.oilMixPct'), (fuel) => fuel.oilMixPct, 'percent'],
@@ -106,18 +111,21 @@ export function runColumns(logbook: Logbook, locale: Locale): Column<Run>[] {
     [t('columns.date'), (run) => localTime(run.ranAt)],
     [t('columns.setup'), (run) => recordIn(logbook.setups, run.setupId)?.name],
     [t('track.name'), (run) => recordIn(logbook.tracks, run.trackId)?.name],
-    [t('note.session'), (run) => run.session.label],
+    [t('note.session'), (run) => describeSession(run.session, locale)],
     [t('note.rating'), (run) => run.rating],
     [t('note.text'), (run) => run.text],
     ...BANDS.map((band): Column<Run> => [t(`bandNames.${band}`), (run) => worded(run.feel[band])]),
     [t('note.plug'), (run) => worded(run.plug)],
     [t('note.piston'), (run) => worded(run.piston)],
+    [t('note.detonation'), ({ detonation }) => detonation && t(`note.detonations.${detonation}`)],
     [t('note.surface'), ({ surface }) => surface && t(`note.surfaces.${surface}`)],
-    ...keysOf(RUN_FIGURES).map((figure): Column<Run> => [
+    ...keysOf(FIGURE_QUANTITIES).map((figure): Column<Run> => [
       t(`note.figures.${figure}`),
       (run) => run[figure],
-      RUN_FIGURES[figure],
+      FIGURE_QUANTITIES[figure],
     ]),
     ...kartColumns(logbook, locale),
+    [t('run.air.assumed'), (run) => run.isAirAssumed],
+    [t('run.leftOut'), (run) => run.isLeftOut],
   ];
 }

@@ -15,8 +15,8 @@ function csvFile<Row>(
   { t, format }: Locale,
 ): TextFile {
   const heading = ([label, , quantity = 'count']: Column<Row>): string => {
-    const { symbol } = format.unit(quantity);
-    return symbol ? `${label} (${symbol})` : label;
+    const { title } = format.unit(quantity);
+    return title ? `${label} (${title})` : label;
   };
   const text = ([, cellOf, quantity = 'count']: Column<Row>, row: Row): string => {
     const cell = cellOf(row);

@@ -1,10 +1,9 @@
-import { uniq } from 'es-toolkit';
 import { dotted } from '../../utils/text';
 import { describeValue } from '../wording/describeJetting';
 import { describeAir } from '../wording/describeWeather';
 import type { Locale } from '../i18n/locale';
 import { CARB_SETTINGS } from '../jetting/differences';
-import { modelName } from '../logbook/engine';
+import { modelBesideName } from '../logbook/engine';
 import type { LogState } from '../logbook/logbook';
 import { selectEngine, selectTrack } from '../logbook/selectors';
 import type { Setup } from '../logbook/setup';
@@ -15,7 +14,7 @@ export function setupText(state: LogState, setup: Setup, locale: Locale): string
   const { carb, fuel, air } = setup;
   const { altitudeM } = air.place;
   const engine = selectEngine(state, setup.engineId);
-  const engineNames = engine ? uniq([engine.name, modelName(engine)]) : [];
+  const engineNames = engine ? [engine.name, modelBesideName(engine)] : [];
   const track = selectTrack(state, setup.trackId);
   const line = (label: string, value: string): string => t('common.labelled', { label, value });
 
@@ -36,15 +35,10 @@ export function setupText(state: LogState, setup: Setup, locale: Locale): string
     [
       line(t('factors.fuelDensity'), format.measure('fuelDensity', fuel.fuelDensity)),
       line(t('factors.oilMixPct'), format.measure('percent', fuel.oilMixPct)),
-      line(t('factors.airDensity'), format.measure('airDensity', air.density)),
-      ...(air.conditions
-        ? [
-            dotted(
-              describeAir(air.conditions, locale),
-              altitudeM !== null && format.measure('length', altitudeM),
-            ),
-          ]
-        : []),
+      line(
+        t('run.air.title'),
+        dotted(describeAir(air, locale), altitudeM !== null && format.measure('length', altitudeM)),
+      ),
     ],
   ];
   return paragraphs.map((lines) => lines.join('\n')).join('\n\n');

@@ -11,7 +11,8 @@ export function stampedRevision(record: { updatedAt: string }): string {
   return `at-${Date.parse(record.updatedAt)}-${fingerprint(record)}`;
 }
 
-/** The stamp at which a history begins, or `NaN` where it goes back to the record's creation. */
-export function firstStampOf(revisions: readonly string[]): number {
-  return Number(/^at-(\d+)-/.exec(revisions.join())?.[1]);
+/** When a record was last saved before it had a history, or 0 if it always had one. */
+export function stampBeforeHistory(revisions: readonly string[]): number {
+  const stampOf = (revision: string): number => Number(/^at-(\d+)-/.exec(revision)?.[1] ?? 0);
+  return revisions.reduce((latest, revision) => Math.max(latest, stampOf(revision)), 0);
 }

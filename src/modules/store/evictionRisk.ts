@@ -10,8 +10,8 @@ export function selectIsLogAtRisk({ storage, logbook }: RootState): boolean {
 }
 
 /** At most once a week, and not within a week of a backup. */
-export function selectIsRiskWorthSaying(state: RootState, now: Date): boolean {
+export function selectIsRiskWorthSaying(state: RootState, now: () => Date): boolean {
   const isRecent = (at: string | null): boolean =>
-    at !== null && minutesApart(at, now) < WEEK_MINUTES;
+    at !== null && minutesApart(at, now()) < WEEK_MINUTES;
   return selectIsLogAtRisk(state) && !isRecent(state.riskNotedAt) && !isRecent(state.lastBackupAt);
 }

@@ -4,21 +4,24 @@ import { useHandOver } from '../../components/hooks/useHandOver';
 import { useLastBackup } from '../../components/hooks/useLastBackup';
 import { Page } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
-import { Button, Caption, Card, Grid, Notice, Text } from '../../components/ui';
+import { Button, Caption, Card, Grid, Notice, Paragraphs, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { useAppStore } from '../../context/store';
+import { useAppSelector, useAppStore } from '../../context/store';
 import { runsCsv, setupsCsv } from '../../modules/backup/csvFiles';
-import type { ScreenProps } from '../routes';
-import { useRestore } from './useRestore';
+import { selectIsLogAtRisk } from '../../modules/store/evictionRisk';
+import { Review } from './Review';
+import { usePickedBackup } from './usePickedBackup';
 
-export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
+export function BackupScreen(): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const store = useAppStore();
   const backUp = useBackUp();
   const lastBackup = useLastBackup();
   const handOver = useHandOver();
-  const { restore, report } = useRestore(() => navigation.popToTop());
+  const isAtRisk = useAppSelector(selectIsLogAtRisk);
+  const { pick, close, isReading, comparison, report } = usePickedBackup();
+  if (comparison) return <Review {...comparison} onClose={close} />;
 
   const exportCsv = (csvOf: typeof setupsCsv): void =>
     void handOver((files, now) => files.save(csvOf(store.getState().logbook, now, locale)));
@@ -26,6 +29,12 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
   return (
     <Screen title={t('backup.title')} help="backup">
       <Page>
+        {isAtRisk && (
+          <Card isHighlighted title={t('storage.risk.title')}>
+            <Text tone="muted">{t('storage.risk.why')}</Text>
+            <Paragraphs text={t('storage.risk.steps')} />
+          </Card>
+        )}
         <Card title={t('backup.backupHeading')}>
           <Text tone="muted">{t('backup.backupText')}</Text>
           <Button
@@ -38,8 +47,13 @@ export function BackupScreen({ navigation }: ScreenProps<'Backup'>): ReactNode {
         </Card>
         <Card title={t('restore.heading')}>
           <Text tone="muted">{t('restore.text')}</Text>
-          <Button icon="tray-arrow-up" label={t('restore.choose')} onPress={() => void restore()} />
-          {report && <Notice {...report} />}
+          <Button
+            icon="tray-arrow-up"
+            label={t('restore.choose')}
+            isBusy={isReading}
+            onPress={() => void pick()}
+          />
+          {report && <Notice reveals {...report} />}
         </Card>
         <Card title={t('backup.csvHeading')}>
           <Text tone="muted">{t('backup.csvText')}</Text>

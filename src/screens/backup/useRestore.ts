@@ -1,65 +1,47 @@
-import { useState } from 'react';
-import { useConfirm, useFeedback } from '../../context/feedback';
+import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useLatestCallback } from '../../components/hooks/useLatestCallback';
+import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
-import { useServices } from '../../context/services';
-import { useAppStore } from '../../context/store';
-import { MAX_BACKUP_MB } from '../../modules/backup/backupSize';
-import { mergeBackup } from '../../modules/backup/mergeBackup';
-import { type Backup, readBackup, type Refusal } from '../../modules/backup/readBackup';
-import { dataRestored } from '../../modules/store/store';
+import { useAppDispatch } from '../../context/store';
+import type { Backup } from '../../modules/backup/readBackup';
+import { restoreBackup, type Ticks } from '../../modules/backup/restoreBackup';
+import type { AppThunk } from '../../modules/store/store';
 
-/** Why nothing was restored. */
-interface Report {
-  kind: 'info' | 'caution';
-  message: string;
-}
+type Phase = 'reviewing' | 'writing' | 'failed';
 
-/** Picks a file, shows what it would add and update, and applies that in one action. */
-export function useRestore(onRestored: () => void): {
-  restore: () => Promise<void>;
-  report: Report | null;
-} {
-  const locale = useLocale();
-  const { t } = locale;
-  const { files } = useServices();
+/** Going back closes the review. A restore leaves for the home screen, but only once it is written. */
+export function useRestore(
+  backup: Backup,
+  onClose: () => void,
+): { phase: Phase; restore: (ticks: Ticks) => Promise<void> } {
+  const { t } = useLocale();
   const { notify } = useFeedback();
-  const confirm = useConfirm();
-  const store = useAppStore();
-  const [report, setReport] = useState<Report | null>(null);
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const [phase, setPhase] = useState<Phase>('reviewing');
+  const isRestored = useRef(false);
 
-  async function pickBackup(): Promise<Backup | Refusal | null> {
-    try {
-      const file = await files.pick();
-      return file && (await readBackup(file));
-    } catch {
-      return { cause: 'unreadable' };
-    }
-  }
+  usePreventRemove(true, ({ data }) =>
+    isRestored.current ? navigation.dispatch(data.action) : onClose(),
+  );
 
-  async function restore(): Promise<void> {
-    setReport(null);
-    const backup = await pickBackup();
-    if (!backup) return;
-    if ('cause' in backup) {
-      const cause = t(`restore.refusals.${backup.cause}`, {
-        path: backup.name,
-        max: MAX_BACKUP_MB,
-      });
-      return setReport({ kind: 'caution', message: `${cause} ${t('restore.nothingChanged')}` });
-    }
-
-    const isConfirmed = await confirm({
-      title: t('restore.title'),
-      message: t('restore.promise'),
-      confirmLabel: t('restore.confirm'),
+  // The restore may have changed the language.
+  const finish = useLatestCallback((undo: AppThunk) => {
+    notify({
+      message: t(backup.isSharedSetup ? 'restore.added' : 'restore.done'),
+      action: { label: t('common.undo'), onPress: () => dispatch(undo) },
     });
-    if (!isConfirmed) return;
+    isRestored.current = true;
+    if (navigation.canGoBack()) navigation.dispatch(StackActions.popToTop());
+  });
 
-    // Merged afresh, in case the log changed while the question was open.
-    store.dispatch(dataRestored(mergeBackup(store.getState(), backup)));
-    notify({ message: t('restore.done') });
-    onRestored();
+  async function restore({ isTicked }: Ticks): Promise<void> {
+    setPhase('writing');
+    const undo = await dispatch(restoreBackup(backup, isTicked));
+    if (undo) finish(undo);
+    else setPhase('failed');
   }
 
-  return { restore, report };
+  return { phase, restore };
 }

@@ -2,6 +2,7 @@ import { useBackUp } from '../../components/hooks/useBackUp';
 import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch } from '../../context/store';
+import { savedOrUndone } from '../../modules/store/saving';
 import { allDataDeleted } from '../../modules/store/store';
 
 /** Offers a backup first. Making one never deletes by itself: the question is asked again. */
@@ -13,7 +14,7 @@ export function useDeleteAll(onDeleted: () => void): () => Promise<void> {
 
   async function confirmAndDelete(isBackedUp = false): Promise<void> {
     const backUpFirst = { label: t('deleteAll.backUpFirst'), value: 'backUp' };
-    const deleteNow = { label: t('deleteAll.confirm'), value: 'delete' };
+    const deleteNow = { label: t('deleteAll.confirm'), value: 'delete', isDestructive: true };
     const answer = await ask({
       title: t('deleteAll.title'),
       message: t('deleteAll.message'),
@@ -22,10 +23,10 @@ export function useDeleteAll(onDeleted: () => void): () => Promise<void> {
     if (answer === 'backUp') return confirmAndDelete(await backUp());
     if (answer === null) return;
 
-    dispatch(allDataDeleted());
     // An Undo that is still on offer would bring a setup back.
     notify(null);
-    onDeleted();
+    if (await dispatch(savedOrUndone(allDataDeleted()))) onDeleted();
+    else notify({ message: t('deleteAll.failed') });
   }
 
   return confirmAndDelete;
