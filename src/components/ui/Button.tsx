@@ -1,23 +1,60 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
+import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS, SPACE, type Tone, TOUCH_SIZE, usePalette } from '../../context/theme';
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
-
-const TONES = { primary: 'onPrimary', secondary: 'text', quiet: 'primary' } satisfies Record<
-  string,
-  Tone
->;
+import { Touchable, type TouchableProps, useControl } from './Touchable';
 
 interface Props extends TouchableProps {
   label: string;
   icon?: IconName;
-  kind?: keyof typeof TONES;
+  kind?: 'primary' | 'secondary' | 'quiet';
   /** Takes a share of the free room in a row. */
   grow?: boolean;
   isBusy?: boolean;
+}
+
+const TONES = { primary: 'onPrimary', secondary: 'text', quiet: 'primary' } as const;
+
+function Spinner({ tone }: { tone: Tone }): ReactNode {
+  return (
+    <View aria-hidden>
+      <ActivityIndicator size={20} color={usePalette()[tone]} />
+    </View>
+  );
+}
+
+function BoxedButton({
+  kind,
+  isBusy,
+  children,
+  ...props
+}: TouchableProps & Pick<Props, 'kind' | 'isBusy'>): ReactNode {
+  const styles = useStyles();
+  const { t } = useLocale();
+  const mode = kind === 'primary' ? 'contained' : 'outlined';
+  const { onPress, style } = useControl(props, styles[mode]);
+  return (
+    <PaperButton
+      compact
+      mode={mode}
+      accessibilityLabel={props['aria-label']}
+      accessibilityHint={isBusy ? t('common.busy') : props.accessibilityHint}
+      aria-busy={isBusy}
+      disabled={props.disabled}
+      onPress={onPress}
+      style={style}
+      contentStyle={styles.content}
+      // Paper cuts its own label off at one line. In the icon's place, ours can wrap.
+      icon={() => <Row>{children}</Row>}
+      labelStyle={styles.hidden}
+    >
+      {null}
+    </PaperButton>
+  );
 }
 
 export function Button({
@@ -31,43 +68,54 @@ export function Button({
   ...props
 }: Props): ReactNode {
   const styles = useStyles();
-  const palette = usePalette();
   const tone = TONES[kind];
-  return (
-    <Touchable
-      aria-label={label}
-      aria-busy={isBusy}
-      style={[styles.button, styles[kind], grow && styles.grow, style]}
-      {...props}
-    >
-      {isBusy && (
-        <View aria-hidden>
-          <ActivityIndicator size={20} color={palette[tone]} />
-        </View>
-      )}
-      {icon && !isBusy && <Icon name={icon} size={20} tone={tone} />}
+  const control = {
+    'aria-label': label,
+    countsOnce: true,
+    style: [styles.button, kind === 'quiet' && styles.quiet, grow && styles.grow, style],
+    ...props,
+  };
+  const face = (
+    <>
+      {isBusy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
       <Text variant="strong" tone={tone} centred>
         {label}
       </Text>
       {children}
+    </>
+  );
+
+  // Quiet buttons stand on the cards of long lists, where Paper's `Button` mounts too slowly.
+  return kind === 'quiet' ? (
+    <Touchable aria-busy={isBusy} {...control}>
+      {face}
     </Touchable>
+  ) : (
+    <BoxedButton kind={kind} isBusy={isBusy} {...control}>
+      {face}
+    </BoxedButton>
   );
 }
 
 const useStyles = makeStyles((palette) => ({
   button: {
-    flexDirection: 'row',
-    alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.sm,
     flexShrink: 1,
-    minHeight: 52,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
+    minWidth: TOUCH_SIZE,
     borderRadius: RADIUS.md,
   },
   grow: { flexGrow: 1 },
-  primary: { backgroundColor: palette.primary },
-  secondary: { backgroundColor: palette.card, borderWidth: 1, borderColor: palette.line },
-  quiet: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, paddingHorizontal: SPACE.sm },
+  contained: { backgroundColor: palette.primary, borderColor: palette.primary, borderWidth: 1 },
+  outlined: { backgroundColor: palette.card, borderColor: palette.line },
+  quiet: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    minHeight: TOUCH_SIZE,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+  },
+  // Paper adds to the left padding.
+  content: { flexDirection: 'column', minHeight: 50, padding: SPACE.xs, paddingRight: SPACE.md },
+  hidden: { display: 'none' },
 }));

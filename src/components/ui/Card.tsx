@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { View, type ViewProps } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import type { ViewProps } from 'react-native';
+import { Card as PaperCard, Divider as PaperDivider } from 'react-native-paper';
 import { makeStyles, RADIUS, SPACE } from '../../context/theme';
 import { Heading } from './Text';
 
@@ -9,6 +10,16 @@ interface Props extends ViewProps {
   /** For rows that bring their own padding. */
   isFlush?: boolean;
   fill?: boolean;
+}
+
+/** Paper gives each child of a card new props on every render. They stop here. */
+function Content({ title, children }: PropsWithChildren<Pick<Props, 'title'>>): ReactNode {
+  return (
+    <>
+      {title !== undefined && <Heading>{title}</Heading>}
+      {children}
+    </>
+  );
 }
 
 export function Card({
@@ -22,24 +33,19 @@ export function Card({
 }: Props): ReactNode {
   const styles = useStyles();
   return (
-    <View
+    <PaperCard
       {...props}
-      style={[
-        styles.card,
-        !isFlush && styles.padded,
-        isHighlighted && styles.highlighted,
-        fill && styles.fill,
-        style,
-      ]}
+      mode="contained"
+      style={[styles.card, isHighlighted && styles.highlighted, fill && styles.fill, style]}
+      contentStyle={[!isFlush && styles.padded, fill && styles.fill]}
     >
-      {title !== undefined && <Heading>{title}</Heading>}
-      {children}
-    </View>
+      <Content title={title}>{children}</Content>
+    </PaperCard>
   );
 }
 
 export function Divider(): ReactNode {
-  return <View style={useStyles().divider} />;
+  return <PaperDivider bold />;
 }
 
 const useStyles = makeStyles((palette) => ({
@@ -51,6 +57,6 @@ const useStyles = makeStyles((palette) => ({
   },
   padded: { padding: SPACE.md, gap: SPACE.sm },
   highlighted: { borderColor: palette.primary },
-  fill: { flexGrow: 1 },
-  divider: { height: 1, backgroundColor: palette.line },
+  // On iOS a card has two layers, and the inner one grows only if the card names a height.
+  fill: { flexGrow: 1, flexShrink: 1, height: 'auto' },
 }));

@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, type ReactNode } from 'react';
+import { Children, memo, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Row } from './Flex';
 
@@ -10,17 +10,18 @@ interface Props extends PropsWithChildren {
 
 const CELLS = { 2: { width: '40%', minWidth: 128 }, 3: { width: '28%', minWidth: 104 } } as const;
 
-/** Two or three to a row where they fit. */
-export function Grid({ columns = 2, minWidth, children }: Props): ReactNode {
+const Cell = memo(function Cell({ columns = 2, minWidth, children }: Props): ReactNode {
   const { fontScale } = useWindowDimensions();
-  const cell = {
-    flexGrow: 1,
-    width: CELLS[columns].width,
-    minWidth: Math.min((minWidth ?? CELLS[columns].minWidth) * fontScale, 256),
-  } as const;
+  const cell = CELLS[columns];
+  const least = Math.min((minWidth ?? cell.minWidth) * fontScale, 256);
+  return <View style={{ flexGrow: 1, width: cell.width, minWidth: least }}>{children}</View>;
+});
+
+/** Two or three to a row where they fit. */
+export function Grid({ children, ...cell }: Props): ReactNode {
   return (
     <Row wrap align="flex-start">
-      {Children.map(children, (child) => child && <View style={cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <Cell {...cell}>{child}</Cell>)}
     </Row>
   );
 }

@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { List } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../context/theme';
-import { Column } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Caption, Text } from './Text';
-import { Touchable, type TouchableProps } from './Touchable';
+import { type TouchableProps, useControl } from './Touchable';
 
 interface Props extends TouchableProps {
   title: string;
@@ -24,15 +24,23 @@ export const ListRow = memo(function ListRow({
   ...props
 }: Props): ReactNode {
   return (
-    <Touchable style={styles.row} {...props}>
-      {icon && <Icon name={icon} size={24} tone={props['aria-checked'] ? 'primary' : 'muted'} />}
-      <Column fill gap="none">
-        <Text variant="strong">{title}</Text>
-        {detail !== undefined && <Caption>{detail}</Caption>}
-      </Column>
-      {children}
-      {leadsOn && <Icon name="chevron-right" />}
-    </Touchable>
+    <List.Item
+      borderless
+      title={() => <Text variant="strong">{title}</Text>}
+      description={() => detail !== undefined && <Caption>{detail}</Caption>}
+      left={() =>
+        icon && <Icon name={icon} size={24} tone={props['aria-checked'] ? 'primary' : 'muted'} />
+      }
+      right={() => (
+        <>
+          {children}
+          {leadsOn && <Icon name="chevron-right" />}
+        </>
+      )}
+      containerStyle={styles.parts}
+      contentStyle={styles.texts}
+      {...useControl(props, styles.row)}
+    />
   );
 });
 
@@ -60,12 +68,12 @@ export function CheckRow({ isChecked, ...props }: Props & { isChecked: boolean }
 
 const styles = StyleSheet.create({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE.md,
+    justifyContent: 'center',
     minHeight: 56,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.md,
     borderRadius: RADIUS.lg,
   },
+  parts: { alignItems: 'center', gap: SPACE.md, marginVertical: 0 },
+  texts: { flexBasis: 0, paddingLeft: 0 },
 });

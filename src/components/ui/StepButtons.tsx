@@ -1,9 +1,40 @@
 import type { ReactNode } from 'react';
+import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
 import { useLocale } from '../../context/locale';
-import { makeStyles } from '../../context/theme';
-import { useLatestCallback } from '../hooks/useLatestCallback';
+import { makeStyles, RADIUS, TOUCH_SIZE } from '../../context/theme';
 import { Row } from './Flex';
-import { IconButton } from './IconButton';
+import { Icon, type IconName } from './Icon';
+import { useTap } from './taps';
+
+interface ButtonProps {
+  icon: IconName;
+  label: string;
+  onPress: (() => void) | undefined;
+  style: StyleProp<ViewStyle>;
+}
+
+/** It has no ripple, which would compete with the graph for the frames after a tap. */
+function StepButton({ icon, label, onPress, style }: ButtonProps): ReactNode {
+  const styles = useStyles();
+  const tap = useTap(() => onPress?.());
+  const disabled = !onPress;
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={tap}
+      style={({ pressed }) => [
+        styles.button,
+        style,
+        pressed && styles.pressed,
+        disabled && styles.disabled,
+      ]}
+    >
+      <Icon name={icon} size={26} tone="primary" />
+    </Pressable>
+  );
+}
 
 interface Props {
   /** What is stepped: the buttons are named "Decrease …" and "Increase …". */
@@ -18,27 +49,19 @@ interface Props {
 export function StepButtons({ label, onDecrease, onIncrease, isInField }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
-  // The handlers change with every step, and the buttons need not render again for that.
-  const decrease = useLatestCallback(() => onDecrease?.());
-  const increase = useLatestCallback(() => onIncrease?.());
   const style = isInField ? styles.inField : styles.alone;
-
   return (
     <Row gap={isInField ? 'none' : 'sm'} align={isInField ? 'stretch' : 'center'}>
-      <IconButton
+      <StepButton
         icon="minus"
-        tone="primary"
         label={t('fields.decrease', { label })}
-        disabled={!onDecrease}
-        onPress={decrease}
+        onPress={onDecrease}
         style={style}
       />
-      <IconButton
+      <StepButton
         icon="plus"
-        tone="primary"
         label={t('fields.increase', { label })}
-        disabled={!onIncrease}
-        onPress={increase}
+        onPress={onIncrease}
         style={style}
       />
     </Row>
@@ -46,6 +69,15 @@ export function StepButtons({ label, onDecrease, onIncrease, isInField }: Props)
 }
 
 const useStyles = makeStyles((palette) => ({
-  alone: { borderWidth: 1, borderColor: palette.line, backgroundColor: palette.card },
-  inField: { width: 58, borderRadius: 0, borderLeftWidth: 1, borderColor: palette.line },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    borderColor: palette.line,
+  },
+  alone: { borderWidth: 1, borderRadius: RADIUS.md, backgroundColor: palette.card },
+  inField: { width: 58, borderLeftWidth: 1 },
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.4 },
 }));

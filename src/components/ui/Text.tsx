@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 import { makeStyles, type Tone, TYPE } from '../../context/theme';
 
@@ -10,6 +10,7 @@ const MAX_SCALES: Partial<Record<keyof typeof TYPE, number>> = {
 };
 
 interface Props extends TextProps {
+  ref?: Ref<NativeText>;
   variant?: keyof typeof TYPE;
   tone?: Tone;
   centred?: boolean;

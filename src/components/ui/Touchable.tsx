@@ -1,40 +1,49 @@
-import { type ReactNode, useId } from 'react';
+import type { ReactNode } from 'react';
 import {
-  Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type ViewProps,
   type ViewStyle,
 } from 'react-native';
-import { isStrayTap } from './isStrayTap';
+import { TouchableRipple } from 'react-native-paper';
 import { onKeys } from './onKeys';
+import { useTap } from './taps';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps
+  extends Omit<ViewProps, 'hitSlop'>, Pick<PressableProps, 'hitSlop'> {
   onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-  children?: ReactNode;
+  disabled?: boolean;
+  /** A double tap presses it once. */
+  countsOnce?: boolean;
 }
 
-/** The base of every control: it has a role, shows a press, and fades when disabled. */
-export function Touchable({
-  role = 'button',
-  disabled,
-  onPress,
-  style,
-  ...props
-}: TouchableProps): ReactNode {
-  const id = useId();
+/** What every control has: a role, a guard against stray taps, and a fade when disabled. */
+export function useControl(
+  { role = 'button', countsOnce, onPress, style, ...props }: TouchableProps,
+  look?: StyleProp<ViewStyle>,
+): Omit<TouchableProps, 'countsOnce'> {
+  const tap = useTap(onPress, countsOnce);
+  return {
+    role,
+    onPress: tap,
+    style: [look, style, props.disabled && styles.disabled],
+    // A browser gives the space bar to buttons only.
+    ...(role !== 'button' && !props.disabled && onKeys({ ' ': tap })),
+    ...props,
+  };
+}
+
+export function Touchable({ children, ...props }: TouchableProps): ReactNode {
   return (
-    <Pressable
-      role={role}
-      disabled={disabled}
-      onPress={(event) => !isStrayTap(id, event) && onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
-      // A browser gives the space bar to buttons only.
-      {...(role !== 'button' && !disabled && onKeys({ ' ': onPress }))}
-      {...props}
-    />
+    <TouchableRipple borderless {...useControl(props, styles.plain)}>
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({
+  // Paper's hover colour would repaint every card that scrolls under a mouse.
+  plain: { backgroundColor: 'transparent' },
+  disabled: { opacity: 0.4 },
+});

@@ -28,6 +28,7 @@ export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24 };
 
 export const TOUCH_SIZE = 48;
+export const FIELD_HEIGHT = 60;
 
 /** The widest that a column of text or fields grows. */
 export const COLUMN_WIDTH = 720;
