@@ -1,5 +1,5 @@
-import { type ReactNode, type RefObject, useRef } from 'react';
-import { ScrollView, type ScrollViewProps, StyleSheet, type View } from 'react-native';
+import { type ReactNode, useRef } from 'react';
+import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, SPACE } from '../../context/theme';
 import { ScrollerContext } from '../ui/Reveal';
 import { useScroller } from './useScroller';
@@ -14,6 +14,7 @@ const styles = StyleSheet.create({
     padding: SPACE.md,
     paddingTop: SPACE.xs,
   },
+  top: { position: 'absolute', top: 0 },
 });
 
 /** Makes a list scroll and sit as a `Page` does. */
@@ -23,13 +24,16 @@ export const PAGE_PROPS = {
 } as const;
 
 /** A scrolling column, centred on a wide window. A `Reveal` inside it can scroll it. */
-export function Page(props: ScrollViewProps): ReactNode {
+export function Page({ children, ...props }: ScrollViewProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
-  const contentView = useRef<View>(null) as RefObject<View>;
-  const scroller = useScroller(scrollView, contentView);
+  const contentTop = useRef<View>(null);
+  const scroller = useScroller(scrollView, contentTop);
   return (
     <ScrollerContext value={scroller}>
-      <ScrollView {...PAGE_PROPS} {...props} ref={scrollView} innerViewRef={contentView} />
+      <ScrollView {...PAGE_PROPS} {...props} ref={scrollView}>
+        {children}
+        <View ref={contentTop} collapsable={false} style={styles.top} />
+      </ScrollView>
     </ScrollerContext>
   );
 }

@@ -23,7 +23,7 @@ function distanceToShow(view: Span, frame: Span): number {
 
 export function useScroller(
   scrollView: RefObject<ScrollView | null>,
-  contentView: RefObject<View | null>,
+  contentTop: RefObject<View | null>,
 ): Scroller {
   const hasOpened = useRef(false);
   useEffect(() => {
@@ -34,15 +34,15 @@ export function useScroller(
   return useMemo(() => {
     async function show(view: View): Promise<void> {
       const frameView = scrollView.current?.getNativeScrollRef();
-      if (!frameView || !contentView.current) return;
+      if (!frameView || !contentTop.current) return;
       const [target, frame, content] = await Promise.all([
         measure(view),
         measure(frameView),
-        measure(contentView.current),
+        measure(contentTop.current),
       ]);
       const distance = distanceToShow(target, frame);
       if (distance !== 0) scrollView.current?.scrollTo({ y: frame.top - content.top + distance });
     }
     return { hasOpened: () => hasOpened.current, show: (view) => void show(view) };
-  }, [scrollView, contentView]);
+  }, [scrollView, contentTop]);
 }
