@@ -3,7 +3,10 @@ import { createRequiredContext } from './createRequiredContext';
 export interface Reply<Answer> {
   label: string;
   value: Answer;
-  /** It deletes or overwrites something, so a tap that was meant for something else must miss it. */
+  /**
+   * It deletes or overwrites something, so it never appears under the finger that has just tapped.
+   * A question's only answer is taken to be so.
+   */
   isDestructive?: boolean;
 }
 

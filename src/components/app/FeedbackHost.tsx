@@ -1,18 +1,15 @@
 import { type PropsWithChildren, type ReactNode, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
 import { type Feedback, FeedbackContext } from '../../context/feedback';
-import { RADIUS } from '../../context/theme';
+import { OverlayHost } from '../ui/Overlay';
 import { Dialog } from './Dialog';
-
-const TOAST_MS = 4000;
-const TOAST_WITH_ACTION_MS = 10_000;
+import { type ShownToast, ToastBar } from './ToastBar';
 
 /** Shows the questions and toasts that any screen asks for through `useFeedback`. */
 export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<ReactNode>(null);
-  const [snackbar, setSnackbar] = useState<ReactNode>(null);
+  const [toast, setToast] = useState<ShownToast | null>(null);
   const withdraw = useRef<() => void>(null);
+  const lastId = useRef(0);
 
   const feedback = useMemo(
     (): Feedback => ({
@@ -25,39 +22,24 @@ export function FeedbackHost({ children }: PropsWithChildren): ReactNode {
           };
           withdraw.current?.();
           withdraw.current = () => answer(null);
-          setDialog(<Dialog {...question} onAnswer={answer} />);
+          setDialog(<Dialog key={++lastId.current} {...question} onAnswer={answer} />);
         }),
       withdrawQuestion: () => withdraw.current?.(),
-      notify: (toast) =>
-        setSnackbar(
-          toast && (
-            <Snackbar
-              key={toast.message}
-              visible
-              action={toast.action}
-              duration={toast.action ? TOAST_WITH_ACTION_MS : TOAST_MS}
-              onDismiss={() => setSnackbar(null)}
-              wrapperStyle={styles.aboveFooter}
-              style={styles.snackbar}
-            >
-              {toast.message}
-            </Snackbar>
-          ),
-        ),
+      notify: (next) => setToast(next && { ...next, id: ++lastId.current }),
     }),
     [],
   );
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {snackbar}
-      {dialog}
+      <OverlayHost>
+        {children}
+        <ToastBar
+          toast={toast}
+          onDismiss={(ended) => setToast((shown) => (shown === ended ? null : shown))}
+        />
+        {dialog}
+      </OverlayHost>
     </FeedbackContext>
   );
 }
-
-const styles = StyleSheet.create({
-  aboveFooter: { bottom: 76, alignItems: 'center' },
-  snackbar: { width: '94%', maxWidth: 520, borderRadius: RADIUS.md },
-});

@@ -11,7 +11,7 @@ export function Presentation({
   children,
 }: PropsWithChildren<{ preferences: Preferences }>): ReactNode {
   return (
-    <LocaleProvider language={preferences.language} units={preferences.units}>
+    <LocaleProvider {...preferences}>
       <ThemeProvider appearance={preferences.theme}>
         <SystemChrome appearance={preferences.theme} />
         <FeedbackHost>{children}</FeedbackHost>
