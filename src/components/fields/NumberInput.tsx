@@ -15,10 +15,10 @@ export interface NumberInputProps extends Pick<
 }
 
 /** The decimal pad has no colon anywhere, and no minus on an iPhone, in the app or in Safari. */
-function keyboardFor({ schema, readPair }: NumberSpec): KeyboardTypeOptions {
-  if (!readPair && rangeOf(schema).min >= 0) return 'decimal-pad';
+function keyboardFor({ schema, readNotation }: NumberSpec): KeyboardTypeOptions {
+  if (!readNotation && rangeOf(schema).min >= 0) return 'decimal-pad';
   if (Platform.OS === 'ios') return 'numbers-and-punctuation';
-  return Platform.OS === 'android' && !readPair ? 'numeric' : 'default';
+  return Platform.OS === 'android' && !readNotation ? 'numeric' : 'default';
 }
 
 export function NumberInput({
