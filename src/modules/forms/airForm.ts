@@ -10,7 +10,7 @@ import {
   numberText,
   readNumber,
 } from './numberField';
-import { afterFetch, weatherForm } from './weatherEdits';
+import { afterFetch, afterTrackChange, weatherForm } from './weatherEdits';
 import { airOf, isPressureInDoubt, weatherFaults, type WeatherForm } from './weatherForm';
 
 export const GAUGE_SPEC: NumberSpec = {
@@ -29,7 +29,7 @@ export interface AirForm {
 
 export function airForm(air: Air | null, track: TrackPlace, locale: Locale): AirForm {
   return {
-    weather: weatherForm(air, track, locale),
+    weather: afterTrackChange(weatherForm(air, track, locale), track, locale),
     gauge: numberText(air?.conditions ? null : air?.density, GAUGE_SPEC, locale),
     typedFor: null,
   };

@@ -4,6 +4,7 @@ import type { Locale } from '../i18n/locale';
 import type { SetupDraft } from '../logbook/setup';
 import { isSameTrackName, speedSchema, type Track, type TrackDraft } from '../logbook/track';
 import type { Air } from '../weather/airValue';
+import { UNKNOWN_PLACE } from '../weather/place';
 import { LAP_TIME_SPEC } from './notations';
 import {
   isBlank,
@@ -58,7 +59,13 @@ export function withTrack(form: VenueForm, fields: Partial<TrackForm>, locale: L
 }
 
 export function afterPicking(form: VenueForm, track: TrackDraft | null, locale: Locale): VenueForm {
-  return withTrack(form, trackForm(track, locale), locale);
+  const { basis } = form.weather;
+  // A setup that only loses its track keeps its air.
+  const weather =
+    !track && basis.kind === 'saved'
+      ? { ...form.weather, basis: { ...basis, track: UNKNOWN_PLACE } }
+      : form.weather;
+  return withTrack({ ...form, weather }, trackForm(track, locale), locale);
 }
 
 /** A typed name that a track of the log has means that track, which fills in what is blank. */

@@ -57,7 +57,7 @@ export function isWeatherBlank(form: WeatherForm): boolean {
 }
 
 /** Whether the fields still say what this air filled them with. A gauge's leaves three blank. */
-export function isUnedited(form: WeatherForm, { conditions, place }: Air, locale: Locale): boolean {
+function isUnedited(form: WeatherForm, { conditions, place }: Air, locale: Locale): boolean {
   if (!conditions) return CONDITIONS.every((field) => isBlank(form[field]));
   const { tempC, humidityPct, altitudeM } = readNumbers(form, WEATHER_SPECS, locale);
   return (
@@ -89,9 +89,8 @@ function airAsEntered(form: WeatherForm, track: TrackPlace, locale: Locale): Air
 }
 
 function staysAtItsTrack(basis: Basis, { id, coordinates }: TrackPlace): boolean {
-  if (basis.kind !== 'saved') return false;
-  const isNowhere = id === undefined && coordinates === null;
-  return isNowhere || (id ? id === basis.track.id : isEqual(coordinates, basis.track.coordinates));
+  if (basis.kind !== 'saved' || id !== basis.track.id) return false;
+  return id !== undefined || isEqual(coordinates, basis.track.coordinates);
 }
 
 export function isWeatherFromElsewhere({ basis }: WeatherForm, track: TrackPlace): boolean {

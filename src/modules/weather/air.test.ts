@@ -3,11 +3,13 @@ import { anyConditions } from '../../../test/support/arbitraries';
 import {
   airDensity,
   densityAltitudeM,
+  densityAtAltitude,
   dewPointC,
-  pressureForDensityHpa,
+  pressureAfterClimbHpa,
+  relativeDensityPct,
   stationPressureHpa,
 } from './air';
-import { createWeather, weatherSchema } from './weather';
+import { airOfConditions, airSchema } from './airValue';
 
 // The ICAO figures are as typed in the tests of airinnova/ambiance, and the ASHRAE ones as in those
 // of PsychroLib. The CIPM figure is second-hand.
@@ -64,14 +66,26 @@ test.each([
   expect(Math.abs(stationPressureHpa(qnhHpa, altitudeM) - expected)).toBeLessThan(0.35);
 });
 
+it('climbs as the standard atmosphere does', () => {
+  const seaLevel = { tempC: 15, humidityPct: 0, pressureHpa: 1013.25 };
+  expect(pressureAfterClimbHpa(seaLevel, 500)).toBeCloseTo(954.61, 1);
+});
+
+it('calls the standard density 100 %', () => {
+  expect([1.225, 1.1025].map(relativeDensityPct)).toEqual([
+    expect.closeTo(100),
+    expect.closeTo(90),
+  ]);
+});
+
 it('gives dry air no dew point', () => {
   expect(dewPointC({ tempC: 15, humidityPct: 0 })).toBeNull();
 });
 
-it('finds the pressure that gives a density', () => {
+it('finds the density of a density altitude', () => {
   fc.assert(
     fc.property(anyConditions, (air) => {
-      expect(pressureForDensityHpa(airDensity(air), air)).toBeCloseTo(air.pressureHpa, 8);
+      expect(densityAtAltitude(densityAltitudeM(airDensity(air)))).toBeCloseTo(airDensity(air), 9);
     }),
   );
 });
@@ -80,5 +94,5 @@ test.each([
   { tempC: -20, humidityPct: 0, pressureHpa: 1100, altitudeM: 0 },
   { tempC: 50, humidityPct: 100, pressureHpa: 700, altitudeM: 0 },
 ])('the extreme %j can be stored', (conditions) => {
-  expect(weatherSchema.safeParse(createWeather(conditions)).success).toBe(true);
+  expect(airSchema.safeParse(airOfConditions(conditions)).success).toBe(true);
 });

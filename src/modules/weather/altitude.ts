@@ -39,7 +39,7 @@ export function atCorrectedAltitude(air: Air, earlier: Air | null): Air {
 
 /** Whether this air's pressure is for an altitude that may not be the track's. */
 export function needsAltitude(air: Air, track: Place): boolean {
-  return track.altitudeM === null && air.fetchedAt !== null;
+  return track.altitudeM === null && typeof air.reported?.atM === 'number';
 }
 
 /**
