@@ -10,6 +10,8 @@ import { AdaptScreen } from './adapt/AdaptScreen';
 import { BackupScreen } from './backup/BackupScreen';
 import { CrashScreen } from './crash/CrashScreen';
 import { DayPlanScreen } from './dayPlan/DayPlanScreen';
+import { EngineScreen } from './engine/EngineScreen';
+import { EnginesScreen } from './engines/EnginesScreen';
 import { ImportScreen } from './import/ImportScreen';
 import { NeedleScreen } from './needle/NeedleScreen';
 import { NotesScreen } from './notes/NotesScreen';
@@ -57,6 +59,8 @@ export function Navigator({ basePath }: { basePath?: string }): ReactNode {
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
+        <Stack.Screen name="Engines" component={EnginesScreen} />
+        <Stack.Screen name="Engine" component={EngineScreen} />
         <Stack.Screen name="Tracks" component={TracksScreen} />
         <Stack.Screen name="Track" component={TrackScreen} />
         <Stack.Screen name="Recommendations" component={RecommendationsScreen} />

@@ -7,7 +7,14 @@ export type Routes = {
   Simulation: undefined;
   /** Edits a setup, or starts one from a recommendation, from a run, for an engine, or from nothing. */
   Setup:
-    | { setupId?: string; brand?: string; model?: string; runId?: string; engineId?: string }
+    | {
+        setupId?: string;
+        brand?: string;
+        model?: string;
+        runId?: string;
+        engineId?: string;
+        isNewEngine?: boolean;
+      }
     | undefined;
   /** For the current engine. A forecast hour is a what-if. */
   Adapt: { forecastHour?: string } | undefined;

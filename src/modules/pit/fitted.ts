@@ -97,7 +97,7 @@ function fitmentAfter({ engineId: id, carb, ranAt }: Run, state: LogState): Fitm
   return {
     id,
     fitted: isUnchanged ? fitted : { carb, at: ranAt },
-    isInDoubt: hasLaterAdvice && (isInDoubt || !isSameCarb(advised.carb, carb)),
+    isInDoubt: hasLaterAdvice && (isInDoubt || !isUnchanged),
     unlogged,
     advised,
   };

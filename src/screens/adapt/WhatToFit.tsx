@@ -1,20 +1,23 @@
 import type { ReactNode } from 'react';
+import { RunsBehind } from '../../components/engine/RunsBehind';
 import { SettingChange } from '../../components/jetting/SettingChange';
 import { Card, Divider, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
+import { useAppSelector } from '../../context/store';
 import { settingsToShow } from '../../modules/pit/instructions';
-import { describeLeanness } from '../../modules/wording/describeAdvice';
+import { selectCountedRuns } from '../../modules/pit/judgedRuns';
+import { describeLeanness, describeReasons } from '../../modules/wording/describeAdvice';
 import { MainJet } from './MainJet';
 import { SettingSteps } from './SettingSteps';
 import { StartingPoint } from './StartingPoint';
 import type { Advice } from './useAdvice';
-import { Why } from './Why';
 
 /** The answer, large enough to read at arm's length. */
 export function WhatToFit({ advice }: { advice: Advice }): ReactNode {
   const locale = useLocale();
   const { engineId, answer, chosen, picked, fitted } = advice;
   const { reference } = answer.target;
+  const runs = useAppSelector((state) => selectCountedRuns(state, engineId));
   const from = (fitted ?? reference).carb;
 
   return (
@@ -30,7 +33,11 @@ export function WhatToFit({ advice }: { advice: Advice }): ReactNode {
       ))}
       {chosen.isLean && <Notice isCompact kind="lean" message={describeLeanness(chosen, locale)} />}
       <Divider />
-      <Why engineId={engineId} answer={answer} />
+      <RunsBehind
+        engineId={engineId}
+        lessons={answer.target.lessons}
+        text={describeReasons(answer.target, runs, locale)}
+      />
     </Card>
   );
 }

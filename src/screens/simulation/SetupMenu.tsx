@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useHandOver } from '../../components/hooks/useHandOver';
+import { useUndoable } from '../../components/hooks/useUndoable';
 import { MenuSheet } from '../../components/ui';
 import { type Toast, useConfirm, useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
@@ -8,7 +9,6 @@ import { useAppSelector, useAppStore } from '../../context/store';
 import { setupFile } from '../../modules/backup/backupFile';
 import { setupText } from '../../modules/backup/setupText';
 import { switchEngine } from '../../modules/logbook/engineEdits';
-import { logChanged, undoable } from '../../modules/logbook/logbookSlice';
 import { copyName } from '../../modules/logbook/names';
 import { selectRunsOfSetup } from '../../modules/logbook/runSelectors';
 import { selectDraftOf, selectEngine, selectSetupNames } from '../../modules/logbook/selectors';
@@ -39,6 +39,7 @@ export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): R
   const { notify } = useFeedback();
   const confirm = useConfirm();
   const handOver = useHandOver();
+  const doWithUndo = useUndoable();
   const showOnly = useShowOnly();
   const engine = useAppSelector((state) => selectEngine(state, setup.engineId));
 
@@ -91,13 +92,8 @@ export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): R
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (!isConfirmed) return;
-
-    const undo = store.dispatch(undoable(deleteSetup(setup.id)));
-    notify({
-      message: t('simulation.deletion.done', { name: setup.name }),
-      action: { label: t('common.undo'), onPress: () => store.dispatch(logChanged(undo)) },
-    });
+    if (isConfirmed)
+      doWithUndo(deleteSetup(setup.id), t('simulation.deletion.done', { name: setup.name }));
   }
 
   return (

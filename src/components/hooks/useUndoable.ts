@@ -1,0 +1,20 @@
+import { useFeedback } from '../../context/feedback';
+import { useLocale } from '../../context/locale';
+import { useAppDispatch } from '../../context/store';
+import type { LogThunk } from '../../modules/logbook/logbook';
+import { logChanged, undoable } from '../../modules/logbook/logbookSlice';
+
+/** Edits the log, and says so with an offer to take it back. */
+export function useUndoable(): (edit: LogThunk<unknown>, message: string) => void {
+  const { t } = useLocale();
+  const { notify } = useFeedback();
+  const dispatch = useAppDispatch();
+
+  return (edit, message) => {
+    const undo = dispatch(undoable(edit));
+    notify({
+      message,
+      action: { label: t('common.undo'), onPress: () => dispatch(logChanged(undo)) },
+    });
+  };
+}
