@@ -48,7 +48,7 @@ function contendersFor(role: TemperatureRole, probes: Probe[]): Probe[] {
   return probes.filter((probe) => !roleByName(probe) && roleByValue(probe) === role);
 }
 
-/** Tells exhaust from water by name, or else by value. Of rivals the hotter is taken, and all are asked about. */
+/** By name, or else by value. Of rivals for a role the hottest is taken, and all are asked about. */
 export function identifyTemperatures(channels: { name: string; peaks: LapPeaks }[]): {
   temperatures: TemperatureChannel[];
   choice: TemperatureChoice;

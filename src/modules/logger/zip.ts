@@ -4,7 +4,8 @@ import { LoggerError } from './loggerError';
 import type { Pace } from './pace';
 
 // fflate's `unzipSync` believes the size that a zip declares, cannot be stopped while it unpacks,
-// and checks no checksum. So the directory is read here, and fflate only inflates.
+// and checks no checksum. So fflate only inflates, and the directory is read here, by the offsets
+// in section 4.3 of PKWARE's APPNOTE.
 
 export interface ZipMember {
   path: string;
@@ -18,6 +19,8 @@ const MAX_MEMBERS = 2500;
 const MAX_END_BYTES = 22 + 0xffff;
 /** Deflate packs a thousand bytes into one at most, so this bounds a step's work. */
 const STEP_BYTES = 32;
+const SEE_ZIP64 = 0xffffffff;
+const ZIP64_FIELD = 1;
 
 function uint16(bytes: Uint8Array, at: number): number {
   return (bytes[at] ?? 0) + 0x100 * (bytes[at + 1] ?? 0);
@@ -42,8 +45,29 @@ function directoryStart(zip: Uint8Array): number {
   const end = text.lastIndexOf('PK\x05\x06');
   if (end < 0 || end + 22 > tail.length) throw new LoggerError('cutOff');
   const start = uint32(tail, end + 16);
-  const isZip64 = start === 0xffffffff;
-  return isZip64 ? uint32(tail, text.lastIndexOf('PK\x06\x06') + 48) : start;
+  return start === SEE_ZIP64 ? uint32(tail, text.lastIndexOf('PK\x06\x06') + 48) : start;
+}
+
+/** Zip64 moves any of these three into an extra field of the entry, in this order. */
+function sizesAndOffset(entry: Uint8Array): number[] {
+  const extra = entry.subarray(46 + uint16(entry, 28)).subarray(0, uint16(entry, 30));
+  let at = 0;
+  while (at < extra.length && uint16(extra, at) !== ZIP64_FIELD) at += 4 + uint16(extra, at + 2);
+  let moved = 0;
+  return [24, 20, 42]
+    .map((field) => uint32(entry, field))
+    .map((value) => (value === SEE_ZIP64 ? uint32(extra, at + 4 + 8 * moved++) : value));
+}
+
+function memberOf(entry: Uint8Array, zip: Uint8Array): ZipMember {
+  const [, packedSize = 0, header = 0] = sizesAndOffset(entry);
+  const data = header + 30 + uint16(zip, header + 26) + uint16(zip, header + 28);
+  return {
+    path: rawText(entry, 46, uint16(entry, 28)),
+    isStored: uint16(entry, 10) === 0,
+    checksum: uint32(entry, 16),
+    packed: zip.subarray(data, data + packedSize),
+  };
 }
 
 /** From the central directory, since a phone writes a member's size only after its data. */
@@ -53,16 +77,8 @@ export async function listMembers(zip: Uint8Array, pace: Pace): Promise<ZipMembe
   while (rawText(zip, at, 4) === 'PK\x01\x02') {
     if (members.length >= MAX_MEMBERS) throw new LoggerError('foreignZip');
     await pace(0);
-    const header = uint32(zip, at + 42);
-    const data = header + 30 + uint16(zip, header + 26) + uint16(zip, header + 28);
-    const path = rawText(zip, at + 46, uint16(zip, at + 28));
-    members.push({
-      path,
-      isStored: uint16(zip, at + 10) === 0,
-      checksum: uint32(zip, at + 16),
-      packed: zip.subarray(data, data + uint32(zip, at + 20)),
-    });
-    at += 46 + path.length + uint16(zip, at + 30) + uint16(zip, at + 32);
+    members.push(memberOf(zip.subarray(at), zip));
+    at += 46 + uint16(zip, at + 28) + uint16(zip, at + 30) + uint16(zip, at + 32);
   }
   if (rawText(zip, at, 2) !== 'PK') throw new LoggerError('damaged');
   return members;

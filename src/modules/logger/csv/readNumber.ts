@@ -9,13 +9,14 @@ const ALL_BUT_THE_LAST_MARK = /[.,](?=\d*[.,])/g;
 export function readNumber(cell: string | undefined, groupMarks?: string): number {
   const text = cell?.trim();
   if (!text) return NaN;
-  if (groupMarks && text.length > 4 && text.length < 8) {
-    const mark = text.charAt(text.length - 4);
-    if (groupMarks.includes(mark)) return Number(text.replace(mark, ''));
+  const { length } = text;
+  const mark = groupMarks && length > 4 && length < 8 && text[length - 4];
+  if ((mark === ',' || mark === '.') && groupMarks?.includes(mark)) {
+    return Number(text.slice(0, -4) + text.slice(-3));
   }
 
   const plain = Number(text);
-  if (!Number.isNaN(plain)) return plain;
+  if (plain || plain === 0) return plain;
   return (
     Number(text.replace(',', '.')) ||
     Number(text.replace(SPACING, '').replace(ALL_BUT_THE_LAST_MARK, '').replace(',', '.') || NaN)

@@ -1,4 +1,4 @@
-import { intersection, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import Papa from 'papaparse';
 import { LoggerError } from '../loggerError';
 import type { Pace } from '../pace';
@@ -8,7 +8,7 @@ interface Scan {
   /** The row of the head after which to start. */
   afterRow: number;
   columns: number[];
-  /** Only `columns` are filled in, and the array is used again for the next row. */
+  /** Only `columns` are filled in. */
   onRow: (cells: string[]) => void;
 }
 
@@ -22,19 +22,11 @@ const MAX_COLUMNS = 500;
 function cellPicker(delimiter: string, columns: number[]): (line: string) => string[] {
   const all = range(Math.max(...columns) + 1);
   if (all.length > MAX_COLUMNS) throw new LoggerError('damaged');
-  const wanted = intersection(all, columns);
-  const skip = `(?:"[^"]*")?[^${delimiter}]*[${delimiter}]?`;
-  const take = `(?:"([^"]*)")?([^${delimiter}]*)[${delimiter}]?`;
-  const row = new RegExp(all.map((column) => (wanted.includes(column) ? take : skip)).join(''));
-  const cells = all.map(() => '');
-
-  return (line) => {
-    const match = row.exec(line) ?? [];
-    for (let index = 0; index < wanted.length; index++) {
-      cells[wanted[index] as number] = match[2 * index + 1] ?? match[2 * index + 2] ?? '';
-    }
-    return cells;
-  };
+  const toNextCell = `[^${delimiter}]*[${delimiter}]?`;
+  const take = `"?((?<=")[^"]*|[^${delimiter}]*)${toNextCell}`;
+  const skip = `()(?:"[^"]*")?${toNextCell}`;
+  const row = new RegExp(all.map((column) => (columns.includes(column) ? take : skip)).join(''));
+  return (line) => row.exec(line)?.slice(1) ?? [];
 }
 
 /** None if a quote is left open. */
@@ -45,17 +37,18 @@ function countCells(line: string, delimiter: string): number {
 
 /** Walks the rows of figures a chunk at a time, and refuses a file that ends within a row. */
 export async function scanRows(table: Table, scan: Scan, pace: Pace): Promise<void> {
+  const { afterRow, columns, onRow } = scan;
   const { bytes, delimiter, newline } = table;
-  const pickCells = cellPicker(delimiter, scan.columns);
+  const pickCells = cellPicker(delimiter, columns);
   let lastLine = '';
   let rest = '';
 
-  for (let at = table.rowEnds[scan.afterRow] ?? Infinity; at < bytes.length; at += CHUNK_BYTES) {
+  for (let at = table.rowEnds[afterRow] ?? Infinity; at < bytes.length; at += CHUNK_BYTES) {
     await pace(at / bytes.length);
     const lines = (rest + rawText(bytes, at, CHUNK_BYTES)).split(newline);
     rest = lines.pop() ?? '';
     if (rest.length > CHUNK_BYTES) throw new LoggerError('damaged');
-    lines.forEach((line) => scan.onRow(pickCells(line)));
+    lines.forEach((line) => onRow(pickCells(line)));
     lastLine = lines.pop() ?? lastLine;
   }
 
@@ -63,5 +56,5 @@ export async function scanRows(table: Table, scan: Scan, pace: Pace): Promise<vo
   const cells = pickCells(rest);
   const width = Math.max(cells.length, countCells(lastLine, delimiter));
   if (countCells(rest, delimiter) < width) throw new LoggerError('cutOff');
-  scan.onRow(cells);
+  onRow(cells);
 }

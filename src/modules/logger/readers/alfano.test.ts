@@ -34,6 +34,15 @@ describe('the archive', () => {
     expect(await failureOf(zip)).toBe('damaged');
   });
 
+  test('may have its size and place in a Zip64 field', async () => {
+    const field = Buffer.alloc(16);
+    field.writeUInt32LE(summary.bytes.length);
+    const options = { level: 0, extra: { 0: Uint8Array.of(1, 0), 1: field } };
+    const bytes = Buffer.from(zipSync({ 'SN1.csv': [summary.bytes, options] }));
+    for (const at of [20, 42]) bytes.writeInt32LE(-1, bytes.lastIndexOf('PK\x01\x02') + at);
+    expect(await readSession({ name: 'a.zip', bytes })).toMatchObject(made);
+  });
+
   test('is refused with two sessions, of which one would be lost', async () => {
     const zip = zipFile('a.zip', [summary, { ...summary, name: 'SN2.csv' }]);
     expect(await failureOf(zip)).toBe('severalSessions');
@@ -121,6 +130,11 @@ describe('the Excel and Dashware exports', () => {
       unsureStart: { text: '', days: [], times: [] },
       trackName: null,
     });
+  });
+
+  test('may have a row of totals typed below', async () => {
+    const file = edited(alfanoExcel(made), [/$/, 'Total;98.1;;;;98.1;14500\n']);
+    expect((await readSession(file)).laps).toEqual(made.laps);
   });
 
   test('are damaged by a lap time that cannot be read, rather than a lap short', async () => {

@@ -39,24 +39,25 @@ export async function readAlfanoSamples(
 
   const laps: RecordedLap[] = [];
   let lap: RecordedLap | undefined;
-  let lapNumber = '';
-  let clockS = NaN;
+  let lapNumber: number | undefined;
+  let clock: string | undefined;
 
   function onRow(cells: string[]): void {
-    clockS = readNumber(cells[clockColumn]);
-    if (Number.isNaN(clockS)) return;
-    const number = cells[lapColumn]?.trim();
-    if (number && number !== lapNumber) {
+    clock = cells[clockColumn];
+    if (cells[lapColumn]?.trim()) {
+      const number = readNumber(cells[lapColumn]);
+      if (Number.isNaN(number)) return;
+      if (number !== lapNumber) lap = addLap(laps, readNumber(cells[lapTimeColumn]), channels);
       lapNumber = number;
-      lap = addLap(laps, readNumber(cells[lapTimeColumn]), channels);
     }
-    if (lap) raisePeaks(lap, channels, cells);
+    if (lap && clock) raisePeaks(lap, channels, cells);
   }
 
   const columns = [lapColumn, lapTimeColumn, clockColumn, ...channels.map(({ column }) => column)];
   await scanRows(table, { afterRow: namesRow, columns, onRow }, pace);
   // A whole file ends with the empty row that follows each lap, or else with the lap's end.
-  if (lap && clockS < lap.timeS - LAST_SAMPLE_WITHIN_S) throw new LoggerError('cutOff');
+  const missingS = (lap?.timeS ?? 0) - readNumber(clock);
+  if (missingS > LAST_SAMPLE_WITHIN_S) throw new LoggerError('cutOff');
 
   const format = units ? 'alfanoDashware' : 'alfanoExcel';
   return { format, start: startInName(fileName), channels, laps };
