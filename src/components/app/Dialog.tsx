@@ -12,7 +12,7 @@ import { useLocale } from '../../context/locale';
 import { RADIUS, SPACE } from '../../context/theme';
 import { Button, Column, Heading, Text } from '../ui';
 import { Overlay } from '../ui/Overlay';
-import { useTap } from '../ui/taps';
+import { useTap } from '../ui/useTap';
 import { useClearOfFinger } from './useClearOfFinger';
 
 const MAX_WIDTH = 420;

@@ -1,6 +1,6 @@
 import { type RefObject, useLayoutEffect, useState } from 'react';
 import type { View } from 'react-native';
-import { lastTapY } from '../ui/taps';
+import { lastTapY } from '../ui/isStrayTap';
 
 /** How far a second tap may land from the first. */
 const WOBBLE = 24;

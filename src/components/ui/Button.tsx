@@ -35,12 +35,11 @@ function BoxedButton({
 }: TouchableProps & Pick<Props, 'kind' | 'isBusy'>): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
-  const mode = kind === 'primary' ? 'contained' : 'outlined';
-  const { onPress, style } = useControl(props, styles[mode]);
+  const { onPress, style } = useControl(props);
   return (
     <PaperButton
       compact
-      mode={mode}
+      mode={kind === 'primary' ? 'contained' : 'outlined'}
       accessibilityLabel={props['aria-label']}
       accessibilityHint={isBusy ? t('common.busy') : props.accessibilityHint}
       aria-busy={isBusy}
@@ -69,10 +68,12 @@ export function Button({
 }: Props): ReactNode {
   const styles = useStyles();
   const tone = TONES[kind];
+  // Paper's `Button` mounts too slowly for the cards of a long list, and cannot say "expanded".
+  const isBare = kind === 'quiet' || props['aria-expanded'] !== undefined;
   const control = {
     'aria-label': label,
     countsOnce: true,
-    style: [styles.button, kind === 'quiet' && styles.quiet, grow && styles.grow, style],
+    style: [styles.button, styles[kind], isBare && styles.bare, grow && styles.grow, style],
     ...props,
   };
   const face = (
@@ -85,8 +86,7 @@ export function Button({
     </>
   );
 
-  // Quiet buttons stand on the cards of long lists, where Paper's `Button` mounts too slowly.
-  return kind === 'quiet' ? (
+  return isBare ? (
     <Touchable aria-busy={isBusy} {...control}>
       {face}
     </Touchable>
@@ -105,9 +105,10 @@ const useStyles = makeStyles((palette) => ({
     borderRadius: RADIUS.md,
   },
   grow: { flexGrow: 1 },
-  contained: { backgroundColor: palette.primary, borderColor: palette.primary, borderWidth: 1 },
-  outlined: { backgroundColor: palette.card, borderColor: palette.line },
-  quiet: {
+  primary: { backgroundColor: palette.primary, borderColor: palette.primary, borderWidth: 1 },
+  secondary: { backgroundColor: palette.card, borderColor: palette.line, borderWidth: 1 },
+  quiet: {},
+  bare: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,

@@ -4,7 +4,7 @@ import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS, TOUCH_SIZE } from '../../context/theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
-import { useTap } from './taps';
+import { useTap } from './useTap';
 
 interface ButtonProps {
   icon: IconName;

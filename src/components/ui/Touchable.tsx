@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { onKeys } from './onKeys';
-import { useTap } from './taps';
+import { useTap } from './useTap';
 
 export interface TouchableProps
   extends Omit<ViewProps, 'hitSlop'>, Pick<PressableProps, 'hitSlop'> {

@@ -1,6 +1,4 @@
-import { useId } from 'react';
 import type { GestureResponderEvent } from 'react-native';
-import { useLatestCallback } from '../hooks/useLatestCallback';
 
 const DOUBLE_TAP_MS = 500;
 const FINGER_WIDTH = 32;
@@ -25,7 +23,7 @@ export function lastTapY(): number | undefined {
 }
 
 /** Whether this is the second half of a double tap, landing on whatever the first half brought up. */
-function isStrayTap(control: string, countsOnce: boolean, event?: TapEvent): boolean {
+export function isStrayTap(control: string, event?: TapEvent, countsOnce = false): boolean {
   const { pageX: x, pageY: y, timestamp, pointerType, detail = 0 }: Tap = event?.nativeEvent ?? {};
   const time = timestamp ?? event?.timeStamp;
   if (!x || !y || time === undefined) return false;
@@ -37,12 +35,4 @@ function isStrayTap(control: string, countsOnce: boolean, event?: TapEvent): boo
   }
   last = { control, x, y, time };
   return false;
-}
-
-/** A control's handler. It ignores stray taps, and never changes identity. */
-export function useTap(onPress: () => void, countsOnce = false): (event?: TapEvent) => void {
-  const id = useId();
-  return useLatestCallback((event?: TapEvent) => {
-    if (!isStrayTap(id, countsOnce, event)) onPress();
-  });
 }
