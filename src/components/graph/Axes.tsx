@@ -26,8 +26,8 @@ export function YAxis({ plot, axis }: Props): ReactNode {
   const { t } = useLocale();
   const palette = usePalette();
   const { y, left, right, top, bottom } = plot;
-  const beside = { x: left - LABEL_GAP, align: 'right' } as const;
-  const ends = { rich: top - LABEL_HEIGHT / 2, lean: bottom - 2 };
+  const beside = { x: left - LABEL_GAP, align: 'right', width: left + 2 } as const;
+  const ends = { rich: Math.max(top / 2, LABEL_HEIGHT / 2), lean: bottom - 3 };
   const isClear = (at: number): boolean =>
     !axis.showsMixture || (at - ends.rich >= LABEL_HEIGHT && ends.lean - at >= LABEL_HEIGHT);
 
@@ -35,10 +35,11 @@ export function YAxis({ plot, axis }: Props): ReactNode {
     <>
       {roomyTicks(y, GRIDLINE_SPACING, axis.isWhole).map((tick, index) => {
         const at = Math.floor(y(tick));
+        if (!isClear(at)) return null;
         return (
           <Fragment key={index}>
             <Patch left={left} right={right} top={at} bottom={at + 1} color={palette.line} />
-            {isClear(at) && <AxisLabel text={axis.format(tick)} y={at} {...beside} />}
+            <AxisLabel text={axis.format(tick)} y={at} {...beside} />
           </Fragment>
         );
       })}

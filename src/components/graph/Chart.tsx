@@ -31,13 +31,13 @@ export function Chart({ summary, height = 200, describeMark, onOpen, ...data }: 
   return (
     <Column gap="xs">
       <View onLayout={onLayout} style={{ height }}>
-        {layout && (
+        {size && layout && (
           <>
             <YAxis plot={layout.upper} axis={y} />
             {lowerY && <YAxis plot={layout.lower} axis={lowerY} />}
             <XAxis plot={layout.lower} axis={x} />
             {rule && <AxisLabel text={rule.label} x={layout.upper.x(rule.x)} y={8} />}
-            <Drawing shapes={chartShapes(data, layout, palette)} />
+            <Drawing size={size} shapes={chartShapes(data, layout, palette)} />
           </>
         )}
         {marks?.length && describeMark && onOpen ? (

@@ -1,11 +1,14 @@
 import { type PropsWithChildren, type ReactNode, useState } from 'react';
-import { usePalette } from '../../context/theme';
+import { StyleSheet } from 'react-native';
+import { SPACE, usePalette } from '../../context/theme';
 import { useLayout } from '../../context/useLayout';
 import { deltas } from '../../modules/jetting/deltas';
 import { DeltaRow } from '../jetting/DeltaRow';
 import { Card } from '../ui';
 import type { GraphLine } from './plot';
 import { FIRST_READ_PCT, RichnessGraph, type ThrottleReading } from './RichnessGraph';
+
+const COMPACT_HEIGHT = 56;
 
 type Labelled = Pick<GraphLine, 'label' | 'jetting'>;
 
@@ -46,12 +49,12 @@ export function ComparisonCard({
   const isCompact = isPinned && isShort;
   const roomyHeight = isTall ? 260 : 150;
   return (
-    <Card fill={isSplit}>
+    <Card fill={isSplit} style={isCompact && styles.compact}>
       <RichnessGraph
         lines={lines}
         against={reference?.jetting}
         message={subject ? undefined : emptyMessage}
-        minHeight={isCompact ? 112 : roomyHeight}
+        minHeight={isCompact ? COMPACT_HEIGHT : roomyHeight}
         hasReadout={!isCompact}
         {...(reading ?? { throttlePct, onRead })}
       />
@@ -60,3 +63,5 @@ export function ComparisonCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ compact: { padding: SPACE.sm, gap: SPACE.xs } });

@@ -8,10 +8,10 @@ import { MARGIN } from './plot';
 export function DrawingMessage({ text, children }: PropsWithChildren<{ text: string }>): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.cover]}>
+    <View style={[StyleSheet.absoluteFill, styles.cover, Boolean(children) && styles.foremost]}>
       <Row style={styles.message}>
         <Caption centred={!children}>{text}</Caption>
-        {children}
+        {children && <View>{children}</View>}
       </Row>
     </View>
   );
@@ -26,10 +26,12 @@ const useStyles = makeStyles((palette) => ({
     paddingRight: MARGIN.right + SPACE.xs,
     pointerEvents: 'box-none',
   },
+  // Where two messages meet, the one with a button must be reachable.
+  foremost: { zIndex: 2 },
   message: {
     maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: palette.line,

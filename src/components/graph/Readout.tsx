@@ -1,29 +1,41 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { SPACE, type Tone } from '../../context/theme';
 import { Caption, Row, Text } from '../ui';
 import type { GraphLine } from './plot';
 import { Swatch } from './Swatch';
 
-/** Up to this many lines, names are cut so that all fit. With more, the row scrolls. */
-const MAX_SQUEEZED = 4;
+const MAX_IN_A_ROW = 3;
+
+/** What is sure to be left of a name in a row on the narrowest phone. */
+const LETTERS_LEFT = 5;
+
+/** In a list, every entry is as wide as the longest needs, so that they stand in columns. */
+const ENTRY_WIDTH = { figure: 74, letter: 7 };
 
 export interface LineReading extends Omit<GraphLine, 'jetting'> {
   text: string;
   tone: Tone;
 }
 
-const Cell = memo(function Cell({
+type EntryProps = Omit<LineReading, 'key'>;
+
+/** A row cuts names short, so it serves only while their beginnings differ. */
+function fitsInARow(readings: readonly LineReading[]): boolean {
+  const beginnings = new Set(readings.map(({ label }) => label.slice(0, LETTERS_LEFT)));
+  return readings.length <= MAX_IN_A_ROW && beginnings.size === readings.length;
+}
+
+const RowEntry = memo(function RowEntry({
   label,
   color,
   stroke,
   text,
   tone,
-  isSqueezed,
-}: Omit<LineReading, 'key'> & { isSqueezed: boolean }): ReactNode {
+}: EntryProps): ReactNode {
   return (
-    <View style={[styles.cell, isSqueezed ? styles.squeezed : styles.roomy]}>
+    <View style={styles.rowEntry}>
       <Row gap="xs">
         <Swatch color={color} stroke={stroke} />
         <Caption numberOfLines={1}>{label}</Caption>
@@ -31,6 +43,25 @@ const Cell = memo(function Cell({
       <Text variant="heading" tone={tone}>
         {text}
       </Text>
+    </View>
+  );
+});
+
+const ListEntry = memo(function ListEntry({
+  label,
+  color,
+  stroke,
+  text,
+  tone,
+  width,
+}: EntryProps & { width: number }): ReactNode {
+  return (
+    <View style={[styles.listEntry, { width }]}>
+      <Swatch color={color} stroke={stroke} />
+      <Text variant="label" tone={tone} style={styles.value}>
+        {text}
+      </Text>
+      <Caption>{label}</Caption>
     </View>
   );
 });
@@ -43,31 +74,38 @@ interface Props {
 /** Every line's value at one throttle opening. It is also the graph's key. */
 export function Readout({ throttlePct, readings }: Props): ReactNode {
   const { t } = useLocale();
+  const isRow = fitsInARow(readings);
+  const longest = Math.max(0, ...readings.map(({ label }) => label.length));
+  const width = ENTRY_WIDTH.figure + longest * ENTRY_WIDTH.letter;
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('graph.readout')}
-      tabIndex={0}
-      style={styles.strip}
-      contentContainerStyle={styles.cells}
-    >
-      <View style={styles.throttle}>
+    <View role="group" aria-label={t('graph.readout')} style={isRow ? styles.row : styles.list}>
+      <View style={isRow ? styles.rowHead : styles.listHead}>
         <Caption>{t('graph.throttle')}</Caption>
-        <Text variant="heading">{throttlePct} %</Text>
+        <Text variant={isRow ? 'heading' : 'label'}>{throttlePct} %</Text>
       </View>
-      {readings.map(({ key, ...reading }) => (
-        <Cell key={key} isSqueezed={readings.length <= MAX_SQUEEZED} {...reading} />
-      ))}
-    </ScrollView>
+      {readings.map(({ key, ...reading }) =>
+        isRow ? (
+          <RowEntry key={key} {...reading} />
+        ) : (
+          <ListEntry key={key} width={width} {...reading} />
+        ),
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0 },
-  cells: { flexGrow: 1, gap: SPACE.sm },
-  throttle: { flexGrow: 0.5 },
-  cell: { flexGrow: 1 },
-  roomy: { maxWidth: 176 },
-  squeezed: { width: 64 },
+  row: { flexDirection: 'row', gap: SPACE.sm },
+  rowHead: { flexGrow: 0.5 },
+  rowEntry: { flexGrow: 1, flexShrink: 1, minWidth: 64 },
+  list: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 2 },
+  listHead: { width: '100%', flexDirection: 'row', gap: SPACE.xs },
+  listEntry: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.xs,
+    paddingRight: SPACE.xs,
+  },
+  value: { minWidth: 46, flexShrink: 0 },
 });

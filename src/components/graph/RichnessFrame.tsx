@@ -8,10 +8,63 @@ import { XAxis, YAxis } from './Axes';
 import { AxisLabel } from './AxisLabel';
 import type { AxisWording } from './chartData';
 import { Patch } from './Patch';
-import type { Plot } from './plot';
+import { MARGIN, type Plot } from './plot';
+import { COMMON_INDEX } from './richnessCurves';
 
 const THROTTLE_TICKS_PCT = [0, 25, 50, 75, 100];
 const THROTTLE_AXIS: AxisWording = { format: (pct) => `${pct} %` };
+
+/** The shading runs on under the lowest line, to hold its dot. */
+const OVERHANG = 5;
+
+function ThrottleLabels({ plot }: { plot: Plot }): ReactNode {
+  const { t } = useLocale();
+  const { x, top } = plot;
+  return (
+    <>
+      {BANDS.map((band) => {
+        const { min, max } = BAND_SPANS[band];
+        const place = { x: x((min + max) / 2), y: top / 2, width: x(max) - x(min) + 16 };
+        return <AxisLabel key={band} text={t(`bands.${band}`)} {...place} />;
+      })}
+      <XAxis plot={plot} axis={THROTTLE_AXIS} ticks={THROTTLE_TICKS_PCT} />
+    </>
+  );
+}
+
+function IndexAxis({ plot }: { plot: Plot }): ReactNode {
+  const { t, format } = useLocale();
+  const palette = usePalette();
+  const { y, left, right, bottom } = plot;
+  const formatIndex = (index: number): string => format.fixed(index, 2);
+  const level = Math.floor(y(COMMON_INDEX));
+  return (
+    <>
+      <YAxis plot={plot} axis={{ format: formatIndex, showsMixture: true }} />
+      <Patch left={left} right={right} top={level} bottom={level + 1} color={palette.outline} />
+      <AxisLabel
+        text={t('graph.common', { index: formatIndex(COMMON_INDEX) })}
+        x={(left + right) / 2}
+        y={bottom - 3}
+        width={right - left}
+      />
+    </>
+  );
+}
+
+function DeltaAxis({ plot }: { plot: Plot }): ReactNode {
+  const { format } = useLocale();
+  const palette = usePalette();
+  const { y, left, right } = plot;
+  const neutral = { left, right, top: y(NEUTRAL_PCT), bottom: y(-NEUTRAL_PCT) };
+  const formatPct = (pct: number): string => `${format.signed(pct, 0)} %`;
+  return (
+    <>
+      <Patch {...neutral} color={palette.neutralZone} />
+      <YAxis plot={plot} axis={{ format: formatPct, isWhole: true, showsMixture: true }} />
+    </>
+  );
+}
 
 interface Props {
   plot: Plot;
@@ -20,50 +73,16 @@ interface Props {
 
 /** What stands behind the richness graph's lines: the three bands, and the axes. */
 export const RichnessFrame = memo(function RichnessFrame({ plot, view }: Props): ReactNode {
-  const { t, format } = useLocale();
   const palette = usePalette();
-  const { x, y, left, right, bottom } = plot;
-  const axes: Record<GraphView, AxisWording> = {
-    index: { format: (index) => format.fixed(index, 2) },
-    delta: { format: (pct) => `${format.signed(pct, 0)} %`, isWhole: true },
-  };
-
+  const { x, top, bottom } = plot;
+  const shade = { top: 0, bottom: bottom + OVERHANG, color: palette.inset };
   return (
     <>
       {[BAND_SPANS.idle, BAND_SPANS.main].map(({ min, max }) => (
-        <Patch
-          key={min}
-          left={x(min)}
-          right={x(max)}
-          top={0}
-          bottom={bottom + 4}
-          color={palette.inset}
-        />
+        <Patch key={min} left={x(min)} right={x(max)} {...shade} />
       ))}
-      {BANDS.map((band) => {
-        const { min, max } = BAND_SPANS[band];
-        const width = x(max) - x(min) + 16;
-        return (
-          <AxisLabel
-            key={band}
-            text={t(`bands.${band}`)}
-            x={x((min + max) / 2)}
-            y={11}
-            width={width}
-          />
-        );
-      })}
-      {view === 'delta' && (
-        <Patch
-          left={left}
-          right={right}
-          top={y(NEUTRAL_PCT)}
-          bottom={y(-NEUTRAL_PCT)}
-          color={palette.neutralZone}
-        />
-      )}
-      <YAxis plot={plot} axis={{ ...axes[view], showsMixture: true }} />
-      <XAxis plot={plot} axis={THROTTLE_AXIS} ticks={THROTTLE_TICKS_PCT} />
+      {top >= MARGIN.row && <ThrottleLabels plot={plot} />}
+      {view === 'index' ? <IndexAxis plot={plot} /> : <DeltaAxis plot={plot} />}
     </>
   );
 });

@@ -1,22 +1,23 @@
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useLocale } from '../../context/locale';
 import { usePalette } from '../../context/theme';
 import type { Jetting } from '../../modules/jetting/carb';
 import { curveOf } from '../../modules/jetting/curve';
+import { seriesOf } from '../../modules/jetting/parts';
 import { clamp } from '../../utils/numbers';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { useSize } from '../hooks/useSize';
 import { toneOf } from '../jetting/toneOf';
+import { Caption } from '../ui';
 import { adjustable } from './adjustable';
 import { Drawing } from './Drawing';
 import { DrawingMessage } from './DrawingMessage';
-import { createPlot, type GraphLine, MARGIN } from './plot';
+import type { GraphLine } from './plot';
 import { type LineReading, Readout } from './Readout';
-import { curveShapes, rangeOf, THROTTLE, valueAt } from './richnessCurves';
+import { curveShapes, plotOf, rangeOf, THROTTLE, valueAt } from './richnessCurves';
 import { RichnessFrame } from './RichnessFrame';
-import { useScrub } from './useScrub';
+import { ScrubArea } from './ScrubArea';
 
 const READ_STEP_PCT = 5;
 
@@ -57,16 +58,12 @@ export function RichnessGraph({
     [lines, against],
   );
   const { min, max } = useMemo(() => rangeOf(curves, view), [curves, view]);
-  const plot = useMemo(() => {
-    if (!size) return null;
-    const { left, right, row } = MARGIN;
-    const frame = { left, right: size.width - right, top: row, bottom: size.height - row };
-    return createPlot(frame, THROTTLE, { min, max });
-  }, [size, min, max]);
+  const plot = useMemo(() => size && plotOf(size, { min, max }), [size, min, max]);
+  const title = useMemo(() => t('graph.title'), [t]);
 
   const read = (pct: number): void =>
     onRead(clamp(Math.round(pct / READ_STEP_PCT) * READ_STEP_PCT, THROTTLE));
-  const scrub = useScrub(useLatestCallback((x: number) => plot && read(plot.x.invert(x))));
+  const scrub = useLatestCallback((x: number) => plot && read(plot.x.invert(x)));
 
   const readings = curves.map((curve): LineReading => {
     const { key, label, color, stroke } = curve;
@@ -76,26 +73,32 @@ export function RichnessGraph({
   });
   const spoken = readings.map(({ label, text }) => `${label} ${text}`);
 
+  const explainsDq =
+    !against && lines.some(({ jetting }) => seriesOf(jetting.carb.atomiser) === 'DQ');
+
   return (
     <>
       <View onLayout={onLayout} style={{ flexGrow: 1, minHeight }}>
         {plot && <RichnessFrame plot={plot} view={view} />}
-        {plot && <Drawing shapes={curveShapes(curves, plot, throttlePct, palette.muted)} />}
-        <GestureDetector gesture={scrub} touchAction="pan-y">
-          <View
-            {...adjustable({
-              label: t('graph.title'),
-              range: THROTTLE,
-              value: throttlePct,
-              valueText: [`${throttlePct} %`, ...spoken].join('; '),
-              onStep: (steps) => read(throttlePct + steps * READ_STEP_PCT),
-            })}
-            style={StyleSheet.absoluteFill}
-          />
-        </GestureDetector>
+        {size && plot && curves.length > 0 && (
+          <Drawing size={size} shapes={curveShapes(curves, plot, throttlePct, palette.muted)} />
+        )}
+        <View
+          {...adjustable({
+            label: title,
+            range: THROTTLE,
+            value: throttlePct,
+            valueText: [`${throttlePct} %`, ...spoken].join('; '),
+            onStep: (steps) => read(throttlePct + steps * READ_STEP_PCT),
+          })}
+          style={StyleSheet.absoluteFill}
+        >
+          <ScrubArea onScrub={scrub} />
+        </View>
         {message !== undefined && <DrawingMessage text={message} />}
       </View>
       {hasReadout && <Readout throttlePct={throttlePct} readings={readings} />}
+      {hasReadout && explainsDq && <Caption>{t('graph.dq')}</Caption>}
     </>
   );
 }

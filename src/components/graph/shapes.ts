@@ -1,3 +1,4 @@
+import type { Size } from '../hooks/useSize';
 import type { LineStyle } from './plot';
 
 export type Point = readonly [x: number, y: number];
@@ -10,6 +11,12 @@ export interface Shape {
   /** With none, the path is filled. */
   strokeWidth?: number;
   dash?: readonly [on: number, off: number];
+}
+
+/** A whole drawing. Later shapes cover earlier ones. */
+export interface Sketch {
+  shapes: readonly Shape[];
+  size: Size;
 }
 
 export const STROKES = {

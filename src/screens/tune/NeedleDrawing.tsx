@@ -69,7 +69,7 @@ export const NeedleDrawing = memo(function NeedleDrawing({
 
   return (
     <View onLayout={onLayout} style={{ height: HEIGHT }}>
-      {size && <Drawing shapes={shapes} />}
+      {size && <Drawing size={size} shapes={shapes} />}
     </View>
   );
 });

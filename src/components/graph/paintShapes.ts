@@ -1,0 +1,23 @@
+import { PaintStyle, type SkCanvas, Skia, StrokeJoin } from '@shopify/react-native-skia';
+import type { Shape } from './shapes';
+
+/** Skia's objects are freed by hand, since a browser's garbage collector cannot see them. */
+export function paintShapes(canvas: SkCanvas, shapes: readonly Shape[]): void {
+  for (const { path, color, strokeWidth, dash } of shapes) {
+    const outline = Skia.Path.MakeFromSVGString(path);
+    if (!outline) continue;
+
+    const paint = Skia.Paint();
+    const dashes = dash && Skia.PathEffect.MakeDash([...dash]);
+    paint.setColor(Skia.Color(color));
+    if (strokeWidth) {
+      paint.setStyle(PaintStyle.Stroke);
+      paint.setStrokeWidth(strokeWidth);
+      paint.setStrokeJoin(StrokeJoin.Round);
+    }
+    if (dashes) paint.setPathEffect(dashes);
+
+    canvas.drawPath(outline, paint);
+    for (const used of [outline, paint, dashes]) used?.dispose();
+  }
+}
