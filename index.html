@@ -12,7 +12,9 @@
     />
     <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
-    <link rel="stylesheet" href="/web/page.css" />
+    <style>
+      @import '/web/page.css';
+    </style>
     <title>Spillo</title>
   </head>
   <body>

@@ -1,6 +1,8 @@
 import { defineConfig } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
 import { devEntry } from './web/build/devEntry.mjs';
+import { fonts } from './web/build/fonts.mjs';
+import { loadFailure } from './web/build/loadFailure.mjs';
 import { metarProxy } from './web/build/metarProxy.mjs';
 import { reactNativeWeb } from './web/build/reactNativeWeb.mjs';
 
@@ -23,16 +25,16 @@ const installable = VitePWA({
     icons: [icon('icon', 192), icon('icon', 512), icon('icon-maskable', 512, 'maskable')],
   },
   workbox: {
-    globPatterns: ['**/*.{html,js,css,wasm,ttf,png,svg}'],
+    globPatterns: ['**/*.{html,js,css,wasm,woff2,png,svg}'],
     maximumFileSizeToCacheInBytes: 12_000_000,
   },
 });
 
 export default defineConfig({
-  plugins: [reactNativeWeb(), metarProxy(), devEntry(), installable],
+  plugins: [reactNativeWeb(), fonts(), loadFailure(), metarProxy(), devEntry(), installable],
   publicDir: 'web/public',
   server: LOOPBACK,
   preview: LOOPBACK,
   optimizeDeps: { entries: ['index.html', 'dev/index.html'] },
-  build: { chunkSizeWarningLimit: 3500 },
+  build: { chunkSizeWarningLimit: 2500 },
 });

@@ -11,7 +11,7 @@ const { now } = device;
 // The station service sends no CORS headers, so a browser reaches it only through a proxy.
 const metarProxy = document.querySelector<HTMLMetaElement>('meta[name="metar-proxy"]')?.content;
 
-void mount(
+mount(
   {
     ...device,
     weatherSources: {

@@ -1,26 +1,17 @@
-@font-face {
-  font-family: Barlow-Medium;
-  src: url('../assets/fonts/Barlow-Medium.ttf');
-}
-
-@font-face {
-  font-family: Barlow-SemiBold;
-  src: url('../assets/fonts/Barlow-SemiBold.ttf');
-}
-
-@font-face {
-  font-family: MaterialDesignIcons;
-  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
-}
-
 /* The launch colours, until the app sets its own. */
 html {
+  --primary: #8a5a00;
+  --on-primary: #ffffff;
   background-color: #f5f3ee;
+  color: #1b1d21;
 }
 
 @media (prefers-color-scheme: dark) {
   html {
+    --primary: #f2b632;
+    --on-primary: #1b1d21;
     background-color: #111316;
+    color: #f1efea;
   }
 }
 
@@ -41,8 +32,51 @@ body,
   background: url('/favicon.svg') center / 96px no-repeat;
 }
 
+@media (prefers-reduced-motion: no-preference) {
+  #root:empty {
+    animation: loading 0.9s 0.5s ease-in-out infinite alternate;
+  }
+}
+
+@keyframes loading {
+  to {
+    opacity: 0.45;
+  }
+}
+
+.load-failure {
+  max-width: 360px;
+  margin: auto;
+  padding: 96px 24px 0;
+  background: url('/favicon.svg') top / 72px no-repeat;
+  font:
+    16px/22px Barlow-Medium,
+    sans-serif;
+  text-align: center;
+}
+
+.load-failure h1 {
+  margin: 0;
+  font:
+    22px/26px Barlow-SemiBold,
+    sans-serif;
+}
+
+.load-failure button {
+  width: 100%;
+  min-height: 52px;
+  border: 0;
+  border-radius: 12px;
+  background: var(--primary);
+  color: var(--on-primary);
+  font:
+    16px Barlow-SemiBold,
+    sans-serif;
+  cursor: pointer;
+}
+
 :focus-visible {
-  outline: 2px solid var(--focus);
+  outline: 2px solid var(--focus, var(--primary));
   outline-offset: 1px;
 }
 

@@ -1,7 +1,11 @@
 import { transformAsync } from '@babel/core';
 import { rnw } from 'vite-plugin-rnw';
 
-const WORKLETS = 'react-native-worklets/plugin';
+// A browser has no second runtime, so it needs no copy of each worklet's source.
+const WORKLETS = [
+  'react-native-worklets/plugin',
+  { omitNativeOnlyData: true, substituteWebPlatformChecks: true },
+];
 const USES_WORKLETS =
   /node_modules[\\/](@gorhom|react-native-reanimated|react-native-worklets)[\\/].*\.js$/;
 
