@@ -20,6 +20,8 @@ export interface EngineSection extends EngineModel {
   engineId: string | null;
   /** For that new engine, or blank. */
   engineName: string;
+  /** The user set out to add an engine, so none of the log's is preselected. */
+  isNewEngine?: boolean;
 }
 
 /** Of the model's engines: the one preferred, else the current one, else the first. */
@@ -70,6 +72,7 @@ export function afterModelChange(
   if (modelName(changed) === modelName(section)) return changed;
   if (section.name === '' || isNamedAfterModel(section))
     changed.name = nameAfter(changed, state, opened.name);
+  if (opened.isNewEngine && section.engineId === null) return changed;
   if (modelKey(changed) === modelKey(section)) return changed;
   return {
     ...changed,

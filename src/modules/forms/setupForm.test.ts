@@ -85,6 +85,9 @@ describe('the engine of a setup', () => {
       name: 'TM KZ10C',
     }));
 
+  it('is another one when the user set out to add an engine', () =>
+    expect(after({ isNewEngine: true }, KZ10C).engineId).toBeNull());
+
   it('is the one that the wizard was opened for', () =>
     expect(after({ engineId: first.engineId }).engineId).toBe(first.engineId));
 });

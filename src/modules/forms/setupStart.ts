@@ -16,11 +16,13 @@ export interface SetupStart {
   draft: Partial<SetupDraft> & Pick<SetupDraft, 'fuel'>;
 }
 
-type Source = Partial<Record<'setupId' | 'runId' | 'engineId' | 'brand' | 'model', string>>;
+type Source = Partial<Record<'setupId' | 'runId' | 'engineId' | 'brand' | 'model', string>> & {
+  isNewEngine?: boolean;
+};
 
 /** `null` where the setup or run that it should start from is gone. */
 export function setupStart(
-  { setupId, runId, engineId, brand = '', model = '' }: Source,
+  { setupId, runId, engineId, isNewEngine = false, brand = '', model = '' }: Source,
   state: LogState,
 ): SetupStart | null {
   const original = selectSetup(state, setupId);
@@ -48,7 +50,7 @@ export function setupStart(
   const row = findRecommendation(brand, model);
   const engine = engineSection(state, selectEngine(state, engineId) ?? (row && { brand, model }));
   return {
-    engine,
+    engine: { ...engine, isNewEngine },
     parts: row ? withRecommendation(NO_PARTS, row, 'table') : NO_PARTS,
     draft: { fuel: selectFuelOf(state, engine.engineId) },
   };
