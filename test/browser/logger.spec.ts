@@ -85,7 +85,7 @@ test('a day’s files join their runs or become new ones, past a bad file and a 
   await expect(repeat).toContainText('The same session as');
   await expect(user.button('Import 1 session')).toBeVisible();
   await user.choose('5 Jun 2026', 'Date');
-  await user.choose(/The reference/);
+  await user.choose(/As in the run before/);
   await user.tap('Import 2 sessions');
   await expect(fresh).toContainText('In the logbook');
 
