@@ -13,6 +13,7 @@ import { DayPlanScreen } from './dayPlan/DayPlanScreen';
 import { EngineScreen } from './engine/EngineScreen';
 import { EnginesScreen } from './engines/EnginesScreen';
 import { ImportScreen } from './import/ImportScreen';
+import { LogbookScreen } from './logbook/LogbookScreen';
 import { NeedleScreen } from './needle/NeedleScreen';
 import { NotesScreen } from './notes/NotesScreen';
 import { PartsScreen } from './parts/PartsScreen';
@@ -58,6 +59,7 @@ export function Navigator({ basePath }: { basePath?: string }): ReactNode {
         <Stack.Screen name="Tune" component={TuneScreen} />
         <Stack.Screen name="Notes" component={NotesScreen} />
         <Stack.Screen name="Run" component={RunScreen} />
+        <Stack.Screen name="Logbook" component={LogbookScreen} />
         <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="Engines" component={EnginesScreen} />
         <Stack.Screen name="Engine" component={EngineScreen} />

@@ -23,7 +23,7 @@ export type Routes = {
   Notes: { setupId: string };
   /** Edits a run, adds a note to a setup, or with neither logs a run of the current engine. */
   Run: { runId?: string; setupId?: string } | undefined;
-  Logbook: { engineId?: string; trackId?: string } | undefined;
+  Logbook: { engineId?: string } | undefined;
   Import: undefined;
   Engines: undefined;
   Engine: { engineId: string };

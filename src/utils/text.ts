@@ -14,9 +14,13 @@ export function withoutCaseOrAccents(text: string): string {
     .toLowerCase();
 }
 
+export function searchWordsOf(query: string): string[] {
+  return withoutCaseOrAccents(query).split(/\s+/).filter(Boolean);
+}
+
 /** A test for text that holds every word of the query, whatever its case and accents. */
 export function matcherFor(query: string): (text: string) => boolean {
-  const words = withoutCaseOrAccents(query).split(/\s+/);
+  const words = searchWordsOf(query);
   return (text) => {
     const searched = withoutCaseOrAccents(text);
     return words.every((word) => searched.includes(word));

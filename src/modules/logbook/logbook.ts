@@ -50,6 +50,14 @@ export function recordIn<T>(table: Table<T>, id: string | null | undefined): T |
   return id != null && Object.hasOwn(table, id) ? table[id] : undefined;
 }
 
+/** Whether a restore kept this record beside another version of it that is still in the log. */
+export function isOtherVersion<T extends { clashOf: string | null }>(
+  table: Table<T>,
+  { clashOf }: T,
+): boolean {
+  return recordIn(table, clashOf) !== undefined;
+}
+
 export function referenceIdOf({ engines, currentEngineId }: Logbook): string | null {
   return recordIn(engines, currentEngineId)?.referenceId ?? null;
 }

@@ -24,6 +24,7 @@ import { deltas } from '../../modules/jetting/deltas';
 import { caveatOf } from '../../modules/jetting/differences';
 import { BOXED_PARTS, isInBox } from '../../modules/jetting/parts';
 import { modelBesideName } from '../../modules/logbook/engine';
+import { isOtherVersion } from '../../modules/logbook/logbook';
 import {
   selectEngine,
   selectReference,
@@ -53,6 +54,7 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
   const reference = useAppSelector(selectReference);
   const track = useAppSelector((state) => selectTrack(state, setup?.trackId));
   const engine = useAppSelector((state) => selectEngine(state, setup?.engineId));
+  const isCopy = useAppSelector((state) => setup && isOtherVersion(state.logbook.setups, setup));
   const parts = useAppSelector(selectParts);
   const [isMenuOpen, setMenuOpen] = useState(false);
   if (!setup || !engine || !reference) return null;
@@ -81,7 +83,7 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
               {!isReference && engine.referenceId === id && (
                 <Badge tone="text" label={t('simulation.enginesStart')} />
               )}
-              {setup.clashOf !== null && <Badge tone="caution" label={t('restore.otherVersion')} />}
+              {isCopy && <Badge tone="caution" label={t('restore.otherVersion')} />}
             </Row>
             <Caption>
               {dotted(
