@@ -26,3 +26,31 @@ export function failingAt(storage, failingCall, moment = 'before') {
   const methods = ['readAll', 'setMany', 'removeMany'].map((method) => [method, faulty(method)]);
   return { ...Object.fromEntries(methods), hasFailed: () => calls >= failingCall };
 }
+
+/**
+ * AsyncStorage as on Android 7 to 11, where SQLite refuses a query of 1,000 keys. `fault` is asked
+ * before and after each call, and may throw.
+ */
+export function createSqliteStore(initial = {}, fault = (_method, _moment, _argument) => {}) {
+  const entries = new Map(Object.entries(initial));
+  const query =
+    (method, run) =>
+    async (argument = []) => {
+      if (Object.keys(argument).length > 999) throw new Error('too many SQL variables');
+      fault(method, 'before', argument);
+      const result = run(argument);
+      fault(method, 'after', argument);
+      return result;
+    };
+  return {
+    contents: () => Object.fromEntries(entries),
+    getAllKeys: query('getAllKeys', () => [...entries.keys()]),
+    getMany: query('getMany', (keys) =>
+      Object.fromEntries(keys.map((key) => [key, entries.get(key) ?? null])),
+    ),
+    setMany: query('setMany', (batch) =>
+      Object.entries(batch).forEach((entry) => entries.set(...entry)),
+    ),
+    removeMany: query('removeMany', (keys) => keys.forEach((key) => entries.delete(key))),
+  };
+}

@@ -1,85 +1,121 @@
 import fc from 'fast-check';
 import { sampleSeason } from '../../dev/sampleSeason';
-import { backupFile } from '../../src/modules/backup/backupFile';
 import { mergeBackup } from '../../src/modules/backup/mergeBackup';
-import { parseBackup } from '../../src/modules/backup/readBackup';
+import { deleteEngine, editEngine, saveRenewal } from '../../src/modules/logbook/engineEdits';
+import { logChanged, undoable } from '../../src/modules/logbook/logbookSlice';
+import { addNeedle } from '../../src/modules/logbook/needleEdits';
+import { deleteRun, editRun } from '../../src/modules/logbook/runEdits';
 import {
-  referenceChosen,
-  noteDeleted,
-  setupDeletionUndone,
-  visibilityToggled,
-} from '../../src/modules/logbook/logbookSlice';
-import { selectSetups } from '../../src/modules/logbook/selectors';
-import { addNeedle, deleteSetup, saveNote, saveSetup } from '../../src/modules/logbook/thunks';
+  chooseReference,
+  deleteSetup,
+  toggleVisibility,
+} from '../../src/modules/logbook/setupEdits';
+import { deleteTrack, saveTrack } from '../../src/modules/logbook/trackEdits';
+import { logRun } from '../../src/modules/pit/fitted';
+import { recordAirNow } from '../../src/modules/pit/venue';
 import { enableOnly } from '../../src/modules/preferences/partsListSlice';
 import { changePreferences } from '../../src/modules/preferences/preferencesSlice';
 import { allDataDeleted, dataRestored } from '../../src/modules/store/store';
 import { anyDraft } from './arbitraries';
-import { aNote, OWN_NEEDLE } from './builders';
+import { addSetup, aRun, OWN_NEEDLE } from './builders';
+import { backupOf, editSetup } from './devices';
 
-const SEASON = parseBackup(
-  backupFile(
-    sampleSeason({ until: new Date('2026-05-01'), setupCount: 4, notesPerSetup: 1 }),
-    new Date(0),
-  ).text,
-);
+const SEASON = backupOf(sampleSeason({ until: new Date('2026-05-01'), runCount: 3 }));
 
-/** Each is one thing that a user does, and so one action. `setup` is one of the log's, if any. */
+/** Each is one thing that a user does. `setup`, `run`, `engine` and `track` are the log's, if any. */
+const EDITS = {
+  create: ({ draft }) => addSetup(draft),
+  edit: ({ setup, pick }) => setup && editSetup(setup.id, { carb: { mainJet: 170 + (pick % 3) } }),
+  move: ({ setup, engine, track }) => setup && editSetup(setup.id, { engine, track }),
+  delete: ({ setup }) => setup && undoable(deleteSetup(setup.id)),
+  undo: ({ lastResult }) => lastResult?.put && logChanged(lastResult),
+  hide: ({ setup }) => setup && toggleVisibility(setup.id),
+  makeReference: ({ setup }) => setup && chooseReference(setup.id),
+  logRun: ({ setup, text }) => setup && logRun(aRun(setup, { text })),
+  editRun: ({ run, pick }) => run && editRun(run.id, { rating: 1 + (pick % 5) }),
+  deleteRun: ({ run }) => run && deleteRun(run.id),
+  editEngine: ({ engine, pick }) =>
+    engine && editEngine(engine.id, { limitHours: { piston: 1 + pick, bottomEnd: null } }),
+  deleteEngine: ({ engine, logbook }) =>
+    engine && deleteEngine(engine.id, Object.keys(logbook.engines)[0]),
+  renew: ({ engine, pick }) =>
+    engine &&
+    saveRenewal({
+      engineId: engine.id,
+      part: 'piston',
+      renewedAt: engine.createdAt,
+      hoursOnPart: pick,
+    }),
+  editTrack: ({ track, pick }) => track && saveTrack({ ...track, altitudeM: 10 * pick }, track.id),
+  deleteTrack: ({ track }) => track && deleteTrack(track.id, null),
+};
+
 const ACTIONS = {
-  create: ({ draft }) => saveSetup(draft),
-  edit: ({ draft, setup }) => saveSetup(draft, setup),
-  delete: ({ setup }) => setup && deleteSetup(setup),
-  undo: ({ lastResult }) => lastResult?.notes && setupDeletionUndone(lastResult),
-  hide: ({ setup }) => setup && visibilityToggled(setup.id),
-  makeReference: ({ setup }) => setup && referenceChosen(setup.id),
-  note: ({ setup, text }) => setup && saveNote(aNote(setup, { text })),
-  deleteNote: ({ note }) => note && noteDeleted(note.id),
-  addNeedle: ({ state }) =>
-    addNeedle({ ...OWN_NEEDLE, name: `Mine ${Object.keys(state.logbook.needles).length}` }),
+  ...EDITS,
+  addNeedle: ({ pick }) => addNeedle({ ...OWN_NEEDLE, name: `Mine ${pick}` }),
   prefer: () => changePreferences({ units: 'imperial' }),
   tickParts: ({ pick }) => enableOnly('mainJet', [150 + pick]),
+  readAir: ({ draft }) => recordAirNow(draft.air),
   restore: ({ state }) => dataRestored(mergeBackup(state, SEASON).data),
   deleteAll: () => allDataDeleted(),
 };
 
-const anyAction = fc.record({
-  kind: fc.constantFrom('create', 'create', 'note', 'note', ...Object.keys(ACTIONS)),
-  draft: anyDraft,
-  text: fc.string({ unit: 'binary' }),
-  pick: fc.nat(20),
-});
+function anyListOf(kinds, size) {
+  const anyAction = fc.record({
+    kind: fc.constantFrom(...kinds),
+    draft: anyDraft,
+    text: fc.string({ unit: 'binary' }),
+    pick: fc.nat(20),
+  });
+  return fc
+    .array(anyAction, size)
+    .map((actions) =>
+      actions.flatMap((action) =>
+        action.kind === 'undo' ? [{ ...action, kind: 'delete' }, action] : action,
+      ),
+    );
+}
 
-export const anyActions = fc
-  .array(anyAction, { minLength: 4, maxLength: 12 })
-  .map((actions) =>
-    actions.flatMap((action) =>
-      action.kind === 'undo' ? [{ ...action, kind: 'delete' }, action] : action,
-    ),
-  );
+export const anyActions = anyListOf(
+  ['create', 'create', 'logRun', 'logRun', ...Object.keys(ACTIONS)],
+  { minLength: 4, maxLength: 12 },
+);
+
+/** Edits of the log alone, many of them of the same few records. */
+export const anyEdits = anyListOf(
+  ['edit', 'edit', 'edit', 'editRun', 'editRun', 'editRun', ...Object.keys(EDITS)],
+  { maxLength: 6 },
+);
 
 /** Performs the actions one by one, pausing after each. */
 export function* perform(store, actions) {
   let lastResult;
   for (const action of actions) {
     const state = store.getState();
-    const pickFrom = (items) => items[action.pick % items.length];
+    const { logbook } = state;
+    const pickFrom = (table) => Object.values(table)[action.pick % Object.keys(table).length];
     const next = ACTIONS[action.kind]({
       ...action,
       state,
+      logbook,
       lastResult,
-      setup: pickFrom(selectSetups(state)),
-      note: pickFrom(Object.values(state.logbook.notes)),
+      setup: pickFrom(logbook.setups),
+      run: pickFrom(logbook.runs),
+      engine: pickFrom(logbook.engines),
+      track: pickFrom(logbook.tracks) ?? null,
     });
     lastResult = next && store.dispatch(next);
     yield action;
   }
 }
 
-/** Exactly one reference, and no record without its setup or setup without its records. */
-export function expectWhole({ setups, weather, tracks, notes, referenceId }) {
-  const ids = Object.keys(setups).sort();
-  expect(ids.length === 0 ? [null] : ids).toContain(referenceId);
-  expect(Object.keys(weather).sort()).toEqual(ids);
-  expect(Object.keys(tracks).sort()).toEqual(ids.filter((id) => setups[id].trackId));
-  expect(Object.values(notes).filter(({ setupId }) => !ids.includes(setupId))).toEqual([]);
+/** Exactly one reference, one for each engine with a setup, and no link to a missing engine or track. */
+export function expectWhole({ setups, runs, renewals, engines, tracks, currentEngineId }) {
+  const inUse = Object.values(setups).map(({ engineId }) => engineId);
+  expect(inUse.length === 0 ? [null] : inUse).toContain(currentEngineId);
+  expect(inUse.filter((id) => setups[engines[id]?.referenceId]?.engineId !== id)).toEqual([]);
+  const linked = [setups, runs, renewals].flatMap((table) => Object.values(table));
+  expect(
+    linked.filter(({ engineId, trackId }) => !engines[engineId] || (trackId && !tracks[trackId])),
+  ).toEqual([]);
 }

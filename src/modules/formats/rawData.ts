@@ -33,7 +33,7 @@ export interface Parsed<Tables extends TableSchemas, Singles extends SingleSchem
   singles: { [Name in keyof Singles]?: z.infer<Singles[Name]> };
 }
 
-/** The records that fit a format's schemas. A single value that it does not know is passed over. */
+/** The records that fit a format's schemas. A single value that it does not know is set aside. */
 export function parseRecords<Tables extends TableSchemas, Singles extends SingleSchemas>(
   data: RawData,
   schemas: { tables: Tables; singles: Singles },
@@ -49,7 +49,8 @@ export function parseRecords<Tables extends TableSchemas, Singles extends Single
     if (id === undefined) {
       const single = singleSchemas.get(name)?.safeParse(raw);
       if (single?.success) singles[name] = single.data;
-      else if (single) report.unreadable(key);
+      else if (single || tableSchemas.has(name)) report.unreadable(key);
+      else report.partlyUsed(key);
     } else {
       const record = tableSchemas.get(name)?.safeParse(raw).data;
       const table = tables[name];
