@@ -1,41 +1,48 @@
 import { readFileSync } from 'node:fs';
-import { mergeBackup } from '../src/modules/backup/mergeBackup';
+import { storedEntries } from '../dev/sampleSeason';
+import { backupFile } from '../src/modules/backup/backupFile';
 import { parseBackup } from '../src/modules/backup/readBackup';
-import { openStore } from '../src/modules/store/openStore';
-import { createStore } from '../src/modules/store/store';
-import { clockAndIds } from './support/builders';
+import { aDevice, openOn, restore } from './support/devices';
 import { createMemoryStorage } from './support/memoryStorage';
 
 // The fixtures are frozen: every later version must open them as they are.
-const fixture = (name) => readFileSync(`${__dirname}/fixtures/${name}`, 'utf8');
+const text = (name) => readFileSync(`${__dirname}/fixtures/${name}.json`, 'utf8');
+const fixture = (name) => JSON.parse(text(name));
 
-function expectFormat1({ logbook, preferences, partsList }) {
-  const { referenceId, setups, weather, tracks, notes, needles, ...frozen } = JSON.parse(
-    fixture('format-1.backup.json'),
-  );
-  for (const [table, records] of Object.entries({ setups, weather, tracks, notes, needles })) {
-    expect(records.length).toBeGreaterThan(0);
-    expect(Object.values(logbook[table])).toMatchObject(records);
-  }
-  expect(logbook.referenceId).toBe(referenceId);
-  expect(preferences).toMatchObject(frozen.preferences);
-  expect(partsList).toMatchObject(frozen.partsList);
+const opened = async (name) => (await openOn(createMemoryStorage(fixture(name)))).getState();
+
+function restored(name) {
+  const device = aDevice('new');
+  restore(device, parseBackup(text(name)));
+  return device.getState();
 }
 
+function expectLog(state, name) {
+  const frozen = fixture(name);
+  expect(JSON.parse(backupFile(state, new Date(frozen.exportedAt)).text)).toEqual(frozen);
+  expect(state.storage.unreadableCount).toBe(0);
+}
+
+// Devices upgrade on different days, so even the ids and revisions of an upgrade must never change.
 it('opens a store of format 1, whole', async () => {
-  const storage = createMemoryStorage(JSON.parse(fixture('format-1.store.json')));
-  const state = (await openStore({ storage, ...clockAndIds() })).getState();
-  expectFormat1(state);
+  const state = await opened('format-1.store');
+  expectLog(state, 'format-1.upgraded');
   expect(state).toMatchObject({
-    storage: { unreadableCount: 0 },
     lastBackupAt: '2026-06-07T18:00:00.000Z',
-    forecast: { track: { name: 'South Garda' }, hours: [{ tempC: 11.5 }] },
+    forecast: { trackId: state.logbook.setups['id-1'].trackId, hours: [{ tempC: 11.5 }] },
   });
 });
 
 it('restores a backup of format 1, whole', () => {
-  expectFormat1(
-    mergeBackup(createStore(clockAndIds()).getState(), parseBackup(fixture('format-1.backup.json')))
-      .data,
-  );
+  expectLog(restored('format-1.backup'), 'format-1.upgraded');
+});
+
+it('opens a store of format 2, whole', async () => {
+  const state = await opened('format-2.store');
+  expectLog(state, 'format-2.backup');
+  expect(storedEntries(state)).toEqual(fixture('format-2.store'));
+});
+
+it('restores a backup of format 2, whole', () => {
+  expectLog(restored('format-2.backup'), 'format-2.backup');
 });
