@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { mapValues } from 'es-toolkit';
 import { storedEntries } from '../dev/sampleSeason';
 import { backupFile } from '../src/modules/backup/backupFile';
 import { parseBackup } from '../src/modules/backup/readBackup';
@@ -40,7 +41,8 @@ it('restores a backup of format 1, whole', () => {
 it('opens a store of format 2, whole', async () => {
   const state = await opened('format-2.store');
   expectLog(state, 'format-2.backup');
-  expect(storedEntries(state)).toEqual(fixture('format-2.store'));
+  const parsed = (entries) => mapValues(entries, (entry) => JSON.parse(entry));
+  expect(parsed(storedEntries(state))).toEqual(parsed(fixture('format-2.store')));
 });
 
 it('restores a backup of format 2, whole', () => {
