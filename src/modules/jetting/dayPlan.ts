@@ -9,8 +9,6 @@ import { learn, type Learning } from './learning/learn';
 import { BOXED_PARTS, type BoxedPart, type Part, type Size } from './parts';
 import { createTarget } from './target';
 
-export { planSpans } from './hourlyPlan';
-
 /** An estimate: a little less than the step between two sold main jets. */
 const SPAN_WIDTH_PCT = 2.5;
 

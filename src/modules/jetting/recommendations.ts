@@ -1,8 +1,6 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
-import { type AdaptOption, defaultOption, isLean } from './adaptation';
 import { carbFields, type Jetting, STANDARD_CARB, STANDARD_FUEL } from './carb';
-import { CATALOGUE, type Parts } from './parts';
 import table from './recommendationTable.json';
 
 const rowSchema = z
@@ -47,14 +45,4 @@ export function findRecommendation(
   engineModel: string,
 ): Recommendation | undefined {
   return recommendationsOf(engineBrand).find((row) => row.engineModel === engineModel);
-}
-
-/** Where the user's box holds nothing safe, it takes a part from outside it rather than run lean. */
-export function scaleRecommendation(
-  reference: Jetting,
-  airDensity: number,
-  parts: Parts,
-): AdaptOption {
-  const fromBox = defaultOption({ reference, airDensity, parts });
-  return isLean(fromBox) ? defaultOption({ reference, airDensity, parts: CATALOGUE }) : fromBox;
 }
