@@ -22,7 +22,7 @@ interface Props {
 export function DensityChart({ points, reference }: Props): ReactNode {
   const { t, format } = useLocale();
   const palette = usePalette();
-  const { fromMetric, decimals, symbol } = format.unit('airDensity');
+  const { fromMetric, decimals, title } = format.unit('airDensity');
   const level = fromMetric(reference.airDensity);
   const { min, max } = extentOf(points.map(({ airDensity }) => airDensity));
 
@@ -31,17 +31,17 @@ export function DensityChart({ points, reference }: Props): ReactNode {
       <Heading>{t('graph.density.title')}</Heading>
       <Chart
         summary={t('graph.density.summary', {
-          min: format.amount('airDensity', min),
-          max: format.measure('airDensity', max),
+          min: format.air(min),
+          max: format.air(max),
           name: reference.name,
-          reference: format.measure('airDensity', reference.airDensity),
+          reference: format.air(reference.airDensity),
         })}
         height={160}
         x={HOURS}
         y={{
           format: (value) => format.fixed(value, Math.max(decimals - 1, 0)),
           minSpan: Math.abs(fromMetric(reference.airDensity + MIN_SPAN_KG_M3) - level),
-          unit: symbol,
+          unit: title,
         }}
         lines={[
           {
