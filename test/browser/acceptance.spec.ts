@@ -1,9 +1,9 @@
 import { LIGHT } from '../../src/context/theme/palette';
-import { aLog, aWeather } from '../support/builders';
+import { aLog, anAir } from '../support/builders';
 import { lineThicknesses } from './support/graphPixels';
 import { expect, test } from './support/test';
 
-const STANDARD_AIR = aWeather({ tempC: 15, humidityPct: 0, pressureHpa: 1013.25 });
+const STANDARD_AIR = anAir({ tempC: 15, humidityPct: 0, pressureHpa: 1013.25 });
 
 async function openWeatherPage(user) {
   await user.tap('Create setup');
@@ -39,7 +39,7 @@ test('2. the first setup becomes the reference', async ({ launch, page }) => {
 
   for (const visit of ['first', 'second']) {
     await expect(user.button(/^Actions for/), `${visit} launch`).toHaveCount(1);
-    await expect(user.group('TM KZ10C')).toContainText(/Reference.*178.*K98 \/ 3.*1\.5.*1\.196/);
+    await expect(user.group('TM KZ10C')).toContainText(/Reference.*178.*K98 \/ 3.*1½.*1\.196/);
     await expect.poll(() => lineThicknesses(page, LIGHT.text)).toHaveLength(1);
     expect((await lineThicknesses(page, LIGHT.text))[0]).toBeGreaterThanOrEqual(4);
     await page.reload();
@@ -69,15 +69,15 @@ test('4. air density', async ({ launch }) => {
 
 test('5. adapting to thinner air', async ({ launch, page }) => {
   await page.clock.setSystemTime('2026-06-05T10:00Z');
-  const user = await launch(aLog([{ carb: { mainJet: 140 }, weather: STANDARD_AIR }]));
+  const user = await launch(aLog([{ carb: { mainJet: 140 }, air: STANDARD_AIR }]));
   await user.tap('Adapt reference');
   await user.type({ 'Or air density from a gauge': '1.100' });
-  for (const change of ['from 140 to 133', 'from 3 to 2', 'from 1.5 to 2.75'])
+  for (const change of ['from 140 to 133', 'from 3 to 2', 'from 1½ to 2¾'])
     await expect(user.find('img', change)).toBeVisible();
-  await expect(user.text('Exact size 132.7 · you have 132 and 133')).toBeVisible();
+  await expect(user.text('Exact size 132.7 · the nearest are 132 and 133')).toBeVisible();
   await user.tap('Create setup');
   await expect(user.group('Baseline adapted 5 Jun 2026')).toContainText(
-    /133.*K98 \/ 2.*2\.75.*1\.100/,
+    /133.*K98 \/ 2.*2¾.*1\.100/,
   );
 });
 
@@ -90,9 +90,9 @@ test('6. comparison deltas', async ({ launch, page }) => {
   await user.tap('Save');
   await user.expectDeltas(user.group('Baseline copy'), ['0.0', '0.0', '0.0', '+2.7', '+7.3']);
 
-  await expect.poll(() => lineThicknesses(page, LIGHT.graphLines[1])).toHaveLength(1);
+  await expect.poll(() => lineThicknesses(page, LIGHT.graphLines[0])).toHaveLength(1);
   await user.tap('Hide Baseline copy from the graph');
-  await expect.poll(() => lineThicknesses(page, LIGHT.graphLines[1])).toHaveLength(0);
+  await expect.poll(() => lineThicknesses(page, LIGHT.graphLines[0])).toHaveLength(0);
 });
 
 test('7. deleting the reference', async ({ launch }) => {
@@ -102,7 +102,7 @@ test('7. deleting the reference', async ({ launch }) => {
   await user.tap('Save');
 
   await user.setupAction('First', 'Delete');
-  await expect(user.dialog()).toContainText('“Second” becomes the reference.');
+  await expect(user.dialog()).toContainText('“Second” becomes the reference');
   await user.answer('Delete');
   await expect(user.group('First')).toHaveCount(0);
   await expect(user.group('Second')).toContainText('Reference');
@@ -180,8 +180,8 @@ test('12. parts list', async ({ launch }) => {
   await user.tap('Back');
   await user.tap('Create setup');
   await user.step('Carburettor');
-  await user.pick('Main jet', '149');
+  await user.pick('Main jet', '148');
   expect(await user.options('Main jet')).not.toContain('150');
   await user.tap('Increase Main jet');
-  await expect(user.picker('Main jet')).toHaveValue('151');
+  await expect(user.picker('Main jet')).toHaveValue('152');
 });

@@ -3,17 +3,13 @@ import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { switchEngine } from '../../modules/logbook/engineEdits';
 import { selectEngines } from '../../modules/logbook/selectors';
-import { FilterButton } from '../ui';
+import { FilterButton, Heading, Row, Text } from '../ui';
 
-interface Props {
-  kind?: 'outlined' | 'quiet' | 'heading';
-  label?: string;
-  /** Shown instead while there is no other engine to switch to. */
-  alone?: ReactNode;
-}
-
-/** Switches the current engine, among those that have a reference. */
-export function EngineSelect({ kind, label, alone }: Props): ReactNode {
+/**
+ * Switches the current engine, among those that have a reference. With nothing to switch to, it
+ * shows only as a title.
+ */
+export function EngineSelect({ isTitle }: { isTitle?: boolean }): ReactNode {
   const { t } = useLocale();
   const dispatch = useAppDispatch();
   const currentId = useAppSelector((state) => state.logbook.currentEngineId);
@@ -21,15 +17,21 @@ export function EngineSelect({ kind, label, alone }: Props): ReactNode {
   const options = useAppSelector(selectEngines).flatMap(({ id, name, referenceId }) =>
     referenceId === null ? [] : { value: id, label: name, detail: setups[referenceId]?.name },
   );
-  if (currentId === null || options.length < 2) return alone;
+  if (currentId === null || options.length < 2)
+    return isTitle && <Heading>{options[0]?.label}</Heading>;
 
+  const choice = {
+    options,
+    value: currentId,
+    onChange: (id: string) => dispatch(switchEngine(id)),
+  };
+  if (isTitle) return <FilterButton kind="heading" label={t('simulation.engine')} {...choice} />;
   return (
-    <FilterButton
-      kind={kind}
-      label={label ?? t('adapt.base')}
-      options={options}
-      value={currentId}
-      onChange={(id) => dispatch(switchEngine(id))}
-    />
+    <Row gap="md">
+      <Text aria-hidden tone="muted">
+        {t('adapt.base')}
+      </Text>
+      <FilterButton grow label={t('adapt.base')} {...choice} />
+    </Row>
   );
 }

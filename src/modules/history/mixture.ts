@@ -53,7 +53,7 @@ export function mixturePoints(
 
 /** Leaner should run hotter. Cooler instead is a sign of detonation, which lowers exhaust temperature. */
 export function selectNeedsPistonCheck(state: LogState, run: Run): boolean {
-  const before = runBefore(selectRunsOfEngine(state, run.engineId), run.ranAt);
+  const before = runBefore(selectRunsOfEngine(state, run.engineId), run.ranAt, run);
   if (!before || before.peakExhaustC === null || run.peakExhaustC === null) return false;
   const isCooler = roundTo(before.peakExhaustC - run.peakExhaustC, 1) >= COOLER_C;
   if (!isCooler || dayOf(before.ranAt) !== dayOf(run.ranAt)) return false;

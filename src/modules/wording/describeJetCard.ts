@@ -8,11 +8,11 @@ import { describeCarb, describeFuel, describeValue } from './describeJetting';
 
 /** As "96–98", in the user's unit for air. */
 export function describeAirRange({ densities }: Span, { format }: Locale): string {
-  const { fromMetric, decimals } = format.unit('airDensity');
-  const ends = [densities.min, densities.max].map(fromMetric).sort((a, b) => a - b);
+  const { fromMetric } = format.unit('airDensity');
+  const ends = [densities.min, densities.max].sort((a, b) => fromMetric(a) - fromMetric(b));
   // A dash beside a minus would be misread.
-  const joint = ends.some((end) => end < 0) ? ' … ' : '–';
-  return ends.map((end) => format.number(end, decimals)).join(joint);
+  const joint = ends.some((end) => fromMetric(end) < 0) ? ' … ' : '–';
+  return ends.map((end) => format.amount('airDensity', end)).join(joint);
 }
 
 /**

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { EngineSelect } from '../../components/engine/EngineSelect';
-import { Caption, Card, Heading, Icon, Row, Touchable } from '../../components/ui';
+import { Caption, Card, Icon, Row, Touchable } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../context/theme';
@@ -48,11 +48,7 @@ export const EngineCard = memo(function EngineCard(): ReactNode {
   return (
     <Card isFlush role="group" aria-label={t('simulation.engine')}>
       <Row gap="none" style={styles.header}>
-        <EngineSelect
-          kind="heading"
-          label={t('simulation.engine')}
-          alone={<Heading>{engine.name}</Heading>}
-        />
+        <EngineSelect isTitle />
         <EngineLink engine={engine} />
       </Row>
       <FittedNow engineId={engine.id} />

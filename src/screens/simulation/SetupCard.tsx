@@ -72,12 +72,12 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
         onPress={() => navigation.navigate('Setup', { setupId: id })}
         style={styles.body}
       >
-        <Row align="flex-start" style={styles.heading}>
-          <Row style={[styles.swatch, !visible && styles.hidden]}>
-            <Swatch {...lineStyleOf(setup, isReference, palette)} />
-          </Row>
-          <Column fill gap="none">
-            <Row wrap style={styles.name}>
+        <Column gap="xs">
+          <Row align="flex-start" style={styles.heading}>
+            <Row style={[styles.swatch, !visible && styles.hidden]}>
+              <Swatch {...lineStyleOf(setup, isReference, palette)} />
+            </Row>
+            <Row fill wrap style={styles.name}>
               <Text variant="heading">{name}</Text>
               {isReference && <Badge label={t('common.reference')} />}
               {!isReference && engine.referenceId === id && (
@@ -85,16 +85,16 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
               )}
               {isCopy && <Badge tone="caution" label={t('restore.otherVersion')} />}
             </Row>
-            <Caption>
-              {dotted(
-                engine.name,
-                modelBesideName(engine),
-                track?.name,
-                format.date(setup.createdAt),
-              )}
-            </Caption>
-          </Column>
-        </Row>
+          </Row>
+          <Caption>
+            {dotted(
+              engine.name,
+              modelBesideName(engine),
+              track?.name,
+              format.date(setup.createdAt),
+            )}
+          </Caption>
+        </Column>
         <JettingStats jetting={jettingOf(setup)} />
         {!isReference && (
           <Column gap="xs">
@@ -152,6 +152,6 @@ const styles = StyleSheet.create({
   name: { rowGap: 0 },
   swatch: { height: 22 },
   hidden: { opacity: 0.25 },
-  corner: { position: 'absolute', top: SPACE.xs, right: 0 },
+  corner: { position: 'absolute', top: 0, right: 0 },
   action: { flex: 1 },
 });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SearchField } from '../../components/fields/SearchField';
 import { Button, Column, FilterButton, Heading, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
@@ -23,12 +23,23 @@ export function SetupsHeader({ filter, onFilter }: Props): ReactNode {
   const engines = useAppSelector(selectEngines);
   const isLong = useAppSelector((state) => selectSetups(state).length > SEARCHABLE_ABOVE);
   const hasSearch = isLong || filter.query !== '';
-  const hasEngines = engines.length > 1;
 
   return (
-    <Column gap="xs" style={[styles.header, !hasSearch && !hasEngines && styles.tight]}>
-      <Row spread>
+    <Column gap="xs" style={[styles.header, !hasSearch && styles.tight]}>
+      <Row wrap gap="none">
         <Heading style={styles.title}>{t('simulation.setups')}</Heading>
+        {engines.length > 1 && (
+          <FilterButton
+            kind="quiet"
+            label={t('simulation.setupsOf')}
+            options={[
+              { value: null, label: t('simulation.allEngines') },
+              ...engines.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={filter.engineId}
+            onChange={(engineId) => onFilter({ ...filter, engineId })}
+          />
+        )}
         <Button
           kind="quiet"
           icon="plus"
@@ -36,31 +47,12 @@ export function SetupsHeader({ filter, onFilter }: Props): ReactNode {
           onPress={() => navigation.navigate('Setup')}
         />
       </Row>
-      {(hasSearch || hasEngines) && (
-        <Row wrap>
-          {hasSearch && (
-            <View style={styles.search}>
-              <SearchField
-                label={t('simulation.search')}
-                query={filter.query}
-                onQuery={(query) => onFilter({ ...filter, query })}
-              />
-            </View>
-          )}
-          {hasEngines && (
-            <FilterButton
-              grow
-              label={t('simulation.setupsOf')}
-              options={[
-                { value: null, label: t('simulation.allEngines') },
-                ...engines.map(({ id, name }) => ({ value: id, label: name })),
-              ]}
-              value={filter.engineId}
-              isActive={filter.engineId !== null}
-              onChange={(engineId) => onFilter({ ...filter, engineId })}
-            />
-          )}
-        </Row>
+      {hasSearch && (
+        <SearchField
+          label={t('simulation.search')}
+          query={filter.query}
+          onQuery={(query) => onFilter({ ...filter, query })}
+        />
       )}
     </Column>
   );
@@ -69,6 +61,5 @@ export function SetupsHeader({ filter, onFilter }: Props): ReactNode {
 const styles = StyleSheet.create({
   header: { marginTop: -SPACE.sm },
   tight: { marginBottom: -SPACE.sm },
-  title: { paddingLeft: SPACE.xs },
-  search: { flexGrow: 99, flexBasis: 280 },
+  title: { flexGrow: 1, paddingLeft: SPACE.xs },
 });
