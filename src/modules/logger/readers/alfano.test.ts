@@ -37,8 +37,10 @@ describe('the archive', () => {
   test('may have its size and place in a Zip64 field', async () => {
     const field = Buffer.alloc(16);
     field.writeUInt32LE(summary.bytes.length);
-    const options = { level: 0, extra: { 0: Uint8Array.of(1, 0), 1: field } };
+    const options = { level: 0, extra: { 0x5858: Uint8Array.of(1, 0), 0x5a5a: field } };
     const bytes = Buffer.from(zipSync({ 'SN1.csv': [summary.bytes, options] }));
+    // fflate keeps the field's own number, 1, to itself.
+    bytes.writeUInt16LE(1, bytes.lastIndexOf('ZZ'));
     for (const at of [20, 42]) bytes.writeInt32LE(-1, bytes.lastIndexOf('PK\x01\x02') + at);
     expect(await readSession({ name: 'a.zip', bytes })).toMatchObject(made);
   });
