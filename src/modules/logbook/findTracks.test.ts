@@ -28,7 +28,7 @@ test.each([
 });
 
 it('ignores strokes and hyphens as it does accents', () => {
-  expect(find('wroclaw')[0].towns).toContain('Wrocław');
+  expect(find('bialystok')[0].towns).toContain('Białystok');
   expect(find('saint amand')).toEqual(find('Saint-Amand'));
 });
 
