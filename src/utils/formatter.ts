@@ -1,6 +1,6 @@
 import { roundTo } from './numbers';
+import { timeOf } from './time';
 import type { Quantity, Unit, UnitsOf } from './units';
-import { deviceWallClock } from './wallClock';
 
 export interface Formatter {
   decimalMark: string;
@@ -86,7 +86,7 @@ export function createFormatter(localeTag: string, units: UnitsOf): Formatter {
     },
     date: dates(day),
     dateTime: dates({ ...day, hour: 'numeric', minute: '2-digit' }),
-    time: (timestamp) => deviceWallClock(new Date(timestamp)).time,
+    time: timeOf,
     weekday: dates({ weekday: 'short', day: 'numeric', timeZone: 'UTC' }),
   };
 }

@@ -35,6 +35,7 @@ const OTHER_SPELLINGS: Record<string, string> = {
   'fl oz': 'oz',
   'kg/L': 'g/ml g/cc g/cm³ kg/dm³',
   s: 'sec',
+  h: 'hr hrs hours ore horas heures',
   min: "mins minutes minuti minutos '",
 };
 
