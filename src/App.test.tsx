@@ -6,9 +6,7 @@ import { clockAndIds } from '../test/support/builders';
 import { createMemoryStorage } from '../test/support/memoryStorage';
 import { App } from './App';
 
-const SEASON = storedEntries(
-  sampleSeason({ until: new Date('2026-06-01'), setupCount: 4, notesPerSetup: 1 }),
-);
+const SEASON = storedEntries(sampleSeason({ until: new Date('2026-06-01'), runCount: 1 }));
 
 jest.useFakeTimers();
 
@@ -76,11 +74,18 @@ it('records a first setup, and has it after a restart', async () => {
 });
 
 test.each([
-  ['Adapt reference', ['Adapt reference', 'Fetch from nearest station'], /Exact size 184\.9/],
+  ['Adapt reference', ['Adapt reference', 'Fetch from nearest station'], /5\.5\s% denser/],
+  ['Log run', ['Log run'], 'Which parts did it run?'],
+  ['Logbook', ['Logbook'], 'Final'],
+  ['Import from logger', ['Logbook', 'Import from logger'], 'Bring in your sessions'],
+  ['Engines', ['Menu', 'Engines'], 'Practice engine'],
+  ['Race engine', [/^Open Race engine/], 'Jet card'],
+  ['Piston renewed', [/^Open Race engine/, 'Piston renewed'], /blank for a new part/],
+  ['Edit track', ['Menu', 'Tracks', /^South Garda/], 'Use my location'],
   ['Tune', ['Tune', 'Increase Main jet'], '+1.1'],
   ['Needles, lean to rich', ['Tune', 'Needle: K98'], 'Fitted'],
   ['Notes', [/^1 note/], /180, K98, groove 3/],
-  ['New note', [/^1 note/, 'Add note'], 'How it felt'],
+  ['New note', [/^1 note/, 'Add note'], 'Mixture'],
   ['Day plan', ['Day plan', 'Fetch three-day forecast'], 'Parts to bring'],
   ['Help', ['Help'], 'Signs of rich and lean'],
   ['Recommendations', ['Menu', 'Recommendations'], 'Screamer 3'],
@@ -114,11 +119,11 @@ it('draws the graph’s axes once it has a size, and reads it to a screen reader
 });
 
 it('tells of a damaged record, and keeps its setup usable', async () => {
-  await launch({ ...SEASON, 'weather/sample-1-1': '{broken' });
+  await launch({ ...SEASON, 'engines/sample-1-2': '{broken' });
   expect(screen.getByText(/^1 damaged record was skipped/)).toBeOnTheScreen();
   await tap('Adapt reference');
   await tap('Fetch from nearest station');
-  expectScreen('Adapt reference', /Exact size 184\.9/);
+  expectScreen('Adapt reference', /5\.5\s% denser/);
 });
 
 it('offers a backup and a way home when a screen crashes', async () => {

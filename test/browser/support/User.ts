@@ -48,13 +48,19 @@ export class User {
     await this.answer(destination);
   }
 
-  async chooseFile(text: string, button = 'Choose a file') {
-    const chooser = this.page.waitForEvent('filechooser');
-    await this.tap(button);
-    await (
-      await chooser
-    ).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) });
+  async chooseFiles(button: string, ...files: { name: string; bytes: Uint8Array }[]) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.tap(button)]);
+    await chooser.setFiles(
+      files.map(({ name, bytes }) => ({
+        name,
+        mimeType: 'text/plain',
+        buffer: Buffer.from(bytes),
+      })),
+    );
   }
+
+  chooseFile = (text: string, button = 'Choose a file') =>
+    this.chooseFiles(button, { name: 'backup.json', bytes: Buffer.from(text) });
 
   async download(start: () => Promise<void>) {
     const [download] = await Promise.all([this.page.waitForEvent('download'), start()]);

@@ -1,10 +1,11 @@
 import { expect } from '@playwright/test';
+import { alfanoArchive, alfanoLapFile } from '../../../dev/loggerFiles/alfano';
+import { madeUpSession } from '../../../dev/loggerFiles/madeUpSession';
 import { sampleSeason } from '../../../dev/sampleSeason';
 import { backupFile } from '../../../src/modules/backup/backupFile';
-import { referenceChosen } from '../../../src/modules/logbook/logbookSlice';
-import { saveSetup } from '../../../src/modules/logbook/thunks';
+import { chooseReference } from '../../../src/modules/logbook/setupEdits';
 import { createStore } from '../../../src/modules/store/store';
-import { aDraft, aTrack, aWeather, clockAndIds } from '../../support/builders';
+import { addSetup, anAir, aTrack, clockAndIds } from '../../support/builders';
 import type { User } from './User';
 
 const LONG_NAME = 'Wackersdorf pre-final, second engine (B)';
@@ -17,16 +18,14 @@ function longSeason() {
   );
   const track = aTrack({ name: 'Circuito Internazionale di Napoli, Sarno, long configuration' });
   const { id } = store.dispatch(
-    saveSetup(
-      aDraft({
-        name: LONG_NAME,
-        track,
-        carb: { needle: 'K22', clipPos: 4 },
-        weather: aWeather({ tempC: 27 }),
-      }),
-    ),
+    addSetup({
+      name: LONG_NAME,
+      track,
+      carb: { needle: 'K22', clipPos: 4 },
+      air: anAir({ tempC: 27 }),
+    }),
   );
-  store.dispatch(referenceChosen(id));
+  store.dispatch(chooseReference(id));
   return backupFile(store.getState(), new Date()).text;
 }
 
@@ -61,10 +60,11 @@ export async function tour(user: User, t, stopAt: (name: string) => Promise<void
   await user.chooseFile('{"format"', t('restore.choose'));
   await stopAt('backup');
   await user.chooseFile(longSeason(), t('restore.choose'));
-  await expect(user.dialog()).toBeVisible();
+  await expect(user.button(t('restore.confirm'))).toBeVisible();
   await stopAt('restore');
-  await user.answer(t('restore.confirm'));
-  await expect(user.text(t('restore.done'))).toBeHidden();
+  await user.tap(t('restore.confirm'));
+  await expect(user.button(t('adapt.title'))).toBeVisible();
+  await expect(user.button(t('common.undo'))).toBeHidden();
   await stopAt('simulation');
   await tap('simulation.actions', { name: LONG_NAME });
   await stopAt('setup-menu');
@@ -87,11 +87,58 @@ export async function tour(user: User, t, stopAt: (name: string) => Promise<void
 
   await tap('adapt.title');
   await stopAt('adapt-form');
-  await tap('adapt.fromSetup');
+  await tap('air.ofSetup');
   await overlay('setup-sheet');
+  await tap('common.labelled', { label: t('track.title'), value: t('track.none') });
+  await overlay('track-sheet');
   await tap('weather.fetch.station');
   await expect(user.group(t('adapt.whatToFit'))).toBeVisible();
+  await tap('adapt.otherOptions');
   await stopAt('adapt');
+  await user.group(t('adapt.whatToFit')).getByRole('button').last().click();
+  await overlay('runs-behind');
+  await tap('fitted.correct');
+  await overlay('parts-sheet');
+  await tap('fuel.title');
+  await overlay('fuel-sheet');
+  await tap('fitted.confirm');
+
+  await tap('run.log');
+  await stopAt('log-run');
+  await tap('run.details');
+  await stopAt('run-details');
+  await tapFirst('common.close');
+
+  await tap('logbook.title');
+  await stopAt('logbook');
+  if (!(await user.group(t('logbook.views.chart')).isVisible()))
+    await choose('logbook.views.chart');
+  await stopAt('logbook-chart');
+  await tap('logger.import');
+  const session = madeUpSession({ startedAt: '2026-06-05T10:00' });
+  await user.chooseFiles(t('logger.choose'), alfanoArchive(session), alfanoLapFile(session));
+  await expect(user.text(t('logger.status.failed'))).toBeVisible();
+  await stopAt('import');
+  await page.goto('./engines');
+
+  await user.button(/^Race engine/).waitFor();
+  await stopAt('engines');
+  await user.tap(/^Race engine/);
+  await stopAt('engine');
+  await tap('engines.renewal.bottomEnd');
+  await overlay('renewal');
+  await tap('engines.edit');
+  await overlay('engine-editor');
+  await tap('engines.delete.action');
+  await overlay('heir');
+  await back();
+  await back();
+
+  await goTo('tracks.title');
+  await stopAt('tracks');
+  await user.tap(/^South Garda/);
+  await stopAt('track');
+  await tapFirst('common.close');
   await back();
 
   await tapFirst('notes.title');
