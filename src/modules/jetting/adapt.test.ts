@@ -23,6 +23,13 @@ describe('the standard correction', () => {
     expect(adapt(aJetting({}, 1.041), 1, MAIN_JETS).carb.clipPos).toBe(2);
   });
 
+  it('reports no end stop where there is none', () => {
+    expect(adapt(aJetting(), 1.15, MAIN_JETS)).toMatchObject({
+      isClipAtStop: false,
+      isAirScrewAtStop: false,
+    });
+  });
+
   it('stays at an end stop and says so', () => {
     expect(adapt(aJetting({ clipPos: 1, airScrewTurns: 3.75 }), 1.05, MAIN_JETS)).toMatchObject({
       carb: { clipPos: 1, airScrewTurns: 4 },

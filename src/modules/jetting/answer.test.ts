@@ -87,7 +87,7 @@ describe('the main jet', () => {
     });
   });
 
-  it('is put down to the runs only if they moved it', () => {
+  it('is put down to the runs only where they moved it', () => {
     const reference = aJetting({}, 1.2);
     const fuel = { fuelDensity: 0.72, oilMixPct: 5 };
     const ask = (runs) => answer({ reference, airDensity: 1.2, parts: DEFAULT_BOX, fuel, runs });
@@ -95,7 +95,7 @@ describe('the main jet', () => {
       mainJetReason: 'fuel',
       isChangedByRuns: true,
     });
-    expect(ask([aJudgedRun({ main: 'lean' })])).toMatchObject({
+    expect(ask([aJudgedRun({ idle: 'good', needle: 'good', main: 'lean' })])).toMatchObject({
       mainJetReason: 'runs',
       standard: { carb: reference.carb },
       exactMainJet: expect.closeTo(185.9, 1),
@@ -151,6 +151,12 @@ describe('with too small a box', () => {
     const atLargestAtomiser = move({ atomiser: 'DP276', clipPos: 5 }, 1.2, 1.245, FEW_JETS);
     expect(atLargestAtomiser.toBuy.build.isLean).toBe(false);
     expect(atLargestAtomiser.toBuy.parts[0].part).toBe('needle');
+  });
+
+  it('names an atomiser to one who owns every needle', () => {
+    const parts = { ...DEFAULT_BOX, atomisers: [] };
+    const { toBuy } = move({ needle: 'K29', clipPos: 4 }, 1.15, 1.25, parts);
+    expect(toBuy).toMatchObject({ parts: [{ part: 'atomiser' }], build: { isLean: false } });
   });
 
   it('names nothing when no larger jet is sold', () => {

@@ -10,8 +10,9 @@ import {
   densityOf,
 } from '../../../test/support/jetting';
 import { answer, targetFor } from './answer';
+import { byBand } from './bands';
 import { assess } from './build';
-import { partsToBring, partsToBuy, spansFor } from './dayPlan';
+import { partsToBring, partsToBuy, spansFor, spansOfGroups } from './dayPlan';
 import { DEFAULT_BOX } from './parts';
 
 const basis = { reference: aJetting({}, 1.2), parts: DEFAULT_BOX };
@@ -38,6 +39,34 @@ test.each([
   expect(spansFor({ reference, parts }, densities)).toMatchObject([
     { count: 3, densities: { min: 1.2, max: 1.28 }, isLean: true, target: { airDensity: worst } },
   ]);
+});
+
+describe('where the runs ask for more fuel in thinner air', () => {
+  const learning = {
+    floors: [],
+    lessonsIn: (airDensity) =>
+      byBand((band) => ({ shiftPct: band === 'main' ? (1.2 - airDensity) * 500 : 0, runs: [] })),
+  };
+  const plan = (densities) => spansFor(basis, densities, learning);
+
+  it('a span keeps its densest air’s answer while that is safe for all', () => {
+    expect(plan([1.2, 1.196])).toMatchObject([{ count: 2, carb: { mainJet: 180 } }]);
+  });
+
+  it('and otherwise takes the larger shift', () => {
+    expect(plan([1.2, 1.199, 1.19])).toMatchObject([
+      { count: 3, carb: { mainJet: 185 }, isLean: false },
+    ]);
+  });
+
+  it('a joined span is lean if its thinner air is', () => {
+    const spans = spansOfGroups(
+      { ...basis, parts: { ...DEFAULT_BOX, mainJets: [] } },
+      [[1.2], [1.19]],
+      learning,
+    );
+    expect(spans).toMatchObject([{ count: 2, isLean: true }]);
+  });
 });
 
 it('keeps to one needle through a day of 10 to 20 °C', () => {

@@ -2,6 +2,7 @@ import { aJetting, CLUB_BOX } from '../../../test/support/builders';
 import { aJudgedRun, densityOf, EMPTY_BOX } from '../../../test/support/jetting';
 import { answer } from './answer';
 import { optionsFor, otherOptionsFor } from './options';
+import { CATALOGUE } from './parts';
 
 const reference = aJetting({ mainJet: 178, clipPos: 2 }, 1.2);
 const ask = (airDensity, more = {}) => answer({ reference, airDensity, parts: CLUB_BOX, ...more });
@@ -59,6 +60,23 @@ describe('other options', () => {
     expect(otherOptionsFor(ask(1.2 / 1.045), CLUB_BOX)).toEqual([]);
     const onFirstGroove = { reference: aJetting({ clipPos: 1 }, 1.2), parts: EMPTY_BOX };
     expect(otherOptionsFor(ask(1.1, onFirstGroove), EMPTY_BOX)).toEqual([]);
+  });
+
+  it('include a safe build for a lean answer, if the box has one', () => {
+    const parts = { ...CLUB_BOX, mainJets: [] };
+    const result = ask(1.236, { parts });
+    expect(result).toMatchObject({ isLean: true, rich: [] });
+    expect(otherOptionsFor(result, parts)).toMatchObject([
+      { kind: 'bestMatch', build: { isLean: false } },
+    ]);
+  });
+
+  it('include a cautious first run only for air more than 5 % thinner', () => {
+    const isOffered = (ratio) =>
+      otherOptionsFor(ask(1.2 * ratio, { parts: CATALOGUE }), CATALOGUE).some(
+        ({ kind }) => kind === 'cautious',
+      );
+    expect([0.951, 0.949].map(isOffered)).toEqual([false, true]);
   });
 
   it('keep to what the runs have taught', () => {
