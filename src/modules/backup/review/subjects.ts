@@ -91,7 +91,7 @@ export function wordingsFor(logbook: Logbook, locale: Locale): Wordings {
         [t('columns.model'), modelName],
         ...columnsOfPart((engine: Engine) => engine.fuel, fuelColumns(locale)),
         ...WEARING_PARTS.map((part): Column<Engine> => [
-          t(`columns.${part}`),
+          t(`engines.limits.${part}`),
           (engine) => engine.limitHours[part],
           'hours',
         ]),
@@ -113,12 +113,13 @@ export function wordingsFor(logbook: Logbook, locale: Locale): Wordings {
       ],
     },
     renewals: {
-      title: (renewal) => dotted(t(`columns.${renewal.part}`), format.date(renewal.renewedAt)),
+      title: (renewal) =>
+        dotted(t(`engines.parts.${renewal.part}`), format.date(renewal.renewedAt)),
       detail: (renewal) => engineOf(renewal) ?? '',
       columns: () => [
         [t('columns.engine'), engineOf],
         [t('columns.date'), (renewal) => localTime(renewal.renewedAt)],
-        [t('columns.hoursOnPart'), (renewal) => renewal.hoursOnPart, 'hours'],
+        [t('engines.renewal.hoursOnPart'), (renewal) => renewal.hoursOnPart, 'hours'],
       ],
     },
     reference: { title: () => t('common.reference'), columns: referenceColumns },
