@@ -12,7 +12,6 @@ interface Props<Field extends string> {
   rows?: readonly (readonly NoInfer<Field>[])[];
   labelOf: (field: Field) => string;
   hintOf?: (field: Field) => string | undefined;
-  endOf?: (field: Field) => ReactNode;
   onEdited?: (field: Field) => void;
 }
 
@@ -23,7 +22,6 @@ export function NumberFields<Field extends string>({
   rows,
   labelOf,
   hintOf,
-  endOf,
   onEdited,
 }: Props<Field>): ReactNode {
   const layout = rows ?? [keysOf(specs)];
@@ -43,7 +41,6 @@ export function NumberFields<Field extends string>({
                 next={names[names.indexOf(nameOf(field)) + 1]}
                 label={labelOf(field)}
                 hint={hintOf?.(field)}
-                end={endOf?.(field)}
                 isNarrow={isNarrow}
                 spec={specs[field]}
                 onEdited={() => onEdited?.(field)}

@@ -2,18 +2,13 @@ import type { ReactNode } from 'react';
 import { StepButtons } from '../ui';
 import { Select, type SelectProps } from './Select';
 
-interface Props<T> extends SelectProps<T> {
-  /** Where either button goes while nothing is chosen. */
-  start?: T;
-}
-
 /** A `Select` with − and + that step through its options. */
-export function Stepper<T extends string | number>({ start, ...select }: Props<T>): ReactNode {
+export function Stepper<T extends string | number>(select: SelectProps<T>): ReactNode {
   const { label, options, value, onChange } = select;
   const index = options.findIndex((option) => option.value === value);
 
   function stepBy(by: number): (() => void) | undefined {
-    const next = index < 0 ? start : options[index + by]?.value;
+    const next = index < 0 ? undefined : options[index + by]?.value;
     return next === undefined ? undefined : () => onChange(next);
   }
 

@@ -27,16 +27,14 @@ export function FoldButton({ label, isOpen, onToggle }: ButtonProps): ReactNode 
 
 interface Props extends PropsWithChildren {
   label: string;
-  startsOpen?: boolean;
 }
 
 /** Its children are mounted, under the button, only while it is open. */
-export function Fold({ label, startsOpen = false, children }: Props): ReactNode {
-  const [chosen, setChosen] = useState<boolean | null>(null);
-  const isOpen = chosen ?? startsOpen;
+export function Fold({ label, children }: Props): ReactNode {
+  const [isOpen, setOpen] = useState(false);
   return (
-    <Reveal when={chosen} gap="xs">
-      <FoldButton label={label} isOpen={isOpen} onToggle={setChosen} />
+    <Reveal when={isOpen} gap="xs">
+      <FoldButton label={label} isOpen={isOpen} onToggle={setOpen} />
       {isOpen && <Column>{children}</Column>}
     </Reveal>
   );
