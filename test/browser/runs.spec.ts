@@ -29,7 +29,7 @@ test('with certain parts a run takes five taps, and adds no setup', async ({ lau
   });
   const user = await launch(aRaceDay(earlier, withMain(confirmFitted, 182)));
   await user.tap('Log run');
-  await expect(user.button(DETAILS)).toContainText(/Heat 3 · today, 10:4\d.*182, K98.* at 10:05/);
+  await expect(user.button(DETAILS)).toContainText(/Heat 3 · today, 10:4\d.*182, K98.* at 10:05/s);
   await expect(user.text('Last 47.96')).toBeVisible();
   await expect(user.field('Peak rpm')).toBeInViewport({ ratio: 1 });
   for (const sign of ['Piston', 'Top end', 'Mid range']) await user.choose('Good', sign);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Chip, type FilterOption, Row } from '../ui';
 
-const GROW = { flexGrow: 1 };
+const GROW = { flexGrow: 1, minWidth: 92 };
 
 interface Props<T> {
   /** For screen readers. */

@@ -19,5 +19,5 @@ export function RadioQuestion({
 }
 
 const styles = StyleSheet.create({
-  rows: { marginHorizontal: -SPACE.md, marginBottom: -SPACE.sm },
+  rows: { marginHorizontal: -SPACE.md, marginBottom: -SPACE.xs },
 });

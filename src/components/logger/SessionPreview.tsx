@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useLocale } from '../../context/locale';
 import { type LoggerSession, TEMPERATURE_ROLES } from '../../modules/logger/session';
 import { assignTemperatures } from '../../modules/logger/temperatures';
@@ -41,29 +41,29 @@ function ChannelChoices({ session, onChange }: Props): ReactNode {
   });
 }
 
-/** What was read from a file, and which channel is which. */
-export function SessionPreview(props: Props): ReactNode {
+/** What was read from a file, and which channel is which. Its children correct the start. */
+export function SessionPreview({ children, ...props }: PropsWithChildren<Props>): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const { session } = props;
   const isUnsure = session.temperatures.some(({ needsAsking }) => needsAsking);
+  const foldsChannels = !isUnsure && session.temperatures.length > 0;
 
   return (
-    <Column gap="sm">
+    <Column gap="xs">
       <FigureStats figures={figuresOf(session)} />
-      <Column gap="none">
-        <Caption>{describeChannels(session, locale)}</Caption>
-        {!isUnsure && session.temperatures.length > 0 && (
-          <Fold label={t('logger.channels.change')}>
-            <ChannelChoices {...props} />
-          </Fold>
-        )}
-      </Column>
+      <Caption>{describeChannels(session, locale)}</Caption>
       {isUnsure && (
         <>
           <Heading>{t('logger.channels.question')}</Heading>
           <ChannelChoices {...props} />
         </>
+      )}
+      {(foldsChannels || children) && (
+        <Fold label={t(children ? 'logger.start.change' : 'logger.channels.change')}>
+          {foldsChannels && <ChannelChoices {...props} />}
+          {children}
+        </Fold>
       )}
     </Column>
   );

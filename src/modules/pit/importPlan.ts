@@ -35,7 +35,7 @@ export type TimedPlacement = Timed &
 
 export type Placement =
   | { kind: 'known'; entry: Import; run: Run }
-  | { kind: 'repeated'; entry: Import; first: Import }
+  | { kind: 'repeated'; entry: Import }
   | { kind: 'needsStart'; entry: Import; isInFuture: boolean }
   | TimedPlacement;
 
@@ -58,7 +58,7 @@ function placeInTime(
   if (run) return { kind: 'known', entry, run };
   const twins = all.filter((other) => isSameSession(other.session, session));
   const first = twins.find((other) => other.session.startedAt !== null) ?? twins[0] ?? entry;
-  if (first !== entry) return { kind: 'repeated', entry, first };
+  if (first !== entry) return { kind: 'repeated', entry };
 
   const { day, time } = startOf(entry);
   if (!day || !time) return { kind: 'needsStart', entry, isInFuture: false };

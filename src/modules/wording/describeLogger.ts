@@ -1,6 +1,6 @@
 import type { Locale } from '../i18n/locale';
 import { MAX_FILE_BYTES } from '../logger/readSession';
-import type { LoggerFormat, LoggerSession } from '../logger/session';
+import type { LoggerFormat, LoggerLap, LoggerSession } from '../logger/session';
 import type { FileFailure } from '../pit/readPickedFile';
 
 export const FORMAT_NAMES: Record<LoggerFormat, string> = {
@@ -44,4 +44,12 @@ export function describeChannels({ channels }: LoggerSession, { t }: Locale): st
     .filter((role) => channels[role] !== null)
     .map((role) => `${t(`logger.channels.${role}`)}\u00a0(${channels[role]})`);
   return t('logger.channels.list', { channels: named.join(', ') || t('logger.channels.none') });
+}
+
+/** With the same number of decimals in each, so that they line up in a column. */
+export function describeLapTimes(laps: readonly LoggerLap[], { format }: Locale): string[] {
+  const times = laps.map(({ timeS }) => format.lapTime(timeS));
+  const decimalsOf = (time: string): number => time.length - time.indexOf(format.decimalMark) - 1;
+  const most = Math.max(...times.map(decimalsOf));
+  return times.map((time) => time + '0'.repeat(most - decimalsOf(time)));
 }

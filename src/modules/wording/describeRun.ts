@@ -1,7 +1,6 @@
 import { dotted } from '../../utils/text';
 import { dayOf } from '../../utils/time';
 import type { Quantity } from '../../utils/units';
-import { deviceWallClock } from '../../utils/wallClock';
 import type { Locale } from '../i18n/locale';
 import type { Run, Session } from '../logbook/run';
 import { hasDetonated, verdictsOf } from '../logbook/verdicts';
@@ -60,7 +59,7 @@ export function describeFigure(figure: Figure, value: number, { format }: Locale
 
 /** As "today, 10:42". Before yesterday it has its date. */
 export function describeRunTime(ranAt: string, now: Date, { t, format }: Locale): string {
-  const { day, time } = deviceWallClock(new Date(ranAt));
+  const [day, time] = [dayOf(ranAt), format.time(ranAt)];
   const yesterday = new Date(now.getFullYear(), now.getMonth(), now.getDate() - 1, 12);
   if (day === dayOf(now)) return t('run.today', { time });
   return day === dayOf(yesterday) ? t('run.yesterday', { time }) : `${format.date(ranAt)}, ${time}`;

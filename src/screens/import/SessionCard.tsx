@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { SessionPreview } from '../../components/logger/SessionPreview';
 import { SessionTitle } from '../../components/logger/SessionTitle';
-import { Badge, Button, Caption, Card, Column, Divider, Row } from '../../components/ui';
+import { Badge, Button, Caption, Card, Column, Divider, Notice, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useLayout } from '../../context/useLayout';
 import { useNow } from '../../context/useNow';
@@ -10,43 +10,49 @@ import type { Import, Placement } from '../../modules/pit/importPlan';
 import { isWaiting } from '../../modules/pit/importRuns';
 import { describeRun } from '../../modules/wording/describeRun';
 import { RunChoice } from './RunChoice';
-import { StartFields } from './StartFields';
+import { StartFields, StartQuestion } from './StartQuestion';
 
 interface Props {
   placement: Placement;
   onAnswer: (answer: Partial<Import>) => void;
 }
 
-const TONES = { waiting: 'caution', ready: 'primary', known: 'text', repeated: 'text' } as const;
-
-function statusOf(placement: Placement): keyof typeof TONES {
+function statusOf(placement: Placement): 'waiting' | 'ready' | 'known' | 'repeated' {
   if (placement.kind === 'known' || placement.kind === 'repeated') return placement.kind;
   return isWaiting(placement) ? 'waiting' : 'ready';
 }
 
 function Questions({ placement, onAnswer }: Props): ReactNode {
+  const { t } = useLocale();
   const { isWide } = useLayout();
+  const { entry } = placement;
   const read = (
-    <Column fill={isWide} gap="none">
-      <SessionPreview
-        session={placement.entry.session}
-        onChange={(session) => onAnswer({ session })}
-      />
-      <StartFields placement={placement} onAnswer={onAnswer} />
-    </Column>
+    <SessionPreview session={entry.session} onChange={(session) => onAnswer({ session })}>
+      <StartFields parts="given" entry={entry} onAnswer={onAnswer} />
+    </SessionPreview>
   );
-  const run = 'nearby' in placement && <RunChoice placement={placement} onAnswer={onAnswer} />;
+  const asked = (
+    <>
+      <StartQuestion entry={entry} onAnswer={onAnswer} />
+      {placement.kind === 'needsStart' && placement.isInFuture && (
+        <Notice isCompact kind="caution" message={t('run.when.future')} />
+      )}
+      {'nearby' in placement && <RunChoice placement={placement} onAnswer={onAnswer} />}
+    </>
+  );
 
   return isWide ? (
     <Row align="flex-start" gap="xl">
-      {read}
-      <Column fill>{run}</Column>
+      <Column fill>{read}</Column>
+      <Column fill>{asked}</Column>
     </Row>
   ) : (
     <Column>
-      {read}
-      {run && <Divider />}
-      {run}
+      <Column gap="xs">
+        {read}
+        <Divider />
+      </Column>
+      {asked}
     </Column>
   );
 }
@@ -64,7 +70,10 @@ export function SessionCard({ placement, onAnswer }: Props): ReactNode {
   return (
     <Card role="article" aria-label={name} isHighlighted={status === 'waiting'}>
       <SessionTitle name={name} session={session} startedAt={startedAt}>
-        <Badge tone={TONES[status]} label={t(`logger.status.${status}`)} />
+        <Badge
+          tone={status === 'waiting' ? 'caution' : 'text'}
+          label={t(`logger.status.${status}`)}
+        />
       </SessionTitle>
       {placement.kind === 'known' && (
         <Button
@@ -73,9 +82,7 @@ export function SessionCard({ placement, onAnswer }: Props): ReactNode {
           onPress={() => navigation.navigate('Run', { runId: placement.run.id })}
         />
       )}
-      {placement.kind === 'repeated' && (
-        <Caption>{t('logger.repeated', { name: placement.first.name })}</Caption>
-      )}
+      {placement.kind === 'repeated' && <Caption>{t('logger.repeated')}</Caption>}
       {(status === 'waiting' || status === 'ready') && (
         <Questions placement={placement} onAnswer={onAnswer} />
       )}

@@ -1,7 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { Badge, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
+import { useAppSelector } from '../../context/store';
 import { BANDS } from '../../modules/jetting/bands';
+import { isOtherVersion } from '../../modules/logbook/logbook';
 import type { Run, Verdict } from '../../modules/logbook/run';
 import { hasDetonated } from '../../modules/logbook/verdicts';
 
@@ -10,6 +12,7 @@ type Pill = ComponentProps<typeof Badge> | false | null;
 /** What was felt and seen on a run, and how it counts. */
 export function Observations({ run }: { run: Run }): ReactNode {
   const { t } = useLocale();
+  const isCopy = useAppSelector((state) => isOtherVersion(state.logbook.runs, run));
   const verdict = (label: string, value: Verdict | null): Pill =>
     value && {
       label: t('common.labelled', { label, value: t(`verdicts.${value}`) }),
@@ -29,7 +32,7 @@ export function Observations({ run }: { run: Run }): ReactNode {
     verdict(t('note.plug'), run.plug),
     run.surface === 'wet' && { label: t('note.surfaces.wet'), tone: 'text' },
     run.isLeftOut && { label: t('run.leftOut'), tone: 'caution' },
-    run.clashOf !== null && { label: t('restore.otherVersion') },
+    isCopy && { label: t('restore.otherVersion') },
   ];
   if (!pills.some(Boolean)) return null;
 

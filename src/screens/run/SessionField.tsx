@@ -17,15 +17,17 @@ const NUMBERS = sequence({ min: NO_NUMBER, max: MAX_SESSION_NUMBER }).map((value
   label: value === NO_NUMBER ? NO_VALUE : String(value),
 }));
 
-export function SessionField({ edit: { facts, correct } }: { edit: RunEdit }): ReactNode {
+export function SessionField({ edit: { start, facts, correct } }: { edit: RunEdit }): ReactNode {
   const { t } = useLocale();
+  // A second tap takes a choice back, unless Spillo had made it.
+  const clears = (kind: string): boolean => kind === facts.kind && start.kind !== 'log';
   return (
     <Column gap="sm">
       <ChipChoice
         label={t('note.session')}
         options={SESSION_KINDS.map((value) => ({ value, label: t(`note.sessions.${value}`) }))}
         value={facts.kind ?? undefined}
-        onChange={(kind) => correct({ kind })}
+        onChange={(kind) => correct({ kind: clears(kind) ? null : kind })}
       />
       <Grid>
         {facts.kind !== null && (

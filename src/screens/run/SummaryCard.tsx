@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -10,7 +11,6 @@ import type { RunFacts } from '../../modules/pit/runFacts';
 import { describeCarb } from '../../modules/wording/describeJetting';
 import { describeRun, describeRunAir } from '../../modules/wording/describeRun';
 import { dotted } from '../../utils/text';
-import { deviceWallClock } from '../../utils/wallClock';
 
 interface Props {
   facts: RunFacts;
@@ -21,29 +21,32 @@ interface Props {
 
 export function SummaryCard({ facts, isOpen, onToggle, onAddAir }: Props): ReactNode {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, format } = locale;
   const now = useNow();
   const label = useWatch<RunForm, 'label'>({ name: 'label' }).trim();
   const { kind, number, ranAt, surface, carb, air, isAirAssumed } = facts;
 
   const density = describeRunAir(facts, locale);
-  const time = air?.readAt && !isAirAssumed && deviceWallClock(new Date(air.readAt)).time;
-  const title = dotted(
-    describeRun({ session: { kind, number, label }, ranAt }, now, locale),
-    surface && t(`note.surfaces.${surface}`).toLowerCase(),
-  );
-  const detail = dotted(
+  const time = air?.readAt && !isAirAssumed && format.time(air.readAt);
+  const title = describeRun({ session: { kind, number, label }, ranAt }, now, locale);
+  const lines = compact([
     carb && describeCarb(carb, null, locale),
-    air && (time ? t('run.air.at', { air: density, time }) : density),
-  );
+    dotted(
+      surface && t(`note.surfaces.${surface}`),
+      air && (time ? t('run.air.at', { air: density, time }) : density),
+    ),
+  ]);
 
   return (
     <Card isFlush>
       <ListRow
-        aria-label={t('common.labelled', { label: t('run.details'), value: dotted(title, detail) })}
+        aria-label={t('common.labelled', {
+          label: t('run.details'),
+          value: dotted(title, ...lines),
+        })}
         aria-expanded={isOpen}
         title={title}
-        detail={detail || undefined}
+        detail={lines.join('\n') || undefined}
         onPress={() => onToggle(!isOpen)}
       >
         <Icon name={isOpen ? 'chevron-up' : 'pencil-outline'} size={24} />
