@@ -6,7 +6,7 @@ test('a new user is told a size that is sold, and never "you have"', async ({ la
   const user = await launch(aLog([{}]), 'adapt');
   await user.typeWeather('17', '50', '1013');
   await expect(user.group('What to fit')).toContainText(
-    /182.*Exact size 181\.0 · the nearest are 180 and 182.*1¼ turns out from closed/,
+    /Main jet180.*Exact size 181\.0 · the nearest are 180 and 182.*1¼ turns out from closed/,
   );
 
   await user.tap(/^Tick the jets that you own/);

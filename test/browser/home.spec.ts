@@ -27,7 +27,7 @@ test('a ninth line hides the oldest, and says so', async ({ launch }) => {
 
 test('Compare and Hide all thin the graph, with Undo', async ({ launch }) => {
   const user = await launch(aLog(NINE.slice(0, 3)));
-  await user.setupAction('Ampfing', 'Compare with the reference');
+  await user.tap('Compare with the reference', user.group('Ampfing'));
   await expect(user.find('slider')).toBeInViewport();
   await expectLines(user, ['Ampfing', 'Baseline']);
   await user.tap('Undo');

@@ -27,7 +27,7 @@ function EngineLink({ engine }: { engine: Engine }): ReactNode {
       style={styles.link}
     >
       <Row gap="xs">
-        <Row fill spread wrap gap="none">
+        <Row fill spread wrap style={styles.captions}>
           <Caption>{model}</Caption>
           <Caption tone={hours >= (limitHours.piston ?? Infinity) ? 'caution' : 'muted'}>
             {piston}
@@ -58,6 +58,7 @@ export const EngineCard = memo(function EngineCard(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { paddingLeft: SPACE.md },
+  captions: { rowGap: 0 },
   link: {
     flexGrow: 1,
     flexBasis: 112,

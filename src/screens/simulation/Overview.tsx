@@ -1,6 +1,7 @@
-import { type ReactNode, useCallback, useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
+import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { PAGE_PROPS } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
 import { Column, Text } from '../../components/ui';
@@ -13,6 +14,7 @@ import { GraphCard } from './GraphCard';
 import { SetupCard } from './SetupCard';
 import { SetupsHeader } from './SetupsHeader';
 import { useSetupFilter } from './useSetupFilter';
+import { useShowOnly } from './useShowOnly';
 
 /** The engine, the graph and the setups. */
 export function Overview(): ReactNode {
@@ -26,9 +28,11 @@ export function Overview(): ReactNode {
 
   const list = useRef<FlatList<string>>(null);
   const isGraphPinned = isSplit || isTall;
-  const showGraph = useCallback(() => {
-    if (!isGraphPinned) list.current?.scrollToOffset({ offset: 0 });
-  }, [isGraphPinned]);
+  const showOnly = useShowOnly();
+  const compare = useLatestCallback((id: string) => {
+    showOnly([id]);
+    if (!isGraphPinned) list.current?.scrollToOffset({ offset: 0, animated: false });
+  });
   const graph = <GraphCard {...filter} />;
 
   return (
@@ -38,7 +42,7 @@ export function Overview(): ReactNode {
         ref={list}
         data={ids}
         keyExtractor={String}
-        renderItem={({ item }) => <SetupCard id={item} onCompared={showGraph} />}
+        renderItem={({ item }) => <SetupCard id={item} onCompare={compare} />}
         initialNumToRender={3}
         maxToRenderPerBatch={4}
         windowSize={5}

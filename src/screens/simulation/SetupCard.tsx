@@ -41,10 +41,10 @@ import { SetupMenu } from './SetupMenu';
 
 interface Props {
   id: string;
-  onCompared: () => void;
+  onCompare: (id: string) => void;
 }
 
-export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): ReactNode {
+export const SetupCard = memo(function SetupCard({ id, onCompare }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
   const palette = usePalette();
@@ -124,7 +124,7 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
         />
       </Row>
       <Divider />
-      <Row gap="none">
+      <Row gap="none" wrap>
         <Button
           kind="quiet"
           icon="tune-variant"
@@ -133,14 +133,19 @@ export const SetupCard = memo(function SetupCard({ id, onCompared }: Props): Rea
           style={styles.action}
         />
         <NotesButton setupId={id} style={styles.action} />
+        {!isReference && (
+          <Button
+            kind="quiet"
+            icon="compare-horizontal"
+            label={t('simulation.compare')}
+            aria-label={t('simulation.compareWithReference')}
+            onPress={() => onCompare(id)}
+            style={styles.action}
+          />
+        )}
       </Row>
       {isMenuOpen && (
-        <SetupMenu
-          setup={setup}
-          isReference={isReference}
-          onCompared={onCompared}
-          onClose={() => setMenuOpen(false)}
-        />
+        <SetupMenu setup={setup} isReference={isReference} onClose={() => setMenuOpen(false)} />
       )}
     </Card>
   );
@@ -153,5 +158,5 @@ const styles = StyleSheet.create({
   swatch: { height: 22 },
   hidden: { opacity: 0.25 },
   corner: { position: 'absolute', top: 0, right: 0 },
-  action: { flex: 1 },
+  action: { flexGrow: 1 },
 });

@@ -22,16 +22,14 @@ import {
 } from '../../modules/logbook/setupEdits';
 import { confirmFitted } from '../../modules/pit/fitted';
 import { whenSaved } from '../../modules/store/saving';
-import { useShowOnly } from './useShowOnly';
 
 interface Props {
   setup: Setup;
   isReference: boolean;
-  onCompared: () => void;
   onClose: () => void;
 }
 
-export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): ReactNode {
+export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
@@ -40,7 +38,6 @@ export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): R
   const confirm = useConfirm();
   const handOver = useHandOver();
   const doWithUndo = useUndoable();
-  const showOnly = useShowOnly();
   const engine = useAppSelector((state) => selectEngine(state, setup.engineId));
 
   async function notifyOnceSaved(toast: Toast): Promise<void> {
@@ -62,11 +59,6 @@ export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): R
     void notifyOnceSaved({
       message: t('simulation.fitted', { name: setup.name, engine: engine?.name }),
     });
-  }
-
-  function compare(): void {
-    showOnly([setup.id]);
-    onCompared();
   }
 
   function adapt(): void {
@@ -101,11 +93,6 @@ export function SetupMenu({ setup, isReference, onCompared, onClose }: Props): R
       label={setup.name}
       onClose={onClose}
       items={[
-        !isReference && {
-          title: t('simulation.compare'),
-          icon: 'compare-horizontal',
-          onPress: compare,
-        },
         { title: t('fitted.confirm'), icon: 'wrench-outline', onPress: confirmParts },
         !isReference && {
           title: t('simulation.setAsReference'),
