@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useReducer, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { useIsOnline } from '../../context/services';
@@ -13,7 +13,7 @@ import type { WeatherService } from '../../modules/weather/weatherSource';
 import { describeLapsedAir } from '../../modules/wording/describeWeather';
 import { SetupSheet } from '../logbook/SetupSheet';
 import { Button, Caption, Card, IconButton, Row } from '../ui';
-import { AirSummary } from './AirSummary';
+import { AirSummary, WhatIfLabel } from './AirSummary';
 import { AltitudeQuestion } from './AltitudeQuestion';
 import { FetchWeather } from './FetchWeather';
 import { LiveAirFields } from './LiveAirFields';
@@ -21,7 +21,7 @@ import { RefreshButton } from './RefreshButton';
 import { StoredForecastButton } from './StoredForecastButton';
 import type { TargetAir } from './useTargetAir';
 import { useWeatherRequest } from './useWeatherRequest';
-import { VenueFields } from './VenueFields';
+import { type VenueChoice, VenueFields } from './VenueFields';
 
 /** The air that Adapt answers for. It stays open while there is none, or the user is at work in it. */
 export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
@@ -33,12 +33,13 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
   const lastReading = useAppSelector((state) => state.airNow);
   const airNow = useAppSelector((state) => selectAirNow(state, now));
   const trackNow = useAppSelector((state) => selectTrackNow(state, now));
+  const hasLapsed = lastReading !== null && airNow === null;
   const place = trackNow ?? UNKNOWN_PLACE;
   const { shown, track, surface, isWhatIf, setWhatIf } = target;
 
-  const [isEditing, setEditing] = useState(false);
+  const [work, setWork] = useState<'none' | 'choosing' | 'typing'>('none');
   const [isBorrowing, setBorrowing] = useState(false);
-  const [replyCount, setReplyCount] = useState(0);
+  const [fieldsKey, refillFields] = useReducer((key: number) => key + 1, 0);
 
   function record(air: Air | null): void {
     dispatch(recordAirNow(air));
@@ -47,23 +48,31 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
 
   const request = useWeatherRequest((air) => {
     record(atCorrectedAltitude(air, lastReading));
-    setReplyCount(replyCount + 1);
+    refillFields();
   });
 
   function fetchAir(service?: WeatherService): void {
-    setEditing(false);
+    setWork('none');
     request.fetchFor(place, service);
   }
 
   function noteTyping(): void {
-    setEditing(true);
+    setWork('typing');
     setWhatIf(null);
     request.yieldToTyping();
   }
 
+  function changeVenue(choice: VenueChoice): void {
+    dispatch(chooseVenue(choice));
+    if (!('trackId' in choice)) return;
+    setWhatIf(null);
+    // The last reading, refused at the track before, may be this one's.
+    if (hasLapsed && work !== 'typing') refillFields();
+  }
+
   function fold(): void {
     Keyboard.dismiss();
-    setEditing(false);
+    setWork('none');
     if (request.failure) request.cancel();
   }
 
@@ -77,7 +86,7 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
     <AltitudeQuestion key={track.id} track={track} offeredM={shown.place.altitudeM} />
   );
 
-  if (shown && !isEditing && !request.failure) {
+  if (shown && work === 'none' && !request.failure) {
     return (
       <Card role="group" aria-label={t('air.title')}>
         <AirSummary air={shown} target={target}>
@@ -89,7 +98,7 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
           <IconButton
             icon="pencil-outline"
             label={t('air.edit')}
-            onPress={() => setEditing(true)}
+            onPress={() => setWork('choosing')}
           />
         </AirSummary>
         {question}
@@ -99,23 +108,25 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
 
   return (
     <Card role="group" aria-label={t('air.title')}>
-      <FetchWeather isMainAction={!shown} request={request} onFetch={fetchAir} />
-      {lastReading && !airNow && !isEditing && (
-        <Caption centred>{describeLapsedAir(lastReading, now, locale)}</Caption>
+      <WhatIfLabel whatIf={target.whatIf} />
+      {/* Once the user types, the large button gives its room to the answer. */}
+      {work !== 'typing' && (
+        <FetchWeather isMainAction={!shown} request={request} onFetch={fetchAir} />
       )}
       <VenueFields
         trackId={trackNow?.id ?? null}
         surface={surface}
-        onChange={(choice) => dispatch(chooseVenue(choice))}
-        onOpen={() => setEditing(true)}
+        onChange={changeVenue}
+        onOpen={() => work === 'none' && setWork('choosing')}
       />
       <LiveAirFields
-        key={replyCount}
+        key={fieldsKey}
         start={airNow}
         track={place}
         onAir={record}
         onEdited={noteTyping}
       />
+      {hasLapsed && <Caption>{describeLapsedAir(lastReading, now, locale)}</Caption>}
       {question}
       {(!isOnline || request.failure) && (
         <StoredForecastButton key={`forecast-${trackNow?.id}`} track={place} onUse={suppose} />
@@ -127,6 +138,14 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
           label={t('air.ofSetup')}
           onPress={() => setBorrowing(true)}
         />
+        {work === 'typing' && isOnline && (
+          <IconButton
+            icon="access-point"
+            tone="primary"
+            label={t(`weather.fetch.${request.service}`)}
+            onPress={() => fetchAir()}
+          />
+        )}
         {shown && <Button kind="quiet" icon="chevron-up" label={t('common.done')} onPress={fold} />}
       </Row>
       {isBorrowing && (

@@ -9,6 +9,17 @@ import { Caption, Column, Row, Text } from '../ui';
 import type { TargetAir } from './useTargetAir';
 import { WeatherOrigin } from './WeatherOrigin';
 
+export function WhatIfLabel({ whatIf }: Pick<TargetAir, 'whatIf'>): ReactNode {
+  const locale = useLocale();
+  return (
+    whatIf && (
+      <Text variant="label" tone="primary">
+        {describeWhatIf(whatIf, locale)}
+      </Text>
+    )
+  );
+}
+
 type Props = PropsWithChildren<{ air: Air; target: TargetAir }>;
 
 /** The air in three lines: where, what, and from which source. Its children stand at the end. */
@@ -18,28 +29,32 @@ export function AirSummary({ air, target, children }: Props): ReactNode {
   const { track, surface, whatIf } = target;
   const { altitudeM } = air.place;
   return (
-    <Row gap="none">
-      <Column fill gap="none">
-        {whatIf && (
-          <Text variant="label" tone="primary">
-            {describeWhatIf(whatIf, locale)}
-          </Text>
-        )}
-        <Caption>
-          {dotted(
-            track?.name ?? t('track.none'),
-            altitudeM !== null && format.measure('length', altitudeM),
-            t(`track.surfaces.${surface}`),
-          )}
-        </Caption>
-        <Text variant="strong">{describeAir(air, locale)}</Text>
-        <WeatherOrigin hidesHeight air={air} />
-      </Column>
-      <Row gap="none" style={styles.buttons}>
-        {children}
+    <Column gap="none">
+      <Row gap="none">
+        <Column fill gap="none">
+          <WhatIfLabel whatIf={whatIf} />
+          <Caption>
+            {dotted(
+              track?.name ?? t('track.none'),
+              altitudeM !== null && format.measure('length', altitudeM),
+              t(`track.surfaces.${surface}`),
+            )}
+          </Caption>
+        </Column>
+        <Row gap="none" style={styles.buttons}>
+          {children}
+        </Row>
       </Row>
-    </Row>
+      <Text variant="heading" style={styles.under}>
+        {describeAir(air, locale)}
+      </Text>
+      <WeatherOrigin hidesHeight air={air} />
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({ buttons: { marginRight: -SPACE.md } });
+// The buttons reach over the card's padding and the line below, which leaves that line its width.
+const styles = StyleSheet.create({
+  buttons: { marginRight: -SPACE.md, marginVertical: -SPACE.md + 1 },
+  under: { pointerEvents: 'none' },
+});

@@ -5,10 +5,12 @@ import { type Surface, SURFACES } from '../../modules/logbook/run';
 import { TrackField } from '../track/TrackField';
 import { Row, Segmented } from '../ui';
 
+export type VenueChoice = { trackId: string | null } | { surface: Surface };
+
 interface Props {
   trackId: string | null;
   surface: Surface;
-  onChange: (choice: { trackId: string | null } | { surface: Surface }) => void;
+  onChange: (choice: VenueChoice) => void;
   onOpen: () => void;
 }
 

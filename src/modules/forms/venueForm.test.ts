@@ -63,6 +63,11 @@ describe('typed weather', () => {
     );
   });
 
+  it('is of this moment whichever figure is typed last', () => {
+    const texts = { altitudeM: '0', pressureHpa: '990', humidityPct: '50', tempC: '20' };
+    expect(saved({ air: aFetchedAir() }, types(texts)).air.readAt).toBe(NOW.toISOString());
+  });
+
   it('gives a density before it has an altitude, but is not saved without one', () => {
     expect(airSoFar(after({}, typesWeather('1013')), locale).density).toBeCloseTo(1.199, 3);
     expect(airSoFar(after({}, typesWeather('1013'), says('seaLevel')), locale)).toBeNull();
@@ -226,6 +231,9 @@ describe('a setup’s own air', () => {
     const draft = { air: aFetchedAir({ trackId: 'garda' }), track: { ...GARDA, altitudeM: 600 } };
     expect(saved(draft, picks(null))).toMatchObject({ air: draft.air, track: null });
     expect(saved(draft, corrects('lon', '-10.5')).air).toEqual(draft.air);
+    expect(saved(draft, picks(HILLS), picks(draft.track), corrects('lon', '0')).air).toEqual(
+      draft.air,
+    );
     expect(faults({ track: GARDA }, fetches(draft.air), picks(null))).toEqual(ELSEWHERE);
   });
 

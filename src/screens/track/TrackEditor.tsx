@@ -4,17 +4,16 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { z } from 'zod';
 import { AS_EDIT, useValidatedForm, validated } from '../../components/fields/useValidatedForm';
 import { useEditor } from '../../components/hooks/useEditor';
+import { useUndoable } from '../../components/hooks/useUndoable';
 import { Page } from '../../components/layout/Page';
 import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { TrackFields } from '../../components/track/TrackFields';
 import { TrackFormPicker } from '../../components/track/TrackFormPicker';
 import { Caption } from '../../components/ui';
-import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppStore } from '../../context/store';
 import { trackForm, trackFormSchema } from '../../modules/forms/trackForm';
-import { logChanged, undoable } from '../../modules/logbook/logbookSlice';
 import { selectTracks } from '../../modules/logbook/selectors';
 import type { Track } from '../../modules/logbook/track';
 import { deleteTrack, saveTrack } from '../../modules/logbook/trackEdits';
@@ -27,7 +26,7 @@ export function TrackEditor({ track }: { track: Track | undefined }): ReactNode 
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const store = useAppStore();
-  const { notify } = useFeedback();
+  const editWithUndo = useUndoable();
   const [tracks] = useState(() => selectTracks(store.getState()));
   const form = useValidatedForm(z.object({ track: trackFormSchema(tracks, locale) }), () => ({
     track: trackForm(track, locale),
@@ -42,11 +41,7 @@ export function TrackEditor({ track }: { track: Track | undefined }): ReactNode 
   }
 
   function remove({ id, name }: Track, heirId: string | null): boolean {
-    const undo = dispatch(undoable(deleteTrack(id, heirId)));
-    notify({
-      message: t('tracks.delete.done', { name }),
-      action: { label: t('common.undo'), onPress: () => dispatch(logChanged(undo)) },
-    });
+    editWithUndo(deleteTrack(id, heirId), t('tracks.delete.done', { name }));
     return true;
   }
 
