@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
 import { otherUnitHint } from '../../modules/forms/numberField';
@@ -12,10 +13,14 @@ import {
   type WeatherForm,
 } from '../../modules/forms/weatherForm';
 import type { TrackPlace } from '../../modules/weather/place';
-import { NumberFields } from '../fields/NumberFields';
+import { keysOf } from '../../utils/keysOf';
+import { NumberField } from '../fields/NumberField';
 import { AS_EDIT } from '../fields/useValidatedForm';
-import { Button, Notice } from '../ui';
+import { Button, Notice, Row } from '../ui';
 import { PressureKindField } from './PressureKindField';
+
+/** What each needs, so that the first three share one row of a phone. */
+const WIDTHS = { tempC: 104, humidityPct: 84, pressureHpa: 124, altitudeM: 104 };
 
 interface Props {
   track: TrackPlace;
@@ -31,6 +36,8 @@ export function WeatherFields({ track, hidesAltitude, onEdited }: Props): ReactN
   const { now } = useServices();
   const { control, getValues, setValue } = useFormContext<{ weather: WeatherForm }>();
   const form = useWatch({ control, name: 'weather' });
+  const { fontScale } = useWindowDimensions();
+  const fields = hidesAltitude ? CONDITIONS : keysOf(WEATHER_SPECS);
   const change = (changed: WeatherForm): void => setValue('weather', changed, AS_EDIT);
 
   function follow(field: WeatherField): void {
@@ -40,14 +47,26 @@ export function WeatherFields({ track, hidesAltitude, onEdited }: Props): ReactN
 
   return (
     <>
-      <NumberFields
-        section="weather"
-        specs={WEATHER_SPECS}
-        rows={hidesAltitude ? [CONDITIONS] : undefined}
-        labelOf={(field) => t(`weather.fields.${field}`)}
-        hintOf={(field) => otherUnitHint(form[field], WEATHER_SPECS[field], locale)}
-        onEdited={follow}
-      />
+      <Row wrap align="flex-start">
+        {fields.map((field, index) => (
+          <View
+            key={field}
+            style={[
+              hidesAltitude ? styles.third : styles.half,
+              { minWidth: WIDTHS[field] * fontScale },
+            ]}
+          >
+            <NumberField
+              name={`weather.${field}`}
+              next={fields[index + 1] && `weather.${fields[index + 1]}`}
+              label={t(`weather.fields.${field}`)}
+              hint={otherUnitHint(form[field], WEATHER_SPECS[field], locale)}
+              spec={WEATHER_SPECS[field]}
+              onEdited={() => follow(field)}
+            />
+          </View>
+        ))}
+      </Row>
       {isWeatherFromElsewhere(form, track) ? (
         <Notice kind="caution" message={t('weather.elsewhere')}>
           {form.basis.kind === 'saved' && (
@@ -68,3 +87,8 @@ export function WeatherFields({ track, hidesAltitude, onEdited }: Props): ReactN
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  half: { flexGrow: 1, width: '40%' },
+  third: { flexGrow: 1, width: '24%' },
+});
