@@ -5,7 +5,6 @@ import { createJudge } from '../../../test/support/judge';
 import { changePct } from '../../utils/numbers';
 import { adapt } from './adapt';
 import { assess } from './build';
-import { curveOf, targetCurve } from './curve';
 import { MAIN_JETS } from './parts';
 import { secondOpinion } from './secondOpinion';
 import { createTarget } from './target';
@@ -109,16 +108,4 @@ it('calls a standard correction lean exactly when the plain rules do', () => {
     { numRuns: 600 },
   );
   expect(causes).toEqual(new Set([undefined, 'target', 'secondOpinion']));
-});
-
-it('draws the target as the reference’s curve, moved by the shift', () => {
-  const target = createTarget({
-    reference,
-    airDensity: 1.1,
-    shiftPct: { idle: 0, needle: 4, main: 0 },
-  });
-  const oneGroove = aJetting({ clipPos: 4 }, 1.2);
-  const closeTo = (curve) => curve.map((value) => expect.closeTo(value, 6));
-  expect(targetCurve(target, 'index')).toEqual(closeTo(curveOf(oneGroove)));
-  expect(targetCurve(target, 'delta')).toEqual(closeTo(curveOf(oneGroove, reference)));
 });

@@ -1,8 +1,6 @@
 import { changePct, sequence } from '../../utils/numbers';
-import { bandWeights } from './bands';
 import type { Jetting } from './carb';
 import { richness } from './richness';
-import { shiftAt, type Target } from './target';
 
 export const GRAPH_VIEWS = ['index', 'delta'] as const;
 export type GraphView = (typeof GRAPH_VIEWS)[number];
@@ -28,12 +26,4 @@ export function curveOf(jetting: Jetting, against?: Jetting): number[] {
   if (!against) return curve;
   const base = indexCurve(against);
   return curve.map((value, index) => changePct(value, base[index] ?? value));
-}
-
-/** The target as a line of the graph: the index, or % against the reference. */
-export function targetCurve({ reference, shiftPct }: Target, view: GraphView): number[] {
-  return THROTTLES_PCT.map((x) => {
-    const pct = shiftAt(shiftPct, bandWeights(x));
-    return view === 'delta' ? pct : richness(reference, x) * (1 + pct / 100);
-  });
 }

@@ -40,7 +40,7 @@ const NO_SHIFT = byBand(() => 0);
 const FLOOR_SLACK_PCT = 1e-9;
 
 /** The shift at one opening: neighbouring bands blend as their flows do. */
-export function shiftAt(shiftPct: Record<Band, number>, weights: Record<Band, number>): number {
+function shiftAt(shiftPct: Record<Band, number>, weights: Record<Band, number>): number {
   return sumBy(BANDS, (band) => weights[band] * shiftPct[band]);
 }
 

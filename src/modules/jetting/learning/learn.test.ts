@@ -16,7 +16,7 @@ import { BAND_PROBES_PCT } from '../bands';
 import { deltaPct } from '../deltas';
 import { DEFAULT_BOX } from '../parts';
 import { estimateFrom } from './estimate';
-import { floorsOf, isUnderFloor, learn } from './learn';
+import { isUnderFloor, learn } from './learn';
 
 const reference = aJetting({}, 1.2);
 const run = (main, mainJet = 180, more = {}) =>
@@ -111,7 +111,8 @@ describe('which runs count', () => {
 });
 
 describe('floors', () => {
-  const hasFloor = (runs) => floorsOf(reference, runs).length > 0;
+  const floorsOf = (runs) => learn(reference, runs).floors;
+  const hasFloor = (runs) => floorsOf(runs).length > 0;
 
   it('last for two verdicts after a lean run', () => {
     expect([1, 2].map((count) => hasFloor([run('lean'), ...times(count, run('good'))]))).toEqual([
@@ -129,7 +130,7 @@ describe('floors', () => {
   });
 
   it('stand 1 % above the richest lean run', () => {
-    const floors = floorsOf(reference, [
+    const floors = floorsOf([
       aJudgedRun({ idle: 'lean' }, aJetting({ idleJet: 50 })),
       run('lean'),
       run('lean', 170),

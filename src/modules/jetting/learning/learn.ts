@@ -102,11 +102,6 @@ export function learn(reference: Jetting, runs: readonly JudgedRun[] = []): Lear
   };
 }
 
-/** The floors alone, which cost far less than `learn`. */
-export function floorsOf(reference: Jetting, runs: readonly JudgedRun[]): Floor[] {
-  return BANDS.flatMap((band) => floorOf(band, evidenceFor(band, reference, runs)) ?? []);
-}
-
 /** Whether a past run, in its own air, was leaner than the engine is now allowed to be. */
 export function isUnderFloor(run: Jetting, reference: Jetting, floors: readonly Floor[]): boolean {
   return floors.some(
