@@ -25,6 +25,13 @@ const EXTENDED = [
   [0x154, 0x1eff],
 ];
 
+/** Keeps what ordinary text uses, and tabular figures. Small capitals and the like go. */
+const SUBSET = {
+  targetFormat: 'woff2',
+  noHinting: true,
+  keepFeatures: ['ccmp', 'kern', 'liga', 'locl', 'mark', 'mkmk', 'tnum'],
+};
+
 const familyOf = (file) => path.parse(file).name;
 
 function fontFace(file, url, descriptors = '') {
@@ -91,9 +98,7 @@ function subsetFonts() {
       subsets = await Promise.all(
         wanted.map(async (subset) => {
           const text = String.fromCodePoint(...subset.codePoints);
-          const source = await subsetFont(readFileSync(subset.file), text, {
-            targetFormat: 'woff2',
-          });
+          const source = await subsetFont(readFileSync(subset.file), text, SUBSET);
           const asset = this.emitFile({
             type: 'asset',
             name: `${familyOf(subset.file)}.woff2`,
