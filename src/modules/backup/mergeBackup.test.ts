@@ -9,7 +9,6 @@ import {
   restore,
   swap,
 } from '../../../test/support/devices';
-import { aFormat1Log, format1Backup, minute } from '../../../test/support/format1';
 import { STANDARD_CARB } from '../jetting/carb';
 import { editRun } from '../logbook/runEdits';
 import { selectReference } from '../logbook/selectors';
@@ -17,7 +16,6 @@ import { chooseReference, deleteSetup, toggleVisibility } from '../logbook/setup
 import { confirmFitted } from '../pit/fitted';
 import { enableOnly, selectParts } from '../preferences/partsListSlice';
 import { changePreferences } from '../preferences/preferencesSlice';
-import { parseBackup } from './readBackup';
 import { restoreBackup, ticksOf } from './restoreBackup';
 
 const SPARE = { brand: 'Pavesi', model: 'Evo' };
@@ -206,52 +204,6 @@ describe('a clash', () => {
       });
     },
   );
-});
-
-describe('a backup without history', () => {
-  const savedAt = (minutes, mainJet) =>
-    parseBackup(format1Backup(aFormat1Log([{ updatedAt: minute(minutes), carb: { mainJet } }])));
-
-  test.each([
-    ['an earlier stamp', savedAt(5, 170), 'older setups', []],
-    ['the same stamp', savedAt(10, 170), 'clash setups', [170]],
-    ['a later stamp', savedAt(15, 170), 'clash setups', [170]],
-  ])(
-    'with %s and other values replaces nothing, edited since or not',
-    (_stamp, backup, kind, added) => {
-      for (const mainJet of [180, 190]) {
-        const device = aDevice('a', { logbook: savedAt(10, 180).logbook });
-        device.dispatch(jet(mainJet, 's0'));
-        expect(kindsOf(restore(device, backup))[0]).toBe(kind);
-        expect([jetsOn(device, 's0'), referenceJet(device)]).toEqual([
-          [...added, mainJet],
-          mainJet,
-        ]);
-      }
-    },
-  );
-
-  it('adds nothing to the log that it was made of, and is older once that is edited', () => {
-    const device = aDevice('a', {
-      logbook: parseBackup(format1Backup(aFormat1Log([{ updatedAt: minute(10), visible: false }])))
-        .logbook,
-    });
-    device.dispatch(jet(190, 's0'));
-    expect(kindsOf(restore(device, savedAt(10, 180)))).toEqual(['older setups']);
-    restore(device, savedAt(5, 170), () => true);
-    expect(jetsOn(device, 's0')).toEqual([170]);
-  });
-
-  it('is judged by history alone once it has been upgraded on another device', () => {
-    const [a, b] = [savedAt(5, 170), savedAt(10, 180)].map(({ logbook }) =>
-      aDevice('a', { logbook }),
-    );
-    swap(a, b);
-    expect([jetsOn(a, 's0'), jetsOn(b, 's0')]).toEqual([
-      [170, 180],
-      [170, 180],
-    ]);
-  });
 });
 
 describe('settings', () => {

@@ -72,9 +72,9 @@ export function mergeBackup(
   function setting<Name extends 'preferences' | 'partsList'>(
     name: Name,
     mine: Subjects[Name],
-    theirs: Subjects[Name],
+    theirs: Subjects[Name] | undefined,
   ): Subjects[Name] {
-    const isOffered = !backup.isSharedSetup && !isEqual(mine, theirs);
+    const isOffered = theirs !== undefined && !isEqual(mine, theirs);
     return isOffered && askAbout(name)({ kind: 'setting', mine, theirs }) ? theirs : mine;
   }
 

@@ -6,11 +6,9 @@ import type { Contents } from '../formats/integrity';
 import { keyOf } from '../formats/rawData';
 import { FORMAT_VERSION, keepsHistory, readContents } from '../formats/readContents';
 import { DEFAULT_PARTS_LIST } from '../preferences/partsList';
-import { DEFAULT_PREFERENCES } from '../preferences/preferences';
-import type { UserData } from '../store/store';
 import { hasTooManyValues, MAX_BACKUP_BYTES } from './backupSize';
 
-export interface Backup extends UserData {
+export interface Backup extends Pick<Contents, 'logbook' | 'preferences' | 'partsList'> {
   exportedAt: string;
   isSharedSetup: boolean;
   /** Without, only its stamp says how old a record is. */
@@ -83,10 +81,13 @@ export function parseBackup(fileText: string): Backup | Refusal {
     const { logbook, preferences, partsList } = contentsOf(file, version);
     return {
       logbook,
-      preferences: preferences ?? DEFAULT_PREFERENCES,
-      partsList: partsList ?? DEFAULT_PARTS_LIST,
+      preferences,
+      partsList: partsList ?? (preferences && DEFAULT_PARTS_LIST),
       exportedAt: file.exportedAt,
-      isSharedSetup: !preferences,
+      isSharedSetup:
+        !preferences &&
+        Object.keys(logbook.setups).length === 1 &&
+        Object.keys(logbook.runs).length === 0,
       hasHistory: keepsHistory(version),
     };
   } catch (error) {

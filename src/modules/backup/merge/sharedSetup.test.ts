@@ -134,3 +134,12 @@ it('is read from Spillo 1.0, and becomes the reference of an empty log', () => {
   restore(fresh, shared);
   expect([shared.isSharedSetup, selectReference(fresh.getState()).name]).toEqual([true, 'Old']);
 });
+
+test.each([[[{ notes: [{}] }]], [[{}, {}]]])(
+  'is not mistaken for a log without preferences',
+  (setups) => {
+    expect(
+      parseBackup(format1Backup(aFormat1Log(setups, { preferences: null }))).isSharedSetup,
+    ).toBe(false);
+  },
+);

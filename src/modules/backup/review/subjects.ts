@@ -63,6 +63,10 @@ export function wordingsFor(logbook: Logbook, locale: Locale): Wordings {
       recordIn(logbook.tracks, work.trackId)?.name,
       `${t('factors.mainJet')} ${work.carb.mainJet}`,
     );
+  const ownNeedle: Column<Setup | Run> = [
+    t('needle.title'),
+    ({ carb }) => carb.ownNeedle && describeNeedle(carb.ownNeedle, locale),
+  ];
   const referenceColumns = (): Column<Setup>[] => [
     [t('columns.setup'), (setup) => setup.name],
     [t('columns.engine'), engineOf],
@@ -73,13 +77,14 @@ export function wordingsFor(logbook: Logbook, locale: Locale): Wordings {
     setups: {
       title: (setup) => setup.name,
       detail: whereAndWhat,
-      columns: () => setupColumns(logbook, locale),
+      columns: () => [...setupColumns(logbook, locale), ownNeedle],
     },
     runs: {
       title: (run) => dotted(runTitle(run.session, locale), format.dateTime(run.ranAt)),
       detail: whereAndWhat,
       columns: () => [
         ...runColumns(logbook, locale),
+        ownNeedle,
         [t('columns.loggerLaps'), (run) => run.logged?.laps.length],
       ],
     },
