@@ -70,6 +70,19 @@ it('offers an older version unticked, and ticking it undoes the edit on both dev
   expect([jetsOn(a), jetsOn(b)]).toEqual([[180], [180]]);
 });
 
+it('keeps both where two devices go back to different versions', () => {
+  const [a, b] = twoDevices();
+  a.dispatch(jet(175));
+  const between = backupOf(a.getState());
+  a.dispatch(jet(168));
+  restore(b, a);
+  restore(a, backupOf(START), () => true);
+  restore(b, between, () => true);
+  b.dispatch(jet(178));
+  restore(a, b);
+  expect(jetsOn(a)).toEqual([178, 180]);
+});
+
 it('takes nothing that is unticked, but for the engine and track of what is ticked', () => {
   const [a, b] = twoDevices();
   a.dispatch(jet(172));
@@ -116,6 +129,16 @@ describe('a clash', () => {
       [172, 185],
     ]);
     expect([referenceJet(a), referenceJet(b)]).toEqual([172, 185]);
+  });
+
+  it('leaves only this device’s version hidden', () => {
+    const [a, b] = twoDevices();
+    for (const action of [jet(172, 'id-2'), toggleVisibility('id-2')]) b.dispatch(action);
+    a.dispatch(jet(185, 'id-2'));
+    restore(b, a);
+    expect(versionsOn(b, 'id-2').filter(({ visible }) => visible)).toMatchObject([
+      { carb: { mainJet: 185 } },
+    ]);
   });
 
   it('keeps both versions of a run, also where only the track or the air’s mark differs', () => {

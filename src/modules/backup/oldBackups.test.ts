@@ -50,3 +50,10 @@ it('an old log is judged by history alone once it has been upgraded on another d
     [170, 180],
   ]);
 });
+
+it('offers neither a rebuilt setup, nor a note that was only upgraded in another log', () => {
+  const old = aFormat1Log([{ notes: [{}] }]);
+  const device = aDevice('a', { logbook: parseBackup(format1Backup(old)).logbook });
+  const withoutSetup = { ...old, tables: { ...old.tables, setups: [] } };
+  expect(restore(device, parseBackup(format1Backup(withoutSetup)))).toEqual([]);
+});

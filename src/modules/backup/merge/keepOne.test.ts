@@ -136,3 +136,10 @@ it('never offers the stand-in of a lost engine for the real one', () => {
   expect(swap(a, damaged).map(kindsOf)).toEqual([[], ['later engines', 'later engines']]);
   expect(logOf(damaged).engines).toEqual(START.logbook.engines);
 });
+
+it('offers a stand-in that its user has filled in', () => {
+  const logbook = mendLogbook({ ...START.logbook, tracks: {} });
+  const [a, damaged] = [aDevice('a', START), aDevice('b', { logbook })];
+  damaged.dispatch(editTrack({ altitudeM: 140 }));
+  expect(kindsOf(restore(a, damaged))).toEqual(['choice tracks']);
+});

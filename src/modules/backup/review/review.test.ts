@@ -74,5 +74,5 @@ it('shows the latest three of a long group until it is opened', () => {
       .map((row) => row.offer?.theirs.text ?? row.type)
       .join(' ');
   expect(outline([])).toBe('heading group 5 4 3 fold');
-  expect(outline([groups[0].key])).toBe('heading group 5 4 3 2 1 fold');
+  expect(outline([groups[0].key])).toBe('heading group 5 4 3 fold 2 1');
 });

@@ -58,8 +58,9 @@ function rowsOfGroup(group: OfferGroup, isOpen: boolean): ReviewRow[] {
     offer,
     isInGroup,
   }));
+  // The button stays where it was tapped, and not thousands of rows further down.
+  if (folds) rows.splice(PREVIEW_COUNT, 0, { key: `${key} fold`, type: 'fold', group, isOpen });
   if (isInGroup) rows.unshift({ key, type: 'group', records, offers });
-  if (folds) rows.push({ key: `${key} fold`, type: 'fold', group, isOpen });
   return rows;
 }
 

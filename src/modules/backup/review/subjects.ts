@@ -127,15 +127,24 @@ export function wordingsFor(logbook: Logbook, locale: Locale): Wordings {
         [t('engines.renewal.hoursOnPart'), (renewal) => renewal.hoursOnPart, 'hours'],
       ],
     },
-    reference: { title: () => t('common.reference'), columns: referenceColumns },
+    reference: {
+      title: () => t('common.reference'),
+      detail: (setup) => setup.name,
+      columns: referenceColumns,
+    },
     engineReference: {
       title: (setup) => dotted(t('common.reference'), engineOf(setup)),
+      detail: (setup) => setup.name,
       columns: referenceColumns,
     },
     preferences: {
       title: () => t('preferences.title'),
       columns: () => [
-        [t('preferences.language'), ({ language }) => language && LANGUAGE_NAMES[language]],
+        [
+          t('preferences.language'),
+          ({ language }) =>
+            language ? LANGUAGE_NAMES[language] : t('preferences.appearances.system'),
+        ],
         [t('preferences.appearance'), ({ theme }) => t(`preferences.appearances.${theme}`)],
         [t('preferences.units'), ({ units }) => t(`preferences.unitSystems.${units}`)],
         [t('factors.airDensity'), ({ airUnit }) => airUnit && AIR_UNIT_TITLES[airUnit]],
