@@ -32,7 +32,4 @@ if (toolbar) {
   );
 }
 
-void mount(
-  { ...device, ...standIns.services, storage: standIns.withFaults(device.storage) },
-  '/dev/',
-);
+mount({ ...device, ...standIns.services, storage: standIns.withFaults(device.storage) }, '/dev/');

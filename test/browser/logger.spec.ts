@@ -17,16 +17,6 @@ const heat = (number, ranAt, run = {}) => ({
   ...run,
 });
 
-async function choose(user, button, ...files) {
-  const chooser = user.page.waitForEvent('filechooser');
-  await user.tap(button);
-  await (
-    await chooser
-  ).setFiles(
-    files.map(({ name, bytes }) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(bytes) })),
-  );
-}
-
 test('a file fills the run being logged, keeps what was typed, and cannot fill a second', async ({
   launch,
 }) => {
@@ -34,10 +24,10 @@ test('a file fills the run being logged, keeps what was typed, and cannot fill a
   const user = await launch(aLog([{}]), 'run');
   await user.choose(/The reference/);
   await user.type({ Exhaust: '600', Water: '40' });
-  await choose(user, 'Import from logger', alfanoLapFile(session));
+  await user.chooseFiles('Import from logger', alfanoLapFile(session));
   await expect(user.dialog()).toContainText(/a single lap.*Share the whole session/);
 
-  await choose(user, 'Choose another file', alfanoArchive(session));
+  await user.chooseFiles('Choose another file', alfanoArchive(session));
   await user.find('checkbox', /^Water Replace 40/).click();
   await user.answer('Use these figures');
   await expect(user.field('Best lap')).toHaveValue(bestLapOf(session));
@@ -47,7 +37,7 @@ test('a file fills the run being logged, keeps what was typed, and cannot fill a
   await user.tap('Save');
 
   await user.tap('Log run');
-  await choose(user, 'Import from logger', raceStudio3(session));
+  await user.chooseFiles('Import from logger', raceStudio3(session));
   await expect(user.dialog()).toContainText('in the logbook already: Practice 1');
 
   await user.page.goto('./notes/id-1');
@@ -58,7 +48,7 @@ test('a file fills the run being logged, keeps what was typed, and cannot fill a
 
 test('a file from another time asks when the run was', async ({ launch }) => {
   const user = await launch(aLog([{}]), 'run');
-  await choose(user, 'Import from logger', alfanoArchive(sessionAt('10:00')));
+  await user.chooseFiles('Import from logger', alfanoArchive(sessionAt('10:00')));
   await expect(user.button('Use these figures')).toBeDisabled();
   await user.choose(/^As in the file/);
   await user.answer('Use these figures');
@@ -70,7 +60,7 @@ test('a day’s files join their runs or become new ones, past a bad file and a 
 }) => {
   const [morning, afternoon] = [sessionAt('10:00'), sessionAt('14:00', 2)];
   const files = [
-    { name: 'session.xrk', bytes: [60, 104, 0] },
+    { name: 'session.xrk', bytes: Uint8Array.of(60, 104, 0) },
     alfanoArchive(morning),
     alfanoExcel(morning),
     raceStudio2(afternoon),
@@ -79,7 +69,7 @@ test('a day’s files join their runs or become new ones, past a bad file and a 
   const user = await launch(aLog([{}], logged), 'import');
   const [bad, joining, repeat, fresh] = files.map(({ name }) => user.find('article', name));
 
-  await choose(user, 'Choose files', ...files);
+  await user.chooseFiles('Choose files', ...files);
   await expect(bad).toContainText('Open it in Race Studio and export it as CSV');
   await expect(user.find('radio', /^Heat 1/, joining)).toBeChecked();
   await expect(repeat).toContainText('The same session as');
@@ -89,7 +79,7 @@ test('a day’s files join their runs or become new ones, past a bad file and a 
   await user.tap('Import 2 sessions');
   await expect(fresh).toContainText('In the logbook');
 
-  await choose(user, 'More files', raceStudio3(afternoon));
+  await user.chooseFiles('More files', raceStudio3(afternoon));
   await expect(user.text('In the logbook')).toHaveCount(4);
   await user.tap('Done');
   await user.tap(/^2 notes/);
@@ -107,7 +97,7 @@ test('it asks whose run it is with two engines out, and what an unclear probe me
     addRunOn('id-2', heat(1, '2026-06-05T08:15:00.000Z')),
   );
   const user = await launch(log, 'import');
-  await choose(user, 'Choose files', alfanoArchive({ ...session, laps }));
+  await user.chooseFiles('Choose files', alfanoArchive({ ...session, laps }));
   await expect(user.text('Which probe is which?')).toBeVisible();
   await expect(user.button('Import')).toBeDisabled();
   await user.choose(/240/, 'Exhaust');
@@ -127,12 +117,12 @@ test('a file that is slow to arrive can be cancelled', async ({ launch, page }) 
       return arrival.then(() => Blob.prototype.arrayBuffer.call(this));
     };
   });
-  await choose(user, 'Choose files', slow);
+  await user.chooseFiles('Choose files', slow);
   await expect(user.find('progressbar', 'Reading slow.zip')).toBeVisible();
   await user.tap('Cancel');
   await page.evaluate(() => dispatchEvent(new Event('arrive')));
 
-  await choose(user, 'Choose files', alfanoArchive(sessionAt('12:00', 2)));
+  await user.chooseFiles('Choose files', alfanoArchive(sessionAt('12:00', 2)));
   await expect(user.find('article')).toContainText(['Today, 12:00']);
   await expect(user.find('article')).toHaveCount(1);
 });
