@@ -31,15 +31,15 @@ export function failingAt(storage, failingCall, moment = 'before') {
  * AsyncStorage as on Android 7 to 11, where SQLite refuses a query of 1,000 keys. `fault` is asked
  * before and after each call, and may throw.
  */
-export function createSqliteStore(initial = {}, fault = (_method, _moment, _argument) => {}) {
+export function createSqliteStore(initial = {}, fault?) {
   const entries = new Map(Object.entries(initial));
   const query =
     (method, run) =>
     async (argument = []) => {
       if (Object.keys(argument).length > 999) throw new Error('too many SQL variables');
-      fault(method, 'before', argument);
+      fault?.(method, 'before', argument);
       const result = run(argument);
-      fault(method, 'after', argument);
+      fault?.(method, 'after', argument);
       return result;
     };
   return {

@@ -68,7 +68,8 @@ it('loses nobody’s latest work, and ends with the same setups and runs on both
         const typedOver = new Set();
         function edit(device, edits) {
           let before = workOn(device);
-          for (const _edit of perform(device, edits)) {
+          const steps = perform(device, edits);
+          while (!steps.next().done) {
             const after = workOn(device);
             for (const [id, record] of Object.entries(before))
               if (after[id] && valuesOf(after[id]) !== valuesOf(record))

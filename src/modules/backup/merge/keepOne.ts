@@ -12,7 +12,7 @@ function isSame(a: Versioned, b: Versioned): boolean {
 
 function withBlanksFilled<T>(values: T, from: T): T {
   if (!isPlainObject(values) || !isPlainObject(from)) return values ?? from;
-  return mapValues(values, (value, field) => withBlanksFilled(value, from[field])) as T;
+  return mapValues(values, (value, field) => withBlanksFilled(value, from[field]));
 }
 
 /** Both sides have edited it. */
