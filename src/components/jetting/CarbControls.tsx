@@ -1,38 +1,14 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
-import { useLocale } from '../../context/locale';
+import { Fragment, type ReactNode, useMemo, useState } from 'react';
 import { useAppSelector } from '../../context/store';
-import { type Band, BAND_SPANS } from '../../modules/jetting/bands';
-import {
-  assembled,
-  type Carb,
-  type CarbDraft,
-  needleOf,
-  STANDARD_CARB,
-} from '../../modules/jetting/carb';
+import { assembled, type Carb, type CarbDraft, STANDARD_CARB } from '../../modules/jetting/carb';
 import { type ComparedPart, withFitted } from '../../modules/jetting/choices';
-import { seriesOf, type Size } from '../../modules/jetting/parts';
+import type { Size } from '../../modules/jetting/parts';
 import { PARTS_OF_BAND, type SteppedPart, withPart } from '../../modules/jetting/stepping';
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import { keysOf } from '../../utils/keysOf';
 import { useLatestCallback } from '../hooks/useLatestCallback';
-import { Caption, CheckRow, Column, Grid, Heading, Row } from '../ui';
+import { BandControls } from './BandControls';
 import { ChoiceSheet } from './ChoiceSheet';
-import { messagesOf } from './partMessages';
-import { PartStepper } from './PartStepper';
-
-function isCompared(part: SteppedPart | null): part is ComparedPart {
-  return part === 'needle' || part === 'atomiser';
-}
-
-const BandHeading = memo(function BandHeading({ band }: { band: Band }): ReactNode {
-  const { t } = useLocale();
-  return (
-    <Row spread align="baseline">
-      <Heading>{t(`bandNames.${band}`)}</Heading>
-      <Caption>{t('carb.span', { ...BAND_SPANS[band] })}</Caption>
-    </Row>
-  );
-});
 
 interface Props<T> {
   carb: T;
@@ -50,12 +26,10 @@ export function CarbControls<T extends CarbDraft>({
   onChange,
   underNeedle,
 }: Props<T>): ReactNode {
-  const locale = useLocale();
-  const { t } = locale;
   const box = useAppSelector(selectParts);
   const boxAndSaved = useMemo(() => (saved ? withFitted(box, saved) : box), [box, saved]);
   const parts = withFitted(boxAndSaved, carb);
-  const [compared, setCompared] = useState<SteppedPart | null>(null);
+  const [compared, setCompared] = useState<ComparedPart | null>(null);
 
   const change = useLatestCallback((part: SteppedPart, size: Size) =>
     onChange(withPart(carb, part, size, parts)),
@@ -66,35 +40,20 @@ export function CarbControls<T extends CarbDraft>({
   return (
     <>
       {keysOf(PARTS_OF_BAND).map((band) => (
-        <Column key={band} gap="sm">
-          <BandHeading band={band} />
-          <Grid minWidth={256}>
-            {PARTS_OF_BAND[band].map((part) => (
-              <PartStepper
-                key={part}
-                part={part}
-                size={carb[part]}
-                parts={parts}
-                series={seriesOf(carb.atomiser)}
-                lastGroove={Math.max(needleOf(carb).grooves, carb.clipPos)}
-                onChange={change}
-                onCompare={comparable && isCompared(part) ? setCompared : undefined}
-                {...messagesOf(part, carb, box, locale)}
-              />
-            ))}
-            {band === 'needle' && (
-              <CheckRow
-                isChecked={carb.clipShim}
-                title={t('factors.clipShim')}
-                detail={t('carb.hints.clipShim')}
-                onPress={toggleShim}
-              />
-            )}
-          </Grid>
+        <Fragment key={band}>
+          <BandControls
+            band={band}
+            carb={carb}
+            box={box}
+            parts={parts}
+            onChange={change}
+            onToggleShim={toggleShim}
+            onCompare={comparable ? setCompared : undefined}
+          />
           {band === 'needle' && underNeedle}
-        </Column>
+        </Fragment>
       ))}
-      {comparable && isCompared(compared) && (
+      {comparable && compared && (
         <ChoiceSheet
           part={compared}
           carb={comparable}

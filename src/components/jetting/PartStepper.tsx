@@ -2,6 +2,7 @@ import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { nearestMainJet } from '../../modules/jetting/adapt';
 import { STANDARD_CARB } from '../../modules/jetting/carb';
+import type { ComparedPart } from '../../modules/jetting/choices';
 import type { Size } from '../../modules/jetting/parts';
 import {
   nextSize,
@@ -23,7 +24,7 @@ interface Props extends Offer, FieldMessages {
   part: SteppedPart;
   size: Size | null;
   onChange: (part: SteppedPart, size: Size) => void;
-  onCompare?: (part: SteppedPart) => void;
+  onCompare?: (part: ComparedPart) => void;
 }
 
 /** Memoised: a tap on one part must not render the other seven, each with its long list. */
@@ -71,7 +72,11 @@ export const PartStepper = memo(function PartStepper({
         options={options}
         value={size ?? NOT_RECORDED}
         onChange={(next) => (next === OTHER_SIZE ? setShowsOthers(true) : onChange(part, next))}
-        onOpen={onCompare && (() => onCompare(part))}
+        onOpen={
+          onCompare && (part === 'needle' || part === 'atomiser')
+            ? () => onCompare(part)
+            : undefined
+        }
       >
         <StepButtons isInField label={label} onDecrease={stepBy(-1)} onIncrease={stepBy(1)} />
       </Select>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren, ReactNode } from 'react';
-import { Button, Caption, Card, Column, IconButton, Row, Text } from '../../components/ui';
+import { AddNeedleButton } from '../../components/jetting/AddNeedleButton';
+import { Caption, Card, Column, IconButton, Row, Text } from '../../components/ui';
 import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppSelector, useAppStore } from '../../context/store';
@@ -80,7 +81,7 @@ export function OwnNeedles(): ReactNode {
           ))}
         </Card>
       )}
-      <Button icon="plus" label={t('needle.add')} onPress={() => navigation.navigate('Needle')} />
+      <AddNeedleButton />
     </>
   );
 }

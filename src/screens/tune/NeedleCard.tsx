@@ -5,32 +5,29 @@ import { useLocale } from '../../context/locale';
 import { usePalette } from '../../context/theme';
 import { type Carb, needleOf } from '../../modules/jetting/carb';
 import { meteringDepthMm } from '../../modules/jetting/metering';
-import { diameterAtMm } from '../../modules/jetting/needle';
+import { diameterAtMm, type Needle } from '../../modules/jetting/needle';
 import { seriesOf } from '../../modules/jetting/parts';
 import { dotted } from '../../utils/text';
 import { NeedleDrawing } from './NeedleDrawing';
 
 interface Props {
-  carb: Carb;
+  needle: Needle;
+  atomiser: string;
   other: Carb;
   otherName: string;
   throttlePct: number;
 }
 
 /** The needle in its atomiser, over the other setup's, at the throttle being read on the graph. */
-export function NeedleCard({ carb, other, otherName, throttlePct }: Props): ReactNode {
+export function NeedleCard({ needle, atomiser, other, otherName, throttlePct }: Props): ReactNode {
   const { t, format } = useLocale();
   const palette = usePalette();
 
-  function describeMetering(each: Carb): string {
-    const needle = needleOf(each);
-    const diameterMm = diameterAtMm(
-      needle,
-      meteringDepthMm(needle, seriesOf(each.atomiser), throttlePct),
-    );
+  function describeMetering(each: Needle, inAtomiser: string): string {
+    const diameterMm = diameterAtMm(each, meteringDepthMm(each, seriesOf(inAtomiser), throttlePct));
     return t('tune.metering', {
-      needle: each.needle,
-      atomiser: each.atomiser,
+      needle: each.name,
+      atomiser: inAtomiser,
       diameter: format.fixed(diameterMm, 2),
     });
   }
@@ -38,20 +35,15 @@ export function NeedleCard({ carb, other, otherName, throttlePct }: Props): Reac
   return (
     <Card role="group" aria-label={t('tune.drawing')}>
       <Caption>{t('tune.metersAt', { throttle: throttlePct })}</Caption>
-      <NeedleDrawing
-        needle={needleOf(carb)}
-        atomiser={carb.atomiser}
-        other={other}
-        throttlePct={throttlePct}
-      />
+      <NeedleDrawing needle={needle} atomiser={atomiser} other={other} throttlePct={throttlePct} />
       <Row wrap spread gap="xs">
         <Row>
           <Swatch color={palette.brass} stroke="bold" />
-          <Caption tone="text">{describeMetering(carb)}</Caption>
+          <Caption tone="text">{describeMetering(needle, atomiser)}</Caption>
         </Row>
         <Row shrink>
           <Swatch color={palette.text} stroke="dashed" />
-          <Caption>{dotted(otherName, describeMetering(other))}</Caption>
+          <Caption>{dotted(otherName, describeMetering(needleOf(other), other.atomiser))}</Caption>
         </Row>
       </Row>
     </Card>

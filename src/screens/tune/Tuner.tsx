@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useMemo, useState } from 'react';
 import { ComparisonCard } from '../../components/graph/ComparisonCard';
 import { FIRST_READ_PCT } from '../../components/graph/RichnessGraph';
+import { AddNeedleButton } from '../../components/jetting/AddNeedleButton';
 import { CarbControls } from '../../components/jetting/CarbControls';
 import { DeltaStrip } from '../../components/jetting/DeltaStrip';
 import { EmptyBoxNotice } from '../../components/jetting/EmptyBoxNotice';
@@ -10,11 +10,11 @@ import { useGraphRoom } from '../../components/jetting/useGraphRoom';
 import { Page } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
 import { SetupSelect } from '../../components/logbook/SetupSelect';
-import { Button, Column, Segmented } from '../../components/ui';
+import { Column, Segmented } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useLayout } from '../../context/useLayout';
 import { afterOwnEdit } from '../../modules/jetting/advisor/ownEdits';
-import { canBeAssembled, type Carb } from '../../modules/jetting/carb';
+import { canBeAssembled, type Carb, needleOf } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
 import { jettingOf, type Setup } from '../../modules/logbook/setup';
 import { suggestionsFor, type Tuning, untriedSuggestion } from '../../modules/pit/tuning';
@@ -30,7 +30,6 @@ export function Tuner({ tuning }: { tuning: Tuning }): ReactNode {
   const { engine, run, start, reference } = tuning;
   const { t } = useLocale();
   const { isSplit } = useLayout();
-  const navigation = useNavigation();
   const [hasGraphRoom, onLayout] = useGraphRoom();
 
   // `own` follows edits by hand, and not a suggestion that is being tried.
@@ -70,7 +69,8 @@ export function Tuner({ tuning }: { tuning: Tuning }): ReactNode {
 
   const needleCard = (
     <NeedleCard
-      carb={carb}
+      needle={needleOf(carb)}
+      atomiser={carb.atomiser}
       other={against.jetting.carb}
       otherName={otherName}
       throttlePct={throttlePct}
@@ -119,12 +119,7 @@ export function Tuner({ tuning }: { tuning: Tuning }): ReactNode {
                   onChange={edit}
                   underNeedle={!isSplit && needleCard}
                 />
-                <Button
-                  kind="quiet"
-                  icon="plus"
-                  label={t('needle.add')}
-                  onPress={() => navigation.navigate('Needle')}
-                />
+                <AddNeedleButton kind="quiet" />
               </>
             )}
             {tab === 'advisor' && (
