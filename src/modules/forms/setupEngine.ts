@@ -96,6 +96,7 @@ export function engineSectionSchema(
     })
     .transform(({ name, brand, model, engineId, engineName }) => ({
       name,
-      engine: engineId === null ? { brand, model, name: engineName } : { id: engineId },
+      engine:
+        engineId === null ? { brand, model, name: engineName } : { brand, model, id: engineId },
     }));
 }

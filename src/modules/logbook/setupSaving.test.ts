@@ -66,6 +66,12 @@ describe('moving a setup to another engine', () => {
     expect(selectEngines(named)).toMatchObject([{ ...EVO, name: 'Race' }]);
   });
 
+  it('corrects the mere spelling of a model for all of its setups', () => {
+    const engine = { brand: 'pavesi', model: 'evo' };
+    const respell = onFirstEngine((id) => moveTo({ ...EVO, id }));
+    expect(names(aLog([{ engine }, { engine }], respell))).toEqual(['Pavesi Evo']);
+  });
+
   it('leaves the model of an engine with other setups alone', () =>
     expect(names(aLog(TWO, moveTo(EVO)))).toEqual(['Pavesi Evo', 'TM KZ10C']));
 

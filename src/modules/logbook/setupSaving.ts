@@ -67,30 +67,46 @@ function isAsCreated(engine: Engine, { renewals }: Logbook): boolean {
   );
 }
 
+/** A name of the user's stays, and any other follows the model. */
+function correctModel(engine: Engine, to: EngineModel & { name?: string }): LogThunk {
+  return (dispatch, getState, services) => {
+    if (to.brand === engine.brand && to.model === engine.model) return;
+    const { logbook } = getState();
+    const others = { ...logbook, engines: omit(logbook.engines, [engine.id]) };
+    const ownName = to.name || (isNamedAfterModel(engine) ? undefined : engine.name);
+    const { brand, model, name } = newEngine({ ...to, name: ownName }, others, services);
+    dispatch(editEngine(engine.id, { brand, model, name }));
+  };
+}
+
 /**
  * Saves the draft over the setup. An engine that this would leave empty takes the corrected model
  * instead, or is deleted unless the user has entered something on it.
  */
 export function overwriteSetup(setup: Setup, draft: SetupDraft, takesRuns: boolean): LogThunk {
-  return (dispatch, getState, services) => {
+  return (dispatch, getState) => {
     const state = getState();
-    const left = moveOf(state, setup, draft) && selectEngine(state, setup.engineId);
-    const isEmptied =
-      left &&
+    const engine = selectEngine(state, setup.engineId);
+    const hasNothingElse =
       siblingsOf(setup, state.logbook).length === 0 &&
-      selectRunsOfEngine(state, left.id).every((run) => takesRuns && run.setupId === setup.id);
+      selectRunsOfEngine(state, setup.engineId).every(
+        (run) => takesRuns && run.setupId === setup.id,
+      );
 
-    const choice = draft.engine;
-    if (isEmptied && !('id' in choice) && modelKey(choice) !== modelKey(left)) {
-      const ownName = choice.name || (isNamedAfterModel(left) ? undefined : left.name);
-      const others = { ...state.logbook, engines: omit(state.logbook.engines, [left.id]) };
-      const { brand, model, name } = newEngine({ ...choice, name: ownName }, others, services);
-      dispatch(editEngine(left.id, { brand, model, name }));
-      dispatch(saveSetup({ ...draft, engine: { id: left.id } }, setup.id));
-      return;
+    let choice = draft.engine;
+    if (engine && 'brand' in choice) {
+      const isCorrection =
+        'id' in choice
+          ? choice.id === engine.id
+          : hasNothingElse && modelKey(choice) !== modelKey(engine);
+      if (isCorrection) {
+        dispatch(correctModel(engine, choice));
+        choice = { id: engine.id };
+      }
     }
 
-    const { engineId } = dispatch(saveSetup(draft, setup.id, { takesRuns }));
-    if (isEmptied && isAsCreated(left, state.logbook)) dispatch(deleteEngine(left.id, engineId));
+    const { engineId } = dispatch(saveSetup({ ...draft, engine: choice }, setup.id, { takesRuns }));
+    if (engine && engineId !== engine.id && hasNothingElse && isAsCreated(engine, state.logbook))
+      dispatch(deleteEngine(engine.id, engineId));
   };
 }

@@ -13,6 +13,7 @@ import { canBeAssembled, type Carb } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
 import { confirmFitted, selectCertainFitting } from '../../modules/pit/fitted';
 import { tunedDraft, type Tuning } from '../../modules/pit/tuning';
+import { whenSaved } from '../../modules/store/saving';
 import { describeCarb } from '../../modules/wording/describeJetting';
 import { runTitle } from '../../modules/wording/describeRun';
 import { dotted } from '../../utils/text';
@@ -65,8 +66,9 @@ export function TuneFrame({ tuning, carb, isAmbiguous, onReset, children }: Prop
     }),
   );
 
-  const fit = useLatestCallback(() => {
+  const fit = useLatestCallback(async () => {
     store.dispatch(confirmFitted(engine.id, carb));
+    if (!(await store.dispatch(whenSaved()))) return;
     notify({
       message: t('tune.fittedIn', {
         engine: engine.name,
