@@ -48,7 +48,7 @@ test('Undo restores a list after "Only these" twice, and atomisers step by one',
 
 test('needles can be searched', async ({ launch }) => {
   const user = await launch(undefined, 'parts?part=needle');
-  await user.page.getByLabel('Search needles').fill('k 98');
+  await user.find('searchbox', 'Search needles').fill('k 98');
   await expect(user.find('checkbox')).toHaveText([/^K98/]);
   await user.find('checkbox').uncheck();
   await expect(user.text('93 of 94')).toBeVisible();
@@ -73,7 +73,7 @@ test('a needle of one’s own is checked, simulated, and outlives its removal', 
   await user.tap('Save');
 
   await user.tap('Needle: K98');
-  await user.dialog().getByLabel('Search').fill('x2');
+  await user.find('searchbox').fill('x2');
   await user.answer(/^X23/);
   await user.tap('Save');
   await expect(user.group('Test')).toContainText('X23 / 3');

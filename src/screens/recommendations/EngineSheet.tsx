@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { JettingStats } from '../../components/jetting/JettingStats';
 import { RunSummary } from '../../components/logbook/RunSummary';
-import { Button, Caption, Card, Column, Row, Sheet, Stat } from '../../components/ui';
+import { Button, Caption, Card, Column, Grid, Sheet, Stat } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
@@ -12,7 +11,16 @@ import { modelName } from '../../modules/logbook/engine';
 import { selectBaselineOf } from '../../modules/pit/recall';
 import type { Routes } from '../routes';
 
-const OTHER_PARTS = ['idleJet', 'idleDiffuser', 'slideCutaway'] as const;
+const FIGURES = [
+  'mainJet',
+  'needle',
+  'clipPos',
+  'atomiser',
+  'airScrewTurns',
+  'idleJet',
+  'idleDiffuser',
+  'slideCutaway',
+] as const;
 
 interface Props {
   row: Recommendation;
@@ -23,7 +31,7 @@ interface Props {
 /** An engine's starting points: the user's own best run first, then the table's. */
 export function EngineSheet({ row, onCreate, onClose }: Props): ReactNode {
   const locale = useLocale();
-  const { t } = locale;
+  const { t, format } = locale;
   const { engineBrand: brand, engineModel: model, source } = row;
   const baseline = useAppSelector((state) => selectBaselineOf(state, { brand, model }));
 
@@ -41,16 +49,19 @@ export function EngineSheet({ row, onCreate, onClose }: Props): ReactNode {
           </Card>
         )}
         <Card title={t(`recommendations.sources.${source}.title`)}>
-          <JettingStats jetting={row} />
-          <Row spread wrap>
-            {OTHER_PARTS.map((part) => (
+          <Grid columns={3} minWidth={96}>
+            {FIGURES.map((factor) => (
               <Stat
-                key={part}
-                label={t(`factors.${part}`)}
-                value={describeValue(part, row.carb[part], locale)}
+                key={factor}
+                label={t(`factors.${factor}`)}
+                value={describeValue(factor, row.carb[factor], locale)}
               />
             ))}
-          </Row>
+            <Stat
+              label={t('stats.air', { unit: format.unit('airDensity').title })}
+              value={format.amount('airDensity', row.airDensity)}
+            />
+          </Grid>
           <Caption>{t(`recommendations.sources.${source}.text`)}</Caption>
           <Button
             kind={baseline ? 'secondary' : 'primary'}

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 
@@ -42,8 +43,11 @@ export function TuneButtons({
           label={t('common.save')}
           disabled={!canSave}
           onPress={() => onSave(false)}
+          style={styles.oneWord}
         />
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ oneWord: { flexShrink: 0 } });
