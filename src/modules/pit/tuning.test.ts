@@ -51,6 +51,7 @@ describe('fixing a run', () => {
     const box = [
       enableOnly('mainJet', sequence({ min: 150, max: 200 }, 2)),
       enableOnly('atomiser', ['DP266', 'DP268', 'DP270']),
+      enableOnly('needle', ['K21']),
     ];
     const { builds } = fixOf(aLog([{ carb }], ...box, addRunOn('id-1', felt({ needle: 'lean' }))));
     expect(builds[0].carb).toEqual({ ...STANDARD_CARB, ...carb, atomiser: 'DP270' });

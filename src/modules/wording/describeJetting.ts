@@ -112,7 +112,11 @@ export function describeCarb(
         return t('carb.idle', { size: carb.idleJet });
       case 'airScrewTurns':
         return t('carb.turns', countedTurns(carb));
-      default:
+      case 'idleDiffuser':
+      case 'slideCutaway':
+      case 'floatLevelMm':
+      case 'highScrewTurns':
+      case 'lowScrewTurns':
         return carb[setting] === null
           ? null
           : `${t(`factors.${setting}`).toLowerCase()} ${describeValue(setting, carb[setting], locale)}`;
