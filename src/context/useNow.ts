@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { MINUTE_MS } from '../utils/time';
 import { useServices } from './services';
-
-const MINUTE_MS = 60_000;
 
 /** The time, kept fresh to the minute. Timers sleep in the background, so waking refreshes it too. */
 export function useNow(): Date {

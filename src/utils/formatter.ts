@@ -81,7 +81,7 @@ export function createFormatter(localeTag: string, units: UnitsOf): Formatter {
     lapTime(seconds) {
       const minutes = Math.floor(roundTo(seconds, 3) / 60);
       const rest = roundTo(seconds - minutes * 60, 3);
-      const text = digits(rest, 1, 3);
+      const text = digits(rest, 2, 3);
       return minutes === 0 ? text : `${minutes}:${rest < 10 ? '0' : ''}${text}`;
     },
     date: dates(day),

@@ -102,3 +102,16 @@ test('the parts on the engine’s card can be corrected', async ({ launch }) => 
   await user.answer('These are fitted');
   await expect(user.find('alert')).toHaveText(/^5\.5\s% lean at full throttle in this air/);
 });
+
+test('last weekend’s smaller idle jet is not left in unsaid', async ({ launch, page }) => {
+  const user = await launch(aLog([{}]), 'adapt');
+  await user.typeWeather('30', '50', '900', '1000');
+  await expect(user.find('img', 'from 60 to 55')).toBeVisible();
+  await user.tap('I fitted this');
+
+  await page.clock.setSystemTime('2026-06-13T07:00Z');
+  await page.reload();
+  await user.tap('Adapt reference');
+  await user.typeWeather('20', '50', '1013');
+  await expect(user.group('What to fit')).toContainText(/Idle jet60.*Needle K98 · Atomiser DP268/);
+});

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
@@ -26,7 +27,9 @@ export function FuelRow({ engineId }: { engineId: string }): ReactNode {
       {isOpen && (
         <FuelSheet
           fuel={fuel}
-          onSave={(changed) => dispatch(editEngine(engineId, { fuel: changed }))}
+          onSave={(changed) =>
+            !isEqual(changed, fuel) && dispatch(editEngine(engineId, { fuel: changed }))
+          }
           onClose={() => setOpen(false)}
         />
       )}

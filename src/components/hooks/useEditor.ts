@@ -1,8 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useConfirm } from '../../context/feedback';
-import { useLocale } from '../../context/locale';
 import { useAskBeforeUnload } from './useAskBeforeUnload';
+import { useDiscardQuestion } from './useDiscardQuestion';
 
 /** Resolves to whether it saved. */
 type Save = () => boolean | Promise<boolean>;
@@ -13,18 +12,11 @@ type Save = () => boolean | Promise<boolean>;
  */
 export function useEditor(isDirty: boolean, leave: () => void): (save: Save) => void {
   const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { t } = useLocale();
+  const mayDiscard = useDiscardQuestion();
   const phase = useRef<'editing' | 'saving' | 'saved'>('editing');
 
   async function mayLeave(): Promise<boolean> {
-    if (phase.current === 'saved') return true;
-    return confirm({
-      title: t('discard.title'),
-      message: t('discard.message'),
-      confirmLabel: t('discard.confirm'),
-      cancelLabel: t('discard.cancel'),
-    });
+    return phase.current === 'saved' || mayDiscard();
   }
 
   useAskBeforeUnload(isDirty);

@@ -4,9 +4,8 @@ import { useLocale } from '../../context/locale';
 import { fuelForm, fuelSheetSchema } from '../../modules/forms/fuelForm';
 import type { Fuel } from '../../modules/jetting/carb';
 import { useValidatedForm, validated } from '../fields/useValidatedForm';
-import { Sheet } from '../ui';
 import { FuelFields } from './FuelFields';
-import { SheetForm } from './SheetForm';
+import { FormSheet, SheetForm } from '../fields/SheetForm';
 
 interface Props {
   fuel: Fuel;
@@ -19,7 +18,7 @@ function FuelEditor({ fuel, onSave, onClose }: Props): ReactNode {
   const { t } = locale;
   const schema = useMemo(() => fuelSheetSchema(locale), [locale]);
   const form = useValidatedForm(schema, () => ({ fuel: fuelForm(fuel, locale) }));
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
 
   async function save(): Promise<void> {
     const edited = await validated(form);
@@ -31,6 +30,7 @@ function FuelEditor({ fuel, onSave, onClose }: Props): ReactNode {
   return (
     <FormProvider {...form}>
       <SheetForm
+        isEdited={isDirty}
         confirmLabel={t('common.save')}
         fault={errors.fuel ? t('fields.unfinished') : null}
         onConfirm={() => void save()}
@@ -45,8 +45,8 @@ function FuelEditor({ fuel, onSave, onClose }: Props): ReactNode {
 export function FuelSheet(props: Props): ReactNode {
   const { t } = useLocale();
   return (
-    <Sheet holdsList label={t('fuel.title')} onClose={props.onClose}>
+    <FormSheet label={t('fuel.title')} onClose={props.onClose}>
       <FuelEditor {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

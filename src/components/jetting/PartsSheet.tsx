@@ -1,9 +1,9 @@
+import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { canBeAssembled, type Carb } from '../../modules/jetting/carb';
-import { Sheet } from '../ui';
 import { CarbControls } from './CarbControls';
-import { SheetForm } from './SheetForm';
+import { FormSheet, SheetForm } from '../fields/SheetForm';
 
 interface Props {
   label: string;
@@ -24,6 +24,7 @@ function PartsForm({ carb, confirmLabel, onConfirm, onClose }: Props): ReactNode
 
   return (
     <SheetForm
+      isEdited={!isEqual(edited, carb)}
       confirmLabel={confirmLabel}
       fault={canBeAssembled(edited) ? null : t('carb.doesNotAssemble')}
       onConfirm={confirm}
@@ -36,8 +37,8 @@ function PartsForm({ carb, confirmLabel, onConfirm, onClose }: Props): ReactNode
 /** Corrects the parts of a carburettor. Nothing changes until they are confirmed. */
 export function PartsSheet(props: Props): ReactNode {
   return (
-    <Sheet holdsList label={props.label} onClose={props.onClose}>
+    <FormSheet label={props.label} onClose={props.onClose}>
       <PartsForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

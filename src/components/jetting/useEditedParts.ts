@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Carb } from '../../modules/jetting/carb';
-import { useFittedOnScreen, usePartsOnScreen } from '../engine/usePartsOnScreen';
+import { usePartsOnScreen, useVisit } from '../engine/usePartsOnScreen';
 
 /**
  * Records the parts that an editor shows for an engine, from the first time that `areNew`. Until then
@@ -9,5 +9,5 @@ import { useFittedOnScreen, usePartsOnScreen } from '../engine/usePartsOnScreen'
 export function useEditedParts(engineId: string, carb: Carb | null, areNew: boolean): void {
   const [wereNew, setWereNew] = useState(areNew);
   if (areNew && !wereNew) setWereNew(true);
-  usePartsOnScreen(engineId, wereNew && carb ? carb : undefined, useFittedOnScreen(engineId));
+  usePartsOnScreen(useVisit(engineId), wereNew && carb ? carb : undefined);
 }

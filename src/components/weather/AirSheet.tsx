@@ -1,6 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
-import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useNow } from '../../context/useNow';
 import { fetchedInto } from '../../modules/forms/airForm';
@@ -11,6 +10,7 @@ import { UNKNOWN_PLACE } from '../../modules/weather/place';
 import { describeAir, describeFetchPlace } from '../../modules/wording/describeWeather';
 import { dotted } from '../../utils/text';
 import { minutesApart } from '../../utils/time';
+import { useDiscardQuestion } from '../hooks/useDiscardQuestion';
 import { PAGE_PROPS } from '../layout/Page';
 import { SaveButton } from '../layout/SaveButton';
 import { Caption, Column, Row, Sheet, Text } from '../ui';
@@ -33,7 +33,7 @@ interface Props {
 export function AirSheet({ air: saved, track, moment, onSave, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const confirm = useConfirm();
+  const mayDiscard = useDiscardQuestion();
   const isNow = minutesApart(moment, useNow()) <= AIR_LASTS_MINUTES;
   const place = track ?? UNKNOWN_PLACE;
   const { form, air } = useAirForm(saved, place);
@@ -53,16 +53,7 @@ export function AirSheet({ air: saved, track, moment, onSave, onClose }: Props):
   }
 
   async function close(): Promise<void> {
-    const mayClose =
-      !hasTyping ||
-      (await confirm({
-        title: t('discard.title'),
-        message: t('discard.message'),
-        confirmLabel: t('discard.confirm'),
-        cancelLabel: t('discard.cancel'),
-        isDestructive: true,
-      }));
-    if (mayClose) onClose();
+    if (!hasTyping || (await mayDiscard())) onClose();
   }
 
   return (

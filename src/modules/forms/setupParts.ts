@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { type Answer, answer } from '../jetting/answer';
 import { type CarbDraft, type Fuel, type Jetting, STANDARD_CARB } from '../jetting/carb';
+import type { JudgedRun } from '../jetting/learning/evidence';
 import type { Parts } from '../jetting/parts';
 
 /** The carburettor in the wizard. */
@@ -39,11 +40,13 @@ export function recommendedAnswer(
   airDensity: number | undefined,
   fuel: Fuel | null,
   parts: Parts,
+  runs?: readonly JudgedRun[],
 ): Answer {
   return answer({
     reference,
     airDensity: airDensity ?? reference.airDensity,
     fuel: fuel ?? reference.fuel,
     parts,
+    runs,
   });
 }

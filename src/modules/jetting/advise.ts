@@ -9,7 +9,7 @@ import { withFitted } from './choices';
 import { deltaPct } from './deltas';
 import { BOXED_PARTS, type Part, type Parts } from './parts';
 import { partsNotInBox, type Purchase, withSoldSizes } from './purchase';
-import { createTarget, jettingOf } from './target';
+import { createTarget, inTargetAir } from './target';
 
 export interface AdviceRequest {
   /** The setup or run that the user is talking about, in its own air. */
@@ -42,7 +42,7 @@ export function advise({
   return search(target, withFitted(parts, reference.carb), wish).map((build) => ({
     ...build,
     stepPct: byBand((band) =>
-      deltaPct(jettingOf(build.carb, target), reference, BAND_PROBES_PCT[band]),
+      deltaPct(inTargetAir(build.carb, target), reference, BAND_PROBES_PCT[band]),
     ),
     unowned: partsNotInBox(build.carb, parts),
   }));

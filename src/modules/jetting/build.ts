@@ -4,7 +4,7 @@ import type { Carb } from './carb';
 import { mixtureOf, NEUTRAL_PCT } from './deltas';
 import { flowAt } from './richness';
 import { secondOpinion } from './secondOpinion';
-import { jettingOf, type Opening, type Target } from './target';
+import { inTargetAir, type Opening, type Target } from './target';
 
 /** The standard correction of a 140 for air 10 % thinner stands at −2.7 %, and must pass. */
 const SECOND_OPINION_LIMIT_PCT = -3;
@@ -42,7 +42,7 @@ interface Reading {
 }
 
 export function secondOpinionMiss(carb: Carb, target: Target): LeanMiss | null {
-  const pct = changePct(secondOpinion(jettingOf(carb, target)), target.wantedSecondOpinion);
+  const pct = changePct(secondOpinion(inTargetAir(carb, target)), target.wantedSecondOpinion);
   return pct < SECOND_OPINION_LIMIT_PCT
     ? { band: 'main', pct: -pct, under: 'secondOpinion' }
     : null;

@@ -67,7 +67,7 @@ export function createTarget({
 }
 
 /** A carburettor in the target's air, on its fuel. */
-export function jettingOf(carb: Carb, { fuel, airDensity }: Target): Jetting {
+export function inTargetAir(carb: Carb, { fuel, airDensity }: Target): Jetting {
   return { carb, fuel, airDensity };
 }
 

@@ -1,3 +1,4 @@
+import { compact, mapValues, orderBy } from 'es-toolkit';
 import type { z } from 'zod';
 import { freeName } from '../../utils/text';
 import type { ThunkServices } from '../../utils/thunk';
@@ -54,6 +55,16 @@ export function isEngineInUse({ setups, runs }: Logbook, id: string): boolean {
   return [...Object.values(setups), ...Object.values(runs)].some(({ engineId }) => engineId === id);
 }
 
+/** The heir keeps what it has, and takes from the other what it lacks. */
+function joined(heir: Engine, other: Engine, services: ThunkServices): Engine {
+  const fuel = heir.fuel ?? other.fuel;
+  const limitHours = mapValues(heir.limitHours, (hours, part) => hours ?? other.limitHours[part]);
+  return {
+    ...revised(engineSchema, heir, { fuel, limitHours }, services),
+    referenceId: heir.referenceId ?? other.referenceId,
+  };
+}
+
 /** The heir takes its setups, runs and renewals. One that is in use cannot go without an heir. */
 export function deleteEngine(id: string, heirId: string | null): LogThunk {
   return (dispatch, getState, services) => {
@@ -76,8 +87,14 @@ export function deleteEngine(id: string, heirId: string | null): LogThunk {
       table: Table<T>,
     ): T[] =>
       own(table).map((each) => revised(schema, each, { ...each, engineId: heir.id }, services));
+    const [latest] = orderBy(
+      compact([logbook.fitments[heir.id], logbook.fitments[id]]),
+      [({ fitted }) => fitted?.at ?? ''],
+      ['desc'],
+    );
     const put = {
-      engines: [{ ...heir, referenceId: heir.referenceId ?? engine.referenceId }],
+      engines: [joined(heir, engine, services)],
+      fitments: latest ? [{ ...latest, id: heir.id, isInDoubt: true }] : [],
       setups: handedOver(setupSchema, logbook.setups),
       runs: handedOver(runSchema, logbook.runs),
       renewals: handedOver(renewalSchema, logbook.renewals),

@@ -1,12 +1,14 @@
+import { compact, isEqual } from 'es-toolkit';
 import type { ThunkServices } from '../../utils/thunk';
 import type { Change } from './change';
 import type { Engine } from './engine';
-import { newEngine } from './engineEdits';
+import { editEngine, newEngine } from './engineEdits';
 import { type Logbook, type LogThunk, recordIn, referenceIdOf } from './logbook';
 import { logChanged } from './logbookSlice';
 import { created, revised } from './record';
 import { runSchema } from './run';
-import { selectRunsOfSetup } from './runSelectors';
+import { runsFollowing } from './runsFollowing';
+import { selectEngine, selectReferenceOf, selectSetup } from './selectors';
 import { successorAmong } from './settle';
 import { type EngineChoice, type Setup, type SetupDraft, setupSchema } from './setup';
 import { recordsAfterSaving, trackFor } from './trackEdits';
@@ -40,9 +42,21 @@ export function saveSetup(
     const setup = existing
       ? revised(setupSchema, existing, fields, services)
       : created(setupSchema, asNew, services, setupId);
-    const movedRuns = (takesRuns ? selectRunsOfSetup(getState(), setupId) : [])
-      .map((run) => atTrack.runs?.find((each) => each.id === run.id) ?? run)
-      .map((run) => revised(runSchema, run, { engineId: engine.id }, services));
+    const followers = existing
+      ? runsFollowing(existing, setup, { takesRuns, now: services.now() }, logbook)
+      : [];
+    const runs = followers.map(({ run, fields: changed }) =>
+      revised(
+        runSchema,
+        atTrack.runs?.find((each) => each.id === run.id) ?? run,
+        changed,
+        services,
+      ),
+    );
+    // Runs are what confirmed the parts, so neither engine's are certain once they have moved.
+    const movedBetween =
+      takesRuns && existing?.engineId !== engine.id ? [existing?.engineId, engine.id] : [];
+    const fitments = compact(movedBetween.map((each) => recordIn(logbook.fitments, each)));
 
     dispatch(
       logChanged({
@@ -50,7 +64,8 @@ export function saveSetup(
           ...atTrack,
           engines: [engine],
           setups: [...(atTrack.setups ?? []), setup],
-          runs: [...(atTrack.runs ?? []), ...movedRuns],
+          runs: [...(atTrack.runs ?? []), ...runs],
+          fitments: fitments.map((fitment) => ({ ...fitment, isInDoubt: true })),
         },
       }),
     );
@@ -67,24 +82,34 @@ function asReference(setup: Setup | undefined, { engines }: Logbook): Change {
 /** Makes the setup its engine's reference, and that engine the current one. */
 export function chooseReference(id: string): LogThunk {
   return (dispatch, getState) => {
-    const { logbook } = getState();
-    dispatch(logChanged(asReference(recordIn(logbook.setups, id), logbook)));
+    const state = getState();
+    const setup = selectSetup(state, id);
+    const engine = selectEngine(state, setup?.engineId);
+    if (!setup || !engine) return;
+
+    // Fuel that was typed for this setup is later word than what was said of the tank before it.
+    const isOtherFuel = !isEqual(setup.fuel, selectReferenceOf(state, engine.id)?.fuel);
+    if (isOtherFuel && setup.createdAt > engine.updatedAt)
+      dispatch(editEngine(engine.id, { fuel: null }));
+    dispatch(logChanged(asReference(setup, getState().logbook)));
   };
 }
 
-/** The setup that becomes the log's reference if this one is deleted, where that changes. */
+/** The setup that takes over if this one is deleted: as the log's reference, or else as its engine's. */
 export function successorOf(logbook: Logbook, id: string): Setup | undefined {
-  if (referenceIdOf(logbook) !== id) return undefined;
-  return successorAmong(Object.values(logbook.setups).filter((setup) => setup.id !== id));
+  const engine = recordIn(logbook.engines, recordIn(logbook.setups, id)?.engineId);
+  if (engine?.referenceId !== id) return undefined;
+  const others = Object.values(logbook.setups).filter((setup) => setup.id !== id);
+  const isCurrent = engine.id === logbook.currentEngineId;
+  return successorAmong(others.filter(({ engineId }) => isCurrent || engineId === engine.id));
 }
 
 /** Its runs stay in the log. */
 export function deleteSetup(id: string): LogThunk {
   return (dispatch, getState) => {
     const { logbook } = getState();
-    dispatch(
-      logChanged({ ...asReference(successorOf(logbook, id), logbook), remove: { setups: [id] } }),
-    );
+    const successor = referenceIdOf(logbook) === id ? successorOf(logbook, id) : undefined;
+    dispatch(logChanged({ ...asReference(successor, logbook), remove: { setups: [id] } }));
   };
 }
 

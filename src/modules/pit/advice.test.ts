@@ -1,12 +1,14 @@
-import { addRunOn, aGarage, anAir, aTrack } from '../../../test/support/builders';
+import { addRunOn, addSetup, aGarage, anAir, aTrack } from '../../../test/support/builders';
 import { createLocale } from '../i18n/locale';
 import { editEngine } from '../logbook/engineEdits';
 import { logChanged } from '../logbook/logbookSlice';
 import { editRun } from '../logbook/runEdits';
-import { deleteSetup } from '../logbook/setupEdits';
+import { selectDraftOf, selectFuelOf } from '../logbook/selectors';
+import { chooseReference, deleteSetup, saveSetup } from '../logbook/setupEdits';
 import { describeReasons } from '../wording/describeAdvice';
 import { selectAnswer } from './advice';
 import { selectCountedRuns, selectRunsBehind, selectRunsNeedingAir } from './judgedRuns';
+import { selectTuning, suggestionsFor } from './tuning';
 import { recordAirNow } from './venue';
 
 const SPARE = { brand: 'TM', model: 'KZ10C', name: 'Spare' };
@@ -137,4 +139,87 @@ describe('a lean run without air', () => {
     run('12:00', { plug: 'good' }, 'id-3');
     expect(needingAir()).toEqual([]);
   });
+});
+
+describe('the jet that detonated stays ruled out', () => {
+  const correct = (fields) => (dispatch, getState) =>
+    dispatch(
+      saveSetup(
+        { ...selectDraftOf(getState(), getState().logbook.setups['id-1']), ...fields },
+        'id-1',
+      ),
+    );
+
+  it('when the reference’s fuel is corrected', () => {
+    const { dispatch, run, answer, log } = garageOfTwo();
+    run('10:00', { detonation: 'heavy' });
+    const others = [
+      run('11:00', {}, 'id-2'),
+      run('11:30', { fuel: { fuelDensity: 0.7, oilMixPct: 3 } }),
+    ];
+    dispatch(correct({ fuel: { fuelDensity: 0.78, oilMixPct: 4 } }));
+    expect(answer().carb.mainJet).toBe(182);
+    expect(others.map(({ id }) => log().runs[id])).toEqual(others);
+  });
+
+  it('when the reference’s air, which the run took, is corrected that day', () => {
+    const { dispatch, run, answer, at, log } = garageOfTwo();
+    const readAt = at('09:40');
+    dispatch(correct({ air: anAir({ tempC: 11, readAt }) }));
+    const { id } = run('10:00', { detonation: 'heavy' });
+    dispatch(correct({ air: anAir({ readAt }) }));
+    expect(answer().carb.mainJet).toBe(182);
+
+    at('2026-06-13T09:00');
+    dispatch(correct({ air: anAir({ tempC: 30, readAt }) }));
+    expect(log().runs[id].air.conditions.tempC).toBe(20);
+  });
+
+  it('when the reading that the run borrowed is replaced', () => {
+    const { dispatch, run, at, counted } = garageOfTwo();
+    run('13:40', { detonation: 'heavy', air: null });
+    for (const [time, tempC] of [
+      ['13:45', 3],
+      ['13:46', 32],
+      ['18:00', 20],
+      ['2026-06-07T09:00', 12],
+    ])
+      dispatch(recordAirNow(anAir({ tempC, readAt: at(time) })));
+    expect(counted()).toMatchObject([
+      { airDensity: anAir({ tempC: 32 }).density, floorOnly: true },
+    ]);
+  });
+
+  test.each([
+    [180, 188],
+    [188, 180],
+  ])('when two versions of the run say %i and %i', (first, second) => {
+    const { dispatch, run, counted } = garageOfTwo();
+    const { id } = run('10:00', { detonation: 'light', carb: { mainJet: first } });
+    const other = run('10:01', { detonation: 'light', carb: { mainJet: second } });
+    dispatch(logChanged({ put: { runs: [{ ...other, clashOf: id }] } }));
+    expect(counted()).toMatchObject([{ carb: { mainJet: 188 } }]);
+  });
+
+  it('in a fix of a later run that has no air', () => {
+    const { run, state } = garageOfTwo();
+    run('08:10', { detonation: 'light' });
+    const rich = run('11:00', { plug: 'rich', carb: { mainJet: 182 }, air: null });
+    const tuning = selectTuning(state(), undefined, rich.id);
+    const { builds } = suggestionsFor(tuning, rich.carb, tuning.firstWish);
+    expect(builds.find(({ carb }) => carb.mainJet === 180).isUnderFloor).toBe(true);
+  });
+});
+
+it('takes the fuel of a newer reference, and keeps the tank’s over an older one', () => {
+  const { dispatch, state, at, engineId } = garageOfTwo();
+  const fuel = (fuelDensity) => ({ fuelDensity, oilMixPct: 4 });
+  const older = dispatch(addSetup({ fuel: fuel(0.76) }));
+  at('09:00');
+  dispatch(editEngine(engineId, { fuel: fuel(0.73) }));
+  dispatch(chooseReference(older.id));
+  expect(selectFuelOf(state(), engineId)).toEqual(fuel(0.73));
+  at('10:00');
+  dispatch(chooseReference(dispatch(addSetup({ fuel: fuel(0.72) })).id));
+  expect(selectFuelOf(state(), engineId)).toEqual(fuel(0.72));
 });

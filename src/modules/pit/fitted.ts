@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { uniqWith } from 'es-toolkit';
-import { dayOf } from '../../utils/time';
+import { keysOf } from '../../utils/keysOf';
+import { dayOf, minutesApart } from '../../utils/time';
 import type { Carb } from '../jetting/carb';
 import { isSameCarb } from '../jetting/differences';
 import type { Fitment, Fitting } from '../logbook/fitment';
@@ -58,7 +59,7 @@ export function confirmFitted(engineId: string, carb: Carb): LogThunk {
   };
 }
 
-/** The user says what was in it already. With no other fitting today, no run awaits its parts. */
+/** The user says what was in it already. As the day's first word, Log run will not ask about it. */
 export function correctFitted(engineId: string, carb: Carb): LogThunk {
   return (dispatch, getState, { now }) => {
     const isFirstToday = selectUnloggedFittings(getState(), engineId, now()).length === 0;
@@ -67,19 +68,27 @@ export function correctFitted(engineId: string, carb: Carb): LogThunk {
   };
 }
 
+/** An estimate: too short to change a jet in, and long enough to correct a typed figure. */
+const QUICKEST_JET_CHANGE_MINUTES = 2;
+
 /**
- * These parts have been on screen for the engine, unconfirmed. The user may have fitted them, so
- * whatever else was fitted is no longer certain. With `wasCertain`, any doubt so far is this
- * screen's own, and showing the fitted parts again takes it back.
+ * These parts are on screen for the engine, unconfirmed. The user may fit them, so whatever else was
+ * fitted is no longer certain. A screen can lift its own doubt by soon showing the fitted parts again.
  */
-export function noteAdvised(engineId: string, carb: Carb, { wasCertain = false } = {}): LogThunk {
+export function noteAdvised(
+  engineId: string,
+  carb: Carb,
+  ownDoubtSince: string | null = null,
+): LogThunk {
   return (dispatch, getState, { now }) => {
     const { fitted, isInDoubt } = selectFitment(getState(), engineId);
+    const at = now().toISOString();
+    const mayLift =
+      ownDoubtSince !== null && minutesApart(ownDoubtSince, at) < QUICKEST_JET_CHANGE_MINUTES;
     dispatch(
       changeFitment(engineId, {
-        advised: { carb, at: now().toISOString() },
-        isInDoubt:
-          (isInDoubt && !wasCertain) || (fitted !== null && !isSameCarb(fitted.carb, carb)),
+        advised: { carb, at },
+        isInDoubt: (isInDoubt && !mayLift) || (fitted !== null && !isSameCarb(fitted.carb, carb)),
       }),
     );
   };
@@ -96,7 +105,7 @@ function fitmentAfter({ engineId: id, carb, ranAt }: Run, state: LogState): Fitm
   const hasLaterAdvice = advised !== null && advised.at > ranAt;
   return {
     id,
-    fitted: isUnchanged ? fitted : { carb, at: ranAt },
+    fitted: isUnchanged && !isInDoubt ? fitted : { carb, at: ranAt },
     isInDoubt: hasLaterAdvice && (isInDoubt || !isUnchanged),
     unlogged,
     advised,
@@ -117,14 +126,19 @@ export interface LikelyParts {
   carb: Carb;
 }
 
-/** What may be in the carburettor when that is not certain. Nothing, if nothing was ever fitted. */
+/** What may be in the carburettor. Advice names every part that differs from any of these. */
 export const selectLikelyParts = createSelector(
   [selectFitment, selectReferenceOf],
   ({ fitted, advised }, reference): LikelyParts[] => {
-    if (!fitted) return [];
-    const likely: LikelyParts[] = [{ from: 'fitted', carb: fitted.carb }];
-    if (advised) likely.push({ from: 'advised', carb: advised.carb });
-    if (reference) likely.push({ from: 'reference', carb: reference.carb });
+    const sources = { fitted, advised, reference };
+    const likely = keysOf(sources).flatMap((from) => {
+      const carb = sources[from]?.carb;
+      return carb ? { from, carb } : [];
+    });
     return uniqWith(likely, (a, b) => isSameCarb(a.carb, b.carb));
   },
+);
+
+export const selectLikelyCarbs = createSelector([selectLikelyParts], (likely) =>
+  likely.map(({ carb }) => carb),
 );

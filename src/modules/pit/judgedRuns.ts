@@ -1,25 +1,26 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { groupBy, isEqual, minBy, orderBy, uniq } from 'es-toolkit';
-import { dayOf, minutesApart } from '../../utils/time';
-import { BANDS, byBand } from '../jetting/bands';
+import { isEqual, orderBy, uniq } from 'es-toolkit';
+import { BAND_PROBES_PCT, BANDS, byBand } from '../jetting/bands';
 import { evidenceFor, type JudgedRun, RUNS_REMEMBERED } from '../jetting/learning/evidence';
 import type { Lessons } from '../jetting/learning/learn';
+import { richness } from '../jetting/richness';
 import { hasKnownAir, type Run, VERDICTS } from '../logbook/run';
-import { originalIdOf, selectRuns, selectRunsOfEngine } from '../logbook/runSelectors';
+import { originalIdOf, selectRunsOfEngine } from '../logbook/runSelectors';
 import { selectReferenceOf } from '../logbook/selectors';
-import { jettingOf, type Setup } from '../logbook/setup';
+import { jettingOf } from '../logbook/setup';
 import { hasDetonated, verdictsOf } from '../logbook/verdicts';
+import { selectNearestAir } from './borrowedAir';
 import type { PitState } from './venue';
 
-/** What a run has to say, apart from its air. */
-export interface Testimony extends Omit<JudgedRun, 'airDensity'> {
+/** A run as learning needs it, before its air is looked up. */
+export interface RunVerdicts extends Omit<JudgedRun, 'airDensity'> {
   run: Run;
 }
 
-export type CountedRun = Testimony & JudgedRun;
+export type CountedRun = RunVerdicts & JudgedRun;
 
 /** In the wet an engine runs rich anyway, so only a lean verdict says anything. */
-function testimonyOf(run: Run): Testimony {
+function judged(run: Run): RunVerdicts {
   const verdicts = verdictsOf(run);
   const isWet = run.surface === 'wet';
   return {
@@ -32,16 +33,21 @@ function testimonyOf(run: Run): Testimony {
   };
 }
 
-function isLean({ verdicts }: Testimony): boolean {
+function isLean({ verdicts }: RunVerdicts): boolean {
   return BANDS.some((band) => verdicts[band] === 'lean');
 }
 
-/** Two versions of one run count once, with the leaner verdict in each band. */
-function leanerOf(a: Testimony, b: Testimony): Testimony {
-  const isLeaner =
-    (isLean(b) && !isLean(a)) || (b.verdicts.main === 'lean' && a.verdicts.main !== 'lean');
+/** The higher this is for a lean run, the higher the floor that it sets. */
+function topEndRichness({ run }: RunVerdicts): number {
+  return hasKnownAir(run) ? richness(jettingOf(run), BAND_PROBES_PCT.main) : 0;
+}
+
+/** Two versions of one run count once: with the leaner verdicts, on the parts that make those safest. */
+function leanerOf(a: RunVerdicts, b: RunVerdicts): RunVerdicts {
+  const isLeanAtTop = ({ verdicts }: RunVerdicts): boolean => verdicts.main === 'lean';
+  const [safest = a] = orderBy([a, b], [isLeanAtTop, isLean, topEndRichness], ['desc']);
   return {
-    ...(isLeaner ? b : a),
+    ...safest,
     verdicts: byBand(
       (band) =>
         VERDICTS.find((each) => [a, b].some(({ verdicts }) => verdicts[band] === each)) ?? null,
@@ -51,57 +57,24 @@ function leanerOf(a: Testimony, b: Testimony): Testimony {
   };
 }
 
-const selectTestimonies = createSelector([selectRunsOfEngine], (runs) => {
-  const byRun = new Map<string, Testimony>();
+const selectVerdicts = createSelector([selectRunsOfEngine], (runs) => {
+  const byRun = new Map<string, RunVerdicts>();
   for (const run of runs.filter(({ isLeftOut }) => !isLeftOut)) {
     const other = byRun.get(originalIdOf(run));
-    byRun.set(originalIdOf(run), other ? leanerOf(other, testimonyOf(run)) : testimonyOf(run));
+    byRun.set(originalIdOf(run), other ? leanerOf(other, judged(run)) : judged(run));
   }
   return [...byRun.values()]
     .filter(({ verdicts }) => BANDS.some((band) => verdicts[band] !== null))
     .reverse();
 });
 
-interface Reading {
-  at: string;
-  trackId: string | null;
-  density: number;
-}
-
-function readingOf({ air, trackId }: Pick<Setup, 'air' | 'trackId'>, at = air.readAt): Reading[] {
-  return at === null ? [] : [{ at, trackId, density: air.density }];
-}
-
-const selectReadingsByDay = createSelector(
-  [selectRuns, (state: PitState) => state.logbook.setups],
-  (runs, setups) =>
-    groupBy(
-      [
-        ...runs.filter(hasKnownAir).flatMap((run) => readingOf(run, run.ranAt)),
-        ...Object.values(setups).flatMap((setup) => readingOf(setup)),
-      ],
-      ({ at }) => dayOf(at),
-    ),
-);
-
-function nearestReading({ ranAt, trackId }: Run, state: PitState): Reading | undefined {
-  const day = dayOf(ranAt);
-  const { airNow: air } = state;
-  const latest = air ? readingOf({ air, trackId: air.trackId }) : [];
-  const readings = [...(selectReadingsByDay(state)[day] ?? []), ...latest].filter(
-    (each) => dayOf(each.at) === day && (!trackId || !each.trackId || each.trackId === trackId),
-  );
-  return minBy(readings, ({ at }) => minutesApart(at, ranAt));
-}
-
 /** The lean runs that would set a floor if their air were known. */
 const selectFloorsWithoutAir = createSelector(
-  [selectTestimonies, selectReferenceOf],
-  (testimonies, reference) => {
-    if (!reference || !testimonies.some((each) => isLean(each) && !hasKnownAir(each.run)))
-      return [];
+  [selectVerdicts, selectReferenceOf],
+  (judgedRuns, reference) => {
+    if (!reference || !judgedRuns.some((each) => isLean(each) && !hasKnownAir(each.run))) return [];
     // Which runs set a floor does not depend on their air, so any will do here.
-    const runs = testimonies.map((each) => ({
+    const runs = judgedRuns.map((each) => ({
       ...each,
       airDensity: reference.air.density,
       floorOnly: !hasKnownAir(each.run),
@@ -124,15 +97,15 @@ function selectBorrowedDensities(
 ): Record<string, number | undefined> {
   const runs = selectFloorsWithoutAir(state, engineId);
   return sameWhileEqual(
-    Object.fromEntries(runs.map((run) => [run.id, nearestReading(run, state)?.density])),
+    Object.fromEntries(runs.map((run) => [run.id, selectNearestAir(state, run)?.density])),
   );
 }
 
 /** The runs that an engine learns from, oldest first. A lean one with no air borrows that day's. */
 export const selectCountedRuns = createSelector(
-  [selectTestimonies, selectBorrowedDensities],
-  (testimonies, borrowed) =>
-    testimonies.flatMap((each): CountedRun[] => {
+  [selectVerdicts, selectBorrowedDensities],
+  (judgedRuns, borrowed) =>
+    judgedRuns.flatMap((each): CountedRun[] => {
       if (hasKnownAir(each.run)) return [{ ...each, airDensity: each.run.air.density }];
       const airDensity = borrowed[each.run.id];
       return airDensity === undefined ? [] : [{ ...each, airDensity, floorOnly: true }];

@@ -13,7 +13,7 @@ function agrees(run: Run | undefined, { id, fitted }: Fitment): boolean | null {
   return isSameCarb(run.carb, fitted.carb);
 }
 
-function isShaken(fitment: Fitment, before: Run | undefined, after: Run | undefined): boolean {
+function raisesDoubt(fitment: Fitment, before: Run | undefined, after: Run | undefined): boolean {
   const [agreed, agreesNow] = [agrees(before, fitment), agrees(after, fitment)];
   if (agreed !== agreesNow) return agreed === true || agreesNow === false;
   // Only a run after the last advice shows that the advice was not taken.
@@ -22,18 +22,20 @@ function isShaken(fitment: Fitment, before: Run | undefined, after: Run | undefi
 }
 
 /** The fitments that are no longer certain once a run is corrected, deleted or added afterwards. */
-function selectShakenFitments(
+function selectDoubtedFitments(
   state: LogState,
   before: Run | undefined,
   after: Run | undefined,
 ): Fitment[] {
   const engineIds = uniq([before?.engineId, after?.engineId]);
   return compact(engineIds.map((id) => recordIn(state.logbook.fitments, id)))
-    .filter((fitment) => isShaken(fitment, before, after))
+    .filter((fitment) => raisesDoubt(fitment, before, after))
     .map((fitment) => {
       const wasLatest = before !== undefined && selectRunsOfEngine(state, fitment.id)[0] === before;
-      const isBetterWord = wasLatest && agrees(before, fitment) && agrees(after, fitment) === false;
-      const fitted = isBetterWord && after ? { carb: after.carb, at: after.ranAt } : fitment.fitted;
+      const correctsFitted =
+        wasLatest && agrees(before, fitment) && agrees(after, fitment) === false;
+      const fitted =
+        correctsFitted && after ? { carb: after.carb, at: after.ranAt } : fitment.fitted;
       return { ...fitment, fitted, isInDoubt: true };
     });
 }
@@ -43,7 +45,7 @@ export function putPastRuns(runs: readonly Run[]): LogThunk {
   return (dispatch, getState) => {
     const state = getState();
     const fitments = runs.flatMap((run) =>
-      selectShakenFitments(state, selectRun(state, run.id), run),
+      selectDoubtedFitments(state, selectRun(state, run.id), run),
     );
     dispatch(logChanged({ put: { runs, fitments } }));
   };
@@ -61,7 +63,7 @@ export function correctRun(id: string, fields: Partial<RunDraft>): LogThunk<Run 
 
 export function removeRun(id: string): LogThunk {
   return (dispatch, getState) => {
-    const fitments = selectShakenFitments(getState(), selectRun(getState(), id), undefined);
+    const fitments = selectDoubtedFitments(getState(), selectRun(getState(), id), undefined);
     dispatch(logChanged({ put: { fitments }, remove: { runs: [id] } }));
   };
 }

@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { orderBy, sum } from 'es-toolkit';
-import type { Renewal, WearingPart } from '../logbook/engine';
+import type { Engine, Renewal, WearingPart } from '../logbook/engine';
 import type { LogState } from '../logbook/logbook';
 import type { Run } from '../logbook/run';
 import { originalIdOf, selectRunsOfEngine } from '../logbook/runSelectors';
@@ -50,3 +50,7 @@ export const selectRunningTime = createSelector(
     };
   },
 );
+
+export function isDue({ limitHours }: Engine, part: WearingPart, hours: number): boolean {
+  return hours >= (limitHours[part] ?? Infinity);
+}

@@ -3,7 +3,7 @@ import { dayOf, MINUTE_MS } from '../../utils/time';
 import { isSameCarb } from '../jetting/differences';
 import { editEngine } from '../logbook/engineEdits';
 import type { Run, RunDraft } from '../logbook/run';
-import { addRun, newRun } from '../logbook/runEdits';
+import { newRun } from '../logbook/runEdits';
 import { selectRunsOfEngine } from '../logbook/runSelectors';
 import { logRun, selectFitment } from './fitted';
 import { correctRun, putPastRuns } from './runCorrections';
@@ -72,8 +72,7 @@ export function saveRun(
 
     const draft = { ...notes, ...rest, carb, session: { kind, number, label } };
     if (start.kind === 'saved') return dispatch(correctRun(start.run.id, draft));
-    if (start.kind === 'note') return dispatch(addRun(draft));
-    if (selectHasLaterRun(getState(), draft)) {
+    if (start.kind === 'note' || selectHasLaterRun(getState(), draft)) {
       const past = newRun(draft, services);
       dispatch(putPastRuns([past]));
       return past;

@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { sortBy } from 'es-toolkit';
 import { type AdvisedBuild, advise, purchaseToMatch } from '../jetting/advise';
 import { wishBase } from '../jetting/advisor/ownEdits';
 import { NO_WISH, type Wish, wishedBands } from '../jetting/advisor/wish';
@@ -9,7 +10,6 @@ import { isSameCarb } from '../jetting/differences';
 import { isUnderFloor } from '../jetting/learning/learn';
 import type { Parts } from '../jetting/parts';
 import { partsNotInBox } from '../jetting/purchase';
-import type { Floor } from '../jetting/target';
 import type { Engine } from '../logbook/engine';
 import type { LogState } from '../logbook/logbook';
 import { hasKnownAir, type Run } from '../logbook/run';
@@ -26,6 +26,7 @@ import { selectParts } from '../preferences/partsListSlice';
 import { STANDARD_DENSITY } from '../weather/air';
 import { type AdviceState, selectLearning } from './advice';
 import { wishAfter } from './afterRun';
+import { selectNearestAir } from './borrowedAir';
 
 /** What Tune works on: a setup, or a run to fix. */
 export interface Tuning {
@@ -39,7 +40,8 @@ export interface Tuning {
   hasAir: boolean;
   /** The engine's, where it has one and the air is known. */
   reference: Setup | undefined;
-  floors: readonly Floor[];
+  /** Whether these parts are as lean as a run that the engine found lean. */
+  isUnderFloor: (carb: Carb) => boolean;
   parts: Parts;
   firstWish: Wish;
 }
@@ -55,6 +57,12 @@ function selectTunedSetup(state: LogState, setupId: Id, runId: Id): Setup | unde
   const run = selectRun(state, runId);
   const setup = selectSetup(state, run?.setupId);
   return setup?.engineId === run?.engineId ? setup : undefined;
+}
+
+function selectLikeliestDensity(state: AdviceState, setupId: Id, runId: Id): number | undefined {
+  const run = selectRun(state, runId);
+  if (!run) return selectSetup(state, setupId)?.air.density;
+  return (hasKnownAir(run) ? run.air : selectNearestAir(state, run))?.density;
 }
 
 function ofEngine<T>(
@@ -75,8 +83,9 @@ export const selectTuning = createSelector(
     ofEngine(selectReferenceOf),
     ofEngine(selectLearning),
     selectParts,
+    selectLikeliestDensity,
   ],
-  (setup, run, engine, reference, learning, box): Tuning | undefined => {
+  (setup, run, engine, reference, learning, box, likeliestDensity): Tuning | undefined => {
     const source = run ?? setup;
     if (!source || !engine) return undefined;
     const { carb, fuel, air } = source;
@@ -88,7 +97,13 @@ export const selectTuning = createSelector(
       start: { carb, fuel, airDensity: air?.density ?? STANDARD_DENSITY },
       hasAir,
       reference: hasAir ? reference : undefined,
-      floors: learning?.floors ?? [],
+      isUnderFloor: (tried) =>
+        reference !== undefined &&
+        isUnderFloor(
+          { carb: tried, fuel, airDensity: likeliestDensity ?? reference.air.density },
+          jettingOf(reference),
+          learning?.floors ?? [],
+        ),
       parts: setup ? withFitted(box, setup.carb) : box,
       firstWish: run ? wishAfter(run) : NO_WISH,
     };
@@ -136,12 +151,9 @@ export interface Suggestions {
 const OVERSHOOT_PCT = 1;
 
 /** What the advisor shows for a wish, counted from the user's `own` edits. */
-export function suggestionsFor(
-  { start, parts, reference, floors }: Tuning,
-  own: Carb,
-  wish: Wish,
-): Suggestions | null {
+export function suggestionsFor(tuning: Tuning, own: Carb, wish: Wish): Suggestions | null {
   if (wishedBands(wish).length === 0 || !canBeAssembled(own)) return null;
+  const { start, parts } = tuning;
   const base = wishBase(start, own, wish);
   const request = { reference: base, airDensity: base.airDensity, parts, wishPct: wish };
   const fromBox = advise(request);
@@ -154,11 +166,9 @@ export function suggestionsFor(
     overshot: BANDS.filter(
       (band) => wish[band] < 0 && build.stepPct[band] < wish[band] - OVERSHOOT_PCT,
     ),
-    isUnderFloor:
-      reference !== undefined &&
-      isUnderFloor({ ...base, carb: build.carb }, jettingOf(reference), floors),
+    isUnderFloor: tuning.isUnderFloor(build.carb),
   }));
-  return { base, builds };
+  return { base, builds: sortBy(builds, ['isUnderFloor']) };
 }
 
 /** The first suggestion while none is on the graph. The user may fit it without trying it. */

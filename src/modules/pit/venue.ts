@@ -3,12 +3,15 @@ import type { Thunk } from '../../utils/thunk';
 import { minutesApart } from '../../utils/time';
 import type { LogState } from '../logbook/logbook';
 import type { Surface } from '../logbook/run';
+import { editRun } from '../logbook/runEdits';
 import { selectTrack } from '../logbook/selectors';
 import type { Track } from '../logbook/track';
 import { airAtTrack, isAirOfTime } from '../weather/airAtTrack';
 import type { Air } from '../weather/airValue';
+import { needsAltitude } from '../weather/altitude';
 import type { PlacedForecast } from '../weather/forecast';
 import { UNKNOWN_PLACE } from '../weather/place';
+import { selectRunsBorrowingAirNow } from './borrowedAir';
 import { airRead, type Venue, venueUsed } from './venueSlice';
 
 export interface PitState extends LogState {
@@ -42,6 +45,12 @@ export function selectAirNow(state: PitState, now: Date): Air | null {
   return airNow && isAirOfTime(airNow, now) ? airAt(airNow, selectTrackNow(state, now)) : null;
 }
 
+/** The same, once the track has the altitude that its pressure depends on. */
+export function selectAirToJetFor(state: PitState, now: Date): Air | null {
+  const [air, track] = [selectAirNow(state, now), selectTrackNow(state, now)];
+  return air && track && needsAltitude(air, track) ? null : air;
+}
+
 /** Chooses the track or the surface. What it does not name stays, and counts as used just now. */
 export function chooseVenue(choice: Partial<Omit<Venue, 'usedAt'>> = {}): Thunk<PitState> {
   return (dispatch, getState, { now }) => {
@@ -51,9 +60,18 @@ export function chooseVenue(choice: Partial<Omit<Venue, 'usedAt'>> = {}): Thunk<
   };
 }
 
+/** Air is typed figure by figure, and what is replaced sooner than this was never a reading. */
+const TYPING_MINUTES = 2;
+
 /** For air that was fetched, typed or read off a gauge. A what-if never comes here. */
 export function recordAirNow(air: Air | null): Thunk<PitState> {
-  return (dispatch) => {
+  return (dispatch, getState, { now }) => {
+    const { airNow: old } = getState();
+    const oldSince = old?.fetchedAt ?? old?.readAt;
+    if (oldSince && minutesApart(oldSince, now()) >= TYPING_MINUTES) {
+      for (const { id } of selectRunsBorrowingAirNow(getState()))
+        dispatch(editRun(id, { air: old, isAirAssumed: true }));
+    }
     dispatch(airRead(air));
     dispatch(chooseVenue());
   };

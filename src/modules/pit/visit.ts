@@ -1,41 +1,36 @@
-import { isEqual } from 'es-toolkit';
-import { minutesApart } from '../../utils/time';
+import { isSameCarb } from '../jetting/differences';
 import type { Fitment, Fitting } from '../logbook/fitment';
 import { certainFitting } from './fitted';
 
-interface Scene {
+/** One stay on a screen that shows parts for an engine. */
+export interface Visit {
   engineId: string;
   isFocused: boolean;
-  airDensity: number | undefined;
-}
-
-/** One stay on a screen that advises parts, with what it may take as fitted. */
-export interface Visit extends Scene {
+  /** What the screen may take as certainly fitted. */
   fitted: Fitting | null;
+  /** When the screen itself put that in doubt, by showing other parts. */
+  ownDoubtSince: string | null;
 }
-
-/** An estimate: too short to change a jet in, and long enough to correct a typed figure. */
-const QUICKEST_JET_CHANGE_MINUTES = 2;
 
 /**
- * The doubt that a screen's own advice raises counts once the user leaves it. It also counts when
- * new air arrives after that advice has stood long enough to be fitted.
+ * A screen overlooks the doubt that its own advice raises, so that its arrows stay put. That ends
+ * when the user leaves, or when the fitted parts are back on screen too late to lift the doubt.
  */
 export function nextVisit(
   last: Visit | null,
-  scene: Scene,
+  { engineId, isFocused }: Pick<Visit, 'engineId' | 'isFocused'>,
   fitment: Omit<Fitment, 'id'>,
   now: Date,
 ): Visit {
-  const { advised } = fitment;
-  const hasStayed = last?.engineId === scene.engineId && last.isFocused && scene.isFocused;
-  const mayHaveChanged =
-    last?.airDensity !== scene.airDensity &&
-    advised !== null &&
-    minutesApart(advised.at, now) >= QUICKEST_JET_CHANGE_MINUTES;
-  const isOwnDoubt = hasStayed && last.fitted === fitment.fitted && !mayHaveChanged;
-
-  const isInDoubt = fitment.isInDoubt && !isOwnDoubt;
-  const visit = { ...scene, fitted: certainFitting({ ...fitment, isInDoubt }, now) };
-  return last?.fitted === visit.fitted && isEqual(last, visit) ? last : visit;
+  const { fitted, advised, isInDoubt } = fitment;
+  const hasStayed = last?.engineId === engineId && last.isFocused && isFocused;
+  const showsOtherParts =
+    fitted !== null && advised !== null && !isSameCarb(advised.carb, fitted.carb);
+  const isOwnDoubt = isInDoubt && hasStayed && last.fitted === fitted && showsOtherParts;
+  return {
+    engineId,
+    isFocused,
+    fitted: certainFitting({ ...fitment, isInDoubt: isInDoubt && !isOwnDoubt }, now),
+    ownDoubtSince: isOwnDoubt ? (last.ownDoubtSince ?? advised.at) : null,
+  };
 }

@@ -1,7 +1,10 @@
+import { difference, intersection, uniq } from 'es-toolkit';
 import { dotted } from '../../utils/text';
 import type { Locale } from '../i18n/locale';
+import type { Carb } from '../jetting/carb';
 import type { Span } from '../jetting/dayPlan';
-import { changedSettings } from '../jetting/differences';
+import { CARB_SETTINGS, type CarbSetting, changedSettings } from '../jetting/differences';
+import { BOXED_PARTS } from '../jetting/parts';
 import { type Engine, modelBesideName } from '../logbook/engine';
 import { describeStanding } from './describeAdvice';
 import { describeCarb, describeFuel, describeValue } from './describeJetting';
@@ -15,21 +18,43 @@ export function describeAirRange({ densities }: Span, { format }: Locale): strin
   return ends.map((end) => format.amount('airDensity', end)).join(joint);
 }
 
-/**
- * A row's parts beyond main jet, clip and screw. What any row changes, every row names, or a
- * change back would be missed.
- */
-export function describeOtherParts({ carb }: Span, rows: readonly Span[], locale: Locale): string {
-  const changed = new Set(
-    rows.flatMap((row) => changedSettings(row.target.reference.carb, row.carb)),
-  );
-  for (const column of ['mainJet', 'clipPos', 'airScrewTurns'] as const) changed.delete(column);
+const COLUMNS: readonly CarbSetting[] = ['mainJet', 'clipPos', 'airScrewTurns'];
+
+function settingsThatVary(carb: Carb, others: readonly Carb[]): CarbSetting[] {
+  return difference(uniq(others.flatMap((other) => changedSettings(other, carb))), COLUMNS);
+}
+
+function describeSettings(settings: CarbSetting[], carb: Carb, locale: Locale): string {
   return dotted(
-    ...[...changed].map(
+    ...intersection(CARB_SETTINGS, settings).map(
       (setting) =>
         `${locale.t(`factors.${setting}`)} ${describeValue(setting, carb[setting], locale)}`,
     ),
   );
+}
+
+/** A row's parts beyond its columns. What any row changes, every row names, or a change back is missed. */
+export function describeOtherParts({ carb }: Span, rows: readonly Span[], locale: Locale): string {
+  return describeSettings(
+    settingsThatVary(
+      carb,
+      rows.map((row) => row.carb),
+    ),
+    carb,
+    locale,
+  );
+}
+
+/** What all rows share: needle, atomiser, idle jet, and whatever differs from what may be fitted. */
+export function describeSharedParts(
+  rows: readonly Span[],
+  likely: readonly Carb[],
+  locale: Locale,
+): string {
+  const [carb, ...others] = rows.map((row) => row.carb);
+  if (!carb) return '';
+  const named = [...difference(BOXED_PARTS, COLUMNS), ...settingsThatVary(carb, likely)];
+  return describeSettings(difference(named, settingsThatVary(carb, others)), carb, locale);
 }
 
 /** The card as plain text, for the toolbox lid. */

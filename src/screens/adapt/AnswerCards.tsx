@@ -2,7 +2,7 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { ComparisonCard } from '../../components/graph/ComparisonCard';
 import { Caption, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { jettingOf } from '../../modules/jetting/target';
+import { inTargetAir } from '../../modules/jetting/target';
 import { describeRemark, describeRemedy } from '../../modules/wording/describeAdvice';
 import { Options } from './Options';
 import { InTheWet } from './PastRuns';
@@ -16,8 +16,8 @@ function BeforeAndAfter({ advice: { answer, chosen, fitted } }: { advice: Advice
   const before = (fitted ?? target.reference).carb;
   return (
     <ComparisonCard
-      subject={{ label: t('graph.lines.after'), jetting: jettingOf(chosen.carb, target) }}
-      before={{ label: t('graph.lines.before'), jetting: jettingOf(before, target) }}
+      subject={{ label: t('graph.lines.after'), jetting: inTargetAir(chosen.carb, target) }}
+      before={{ label: t('graph.lines.before'), jetting: inTargetAir(before, target) }}
       reference={{ label: t('common.reference'), jetting: target.reference }}
     >
       <Caption>{t('adapt.remains')}</Caption>
@@ -39,7 +39,7 @@ export function AnswerCards({ advice, isWet }: { advice: Advice; isWet: boolean 
       {answer.isLean && <Notice kind="lean" message={describeRemedy(answer, locale)} />}
       {isWet && <InTheWet engineId={engineId} airDensity={answer.target.airDensity} />}
       <Options advice={advice} />
-      {!fitted && advice.likely.length > 0 && <WhichIsIn advice={advice} />}
+      {!fitted && advice.likely[0]?.from === 'fitted' && <WhichIsIn advice={advice} />}
       {hasGraph && <BeforeAndAfter advice={advice} />}
     </>
   );

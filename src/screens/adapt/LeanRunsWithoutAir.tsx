@@ -1,11 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { RunAirSheet } from '../../components/logbook/RunAirSheet';
 import { RunSummary } from '../../components/logbook/RunSummary';
 import { Button, Card, Notice, Row } from '../../components/ui';
-import { AirSheet } from '../../components/weather/AirSheet';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { editRun } from '../../modules/logbook/runEdits';
-import { selectTrack } from '../../modules/logbook/selectors';
 import { selectRunsNeedingAir } from '../../modules/pit/judgedRuns';
 
 /** Asks, one run at a time, for the air of lean runs that the answer cannot yet stay clear of. */
@@ -13,7 +12,6 @@ export function LeanRunsWithoutAir({ engineId }: { engineId: string }): ReactNod
   const { t } = useLocale();
   const dispatch = useAppDispatch();
   const [run] = useAppSelector((state) => selectRunsNeedingAir(state, engineId));
-  const track = useAppSelector((state) => selectTrack(state, run?.trackId));
   const [isOpen, setOpen] = useState(false);
   if (!run) return null;
 
@@ -34,15 +32,7 @@ export function LeanRunsWithoutAir({ engineId }: { engineId: string }): ReactNod
           onPress={() => setOpen(true)}
         />
       </Row>
-      {isOpen && (
-        <AirSheet
-          air={run.air}
-          track={track}
-          moment={run.ranAt}
-          onSave={(air) => dispatch(editRun(run.id, { air, isAirAssumed: false }))}
-          onClose={() => setOpen(false)}
-        />
-      )}
+      {isOpen && <RunAirSheet run={run} onClose={() => setOpen(false)} />}
     </Card>
   );
 }

@@ -20,13 +20,12 @@ function nameOf(kind: OptionKind, answer: Answer): OptionKind | 'fromRuns' {
 
 function OptionRow({ option, advice }: { option: Option; advice: Advice }): ReactNode {
   const locale = useLocale();
-  const { answer, chosen, picked, fitted, pick } = advice;
+  const { answer, chosen, picked, comparedWith, pick } = advice;
   const { kind, build } = option;
-  const others = [answer.target.reference.carb, ...(fitted ? [fitted.carb] : [])];
   return (
     <RadioRow
       title={locale.t(`adapt.options.${nameOf(kind, answer)}`)}
-      detail={describeCarb(build.carb, others, locale)}
+      detail={describeCarb(build.carb, comparedWith, locale)}
       isChecked={kind === picked.kind && isSameCarb(build.carb, chosen.carb)}
       onPress={() => pick(option)}
     >

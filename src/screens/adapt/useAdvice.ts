@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { useFittedOnScreen, usePartsOnScreen } from '../../components/engine/usePartsOnScreen';
+import { usePartsOnScreen, useVisit } from '../../components/engine/usePartsOnScreen';
 import { useAppSelector, useAppStore } from '../../context/store';
 import type { Answer } from '../../modules/jetting/answer';
 import { assess, type Build } from '../../modules/jetting/build';
@@ -16,6 +16,8 @@ export interface Advice {
   fitted: Fitting | null;
   /** Otherwise, what may be fitted. */
   likely: LikelyParts[];
+  /** Whatever differs from any of these is named. */
+  comparedWith: Carb[];
   options: Option[];
   /** The option that is selected, or that the steppers started from. */
   picked: Option;
@@ -35,7 +37,8 @@ export function useAdvice(engineId: string, airDensity: number | undefined): Adv
   const answer = useAppSelector((state) =>
     airDensity === undefined ? undefined : selectAnswer(state, engineId, airDensity),
   );
-  const fitted = useFittedOnScreen(engineId, airDensity);
+  const visit = useVisit(engineId);
+  const { fitted } = visit;
   const store = useAppStore();
   // Read on arrival, before this answer becomes the last advised.
   const likely = useMemo(() => selectLikelyParts(store.getState(), engineId), [store, engineId]);
@@ -47,7 +50,7 @@ export function useAdvice(engineId: string, airDensity: number | undefined): Adv
   const options = answer && optionsFor(answer, fitted?.carb ?? null);
   const picked = choice?.option ?? options?.[0];
   const carb = choice?.carb ?? picked?.build.carb;
-  usePartsOnScreen(engineId, carb, fitted);
+  usePartsOnScreen(visit, carb);
 
   if (!answer || !options || !picked || !carb) return null;
   return {
@@ -55,6 +58,9 @@ export function useAdvice(engineId: string, airDensity: number | undefined): Adv
     answer,
     fitted,
     likely,
+    comparedWith: [answer.target.reference, ...(fitted ? [fitted] : likely)].map(
+      (each) => each.carb,
+    ),
     options,
     picked,
     chosen: assess(carb, answer.target),

@@ -3,6 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { Caption, Card, Notice, Segmented } from '../../components/ui';
 import { OpenMeteoCredit } from '../../components/weather/OpenMeteoCredit';
 import { useLocale } from '../../context/locale';
+import { useAppSelector } from '../../context/store';
+import { selectLikelyCarbs } from '../../modules/pit/fitted';
 import { type Hour, hourOfDay } from '../../modules/weather/forecastHours';
 import { describeRemark } from '../../modules/wording/describeAdvice';
 import { DensityChart } from './DensityChart';
@@ -18,16 +20,13 @@ interface Props {
 export function Days({ plan, onOpenHour }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const { days, reference, fitted, outOfRangeCount } = plan;
+  const { days, reference, outOfRangeCount } = plan;
+  const likely = useAppSelector((state) => selectLikelyCarbs(state, reference.engineId));
   const [chosenDay, setDay] = useState<string>();
   const { day = null, spans = [] } = days.find((each) => each.day === chosenDay) ?? days[0] ?? {};
   const remarks = spans.flatMap((span) => span.remarks.map((each) => describeRemark(each, locale)));
   // Once one row swaps a part, every row names that part, or the swap back is missed.
-  const comparedWith = [
-    reference.carb,
-    ...(fitted ? [fitted] : []),
-    ...days.flatMap((each) => each.spans.map(({ carb }) => carb)),
-  ];
+  const comparedWith = [...likely, ...days.flatMap((each) => each.spans.map(({ carb }) => carb))];
 
   return (
     <>

@@ -3,8 +3,8 @@ import { FormProvider, useFormState } from 'react-hook-form';
 import { NumberFields } from '../../components/fields/NumberFields';
 import { TextField } from '../../components/fields/TextField';
 import { useValidatedForm, validated } from '../../components/fields/useValidatedForm';
-import { SheetForm } from '../../components/jetting/SheetForm';
-import { Caption, Grid, Sheet } from '../../components/ui';
+import { FormSheet, SheetForm } from '../../components/fields/SheetForm';
+import { Caption, Grid } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import { engineForm, engineFormSchema, LIMIT_SPECS } from '../../modules/forms/engineForm';
@@ -27,7 +27,7 @@ function EngineFields({ engine, onClose }: Props): ReactNode {
     return engineFormSchema(names, locale);
   }, [engines, engine.name, locale]);
   const form = useValidatedForm(schema, () => engineForm(engine, locale));
-  const { errors } = useFormState({ control: form.control });
+  const { errors, isDirty } = useFormState({ control: form.control });
 
   async function save(): Promise<void> {
     const fields = await validated(form);
@@ -39,6 +39,7 @@ function EngineFields({ engine, onClose }: Props): ReactNode {
   return (
     <FormProvider {...form}>
       <SheetForm
+        isEdited={isDirty}
         confirmLabel={t('common.save')}
         fault={Object.keys(errors).length > 0 ? t('fields.unfinished') : null}
         onConfirm={() => void save()}
@@ -62,8 +63,8 @@ function EngineFields({ engine, onClose }: Props): ReactNode {
 export function EngineEditor(props: Props): ReactNode {
   const { t } = useLocale();
   return (
-    <Sheet holdsList label={t('engines.edit')} onClose={props.onClose}>
+    <FormSheet label={t('engines.edit')} onClose={props.onClose}>
       <EngineFields {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

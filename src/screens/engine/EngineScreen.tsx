@@ -10,7 +10,7 @@ import { useLayout } from '../../context/useLayout';
 import { useNow } from '../../context/useNow';
 import { switchEngine } from '../../modules/logbook/engineEdits';
 import { selectEngine, selectReferenceOf } from '../../modules/logbook/selectors';
-import { selectAirNow } from '../../modules/pit/venue';
+import { selectAirToJetFor } from '../../modules/pit/venue';
 import { describeEngine } from '../../modules/wording/describeEngine';
 import type { ScreenProps } from '../routes';
 import { EngineEditor } from './EngineEditor';
@@ -28,7 +28,7 @@ export function EngineScreen({ navigation, route }: ScreenProps<'Engine'>): Reac
   const now = useNow();
   const engine = useAppSelector((state) => selectEngine(state, engineId));
   const reference = useAppSelector((state) => selectReferenceOf(state, engineId));
-  const densityNow = useAppSelector((state) => selectAirNow(state, now)?.density);
+  const densityNow = useAppSelector((state) => selectAirToJetFor(state, now)?.density);
   const [isEditing, setEditing] = useState(false);
   if (!engine) return <Gone />;
 

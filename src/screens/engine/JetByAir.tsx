@@ -52,7 +52,11 @@ export function JetByAir({ reference: { engineId, air }, densityNow }: Props): R
           dense: format.air(densest.airDensity),
         })}
         height={isWide && !isShort ? 280 : 200}
-        x={{ format: (value) => format.number(value, decimals), minSpan: 0, unit: title }}
+        x={{
+          format: (value) => format.fixed(value, Math.max(0, decimals - 1)),
+          minSpan: 0,
+          unit: title,
+        }}
         y={{ format: String, minSpan: 12, isWhole: true }}
         lines={[
           {

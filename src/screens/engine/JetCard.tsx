@@ -10,10 +10,12 @@ import { selectJetCard } from '../../modules/history/jetByAir';
 import type { Span } from '../../modules/jetting/dayPlan';
 import type { Engine } from '../../modules/logbook/engine';
 import type { Setup } from '../../modules/logbook/setup';
+import { selectLikelyCarbs } from '../../modules/pit/fitted';
 import { describeStanding } from '../../modules/wording/describeAdvice';
 import {
   describeAirRange,
   describeOtherParts,
+  describeSharedParts,
   jetCardText,
 } from '../../modules/wording/describeJetCard';
 import { describeTurns } from '../../modules/wording/describeJetting';
@@ -71,6 +73,7 @@ export function JetCard({ engine, reference, densityNow }: Props): ReactNode {
   const handOver = useHandOver();
   const { isWide } = useLayout();
   const rows = useAppSelector((state) => selectJetCard(state, engine.id, densityNow));
+  const likely = useAppSelector((state) => selectLikelyCarbs(state, engine.id));
   const [showsAll, setShowsAll] = useState(false);
 
   const middle = rows.findIndex(
@@ -118,6 +121,7 @@ export function JetCard({ engine, reference, densityNow }: Props): ReactNode {
           />
         ))}
       </View>
+      <Caption style={styles.shared}>{describeSharedParts(rows, likely, locale)}</Caption>
       {nearest.length < rows.length && (
         <View style={styles.fold}>
           <FoldButton
@@ -139,5 +143,6 @@ const useStyles = makeStyles((palette) => ({
   air: { width: '40%' },
   part: { width: '20%' },
   remark: { width: '100%', paddingLeft: '40%' },
+  shared: { paddingHorizontal: SPACE.sm },
   fold: { marginVertical: -SPACE.sm },
 }));

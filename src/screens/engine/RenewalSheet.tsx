@@ -3,8 +3,8 @@ import { DayField } from '../../components/fields/DayField';
 import { NumberInput } from '../../components/fields/NumberInput';
 import { TimeField } from '../../components/fields/TimeField';
 import { useUndoable } from '../../components/hooks/useUndoable';
-import { SheetForm } from '../../components/jetting/SheetForm';
-import { Button, Sheet } from '../../components/ui';
+import { FormSheet, SheetForm } from '../../components/fields/SheetForm';
+import { Button } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
 import { HOURS_ON_PART_SPEC, renewalForm, renewalOf } from '../../modules/forms/renewalForm';
@@ -27,7 +27,8 @@ function RenewalFields({
   const locale = useLocale();
   const { t } = locale;
   const [now] = useState(useServices().now);
-  const [form, setForm] = useState(() => renewalForm(renewal, now, locale));
+  const [start] = useState(() => renewalForm(renewal, now, locale));
+  const [form, setForm] = useState(start);
   const fields = renewalOf(form, now, locale);
 
   function save(): void {
@@ -37,6 +38,7 @@ function RenewalFields({
 
   return (
     <SheetForm
+      isEdited={form !== start}
       confirmLabel={t('common.save')}
       fault={'fault' in fields ? fields.fault : null}
       onConfirm={save}
@@ -72,8 +74,8 @@ export function RenewalSheet({ onClose, ...props }: Props): ReactNode {
   }
 
   return (
-    <Sheet holdsList label={t(`engines.renewal.${props.part}`)} onClose={onClose}>
+    <FormSheet label={t(`engines.renewal.${props.part}`)} onClose={onClose}>
       <RenewalFields {...props} onDone={finish} />
-    </Sheet>
+    </FormSheet>
   );
 }

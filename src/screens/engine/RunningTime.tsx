@@ -15,7 +15,7 @@ import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
 import { type Engine, WEARING_PARTS, type WearingPart } from '../../modules/logbook/engine';
-import { selectRunningTime } from '../../modules/pit/runningTime';
+import { isDue, selectRunningTime } from '../../modules/pit/runningTime';
 import { describeHours } from '../../modules/wording/describeEngine';
 import { RenewalSheet } from './RenewalSheet';
 
@@ -29,14 +29,14 @@ function PartTime({ engine, part }: { engine: Engine; part: WearingPart }): Reac
   const name = t(`engines.parts.${part}`);
   const limit = engine.limitHours[part];
   const time = describeHours(hours, limit, locale);
-  const isDue = limit !== null && hours >= limit;
+  const isWorn = isDue(engine, part, hours);
 
   return (
     <Row role="group" aria-label={name} gap="md" align="flex-start" wrap>
       <Column gap="xs" style={styles.gauge}>
         <Row spread wrap gap="xs">
           <Text>{name}</Text>
-          <Text variant="strong" tone={isDue ? 'caution' : 'text'}>
+          <Text variant="strong" tone={isWorn ? 'caution' : 'text'}>
             {time}
           </Text>
         </Row>
@@ -45,10 +45,10 @@ function PartTime({ engine, part }: { engine: Engine; part: WearingPart }): Reac
             label={name}
             valueText={time}
             progress={Math.min(1, hours / limit)}
-            tone={isDue ? 'caution' : 'primary'}
+            tone={isWorn ? 'caution' : 'primary'}
           />
         )}
-        {isDue && <Caption tone="caution">{t('engines.time.due')}</Caption>}
+        {isWorn && <Caption tone="caution">{t('engines.time.due')}</Caption>}
         {untimedRunCount > 0 && (
           <Caption>{t('engines.time.untimed', { count: untimedRunCount })}</Caption>
         )}

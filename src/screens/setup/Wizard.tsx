@@ -96,6 +96,7 @@ export function Wizard({ start }: { start: SetupStart }): ReactNode {
     <RecommendationNotice
       entry={entry}
       answer={draft.answer}
+      runs={draft.runs}
       showsSource={step === 'carb'}
       onUndo={enterParts}
     />

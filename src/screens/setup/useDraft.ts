@@ -8,6 +8,7 @@ import { type PartsEntry, recommendedAnswer } from '../../modules/forms/setupPar
 import { airSoFar } from '../../modules/forms/venueForm';
 import type { Answer } from '../../modules/jetting/answer';
 import { assembled, type Carb, type CarbDraft, type Fuel } from '../../modules/jetting/carb';
+import { type CountedRun, selectCountedRuns } from '../../modules/pit/judgedRuns';
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import { useSetupForm } from './useSetupForm';
 
@@ -19,6 +20,8 @@ export interface Draft {
   hasTrack: boolean;
   /** The recommendation in this air and on this fuel, while one is being followed. */
   answer: Answer | null;
+  /** The engine's runs, which that answer learns from. */
+  runs: readonly CountedRun[];
   parts: CarbDraft;
   /** Those parts, once they make a carburettor. */
   carb: Carb | null;
@@ -46,10 +49,11 @@ export function useDraft({ own, recommendation }: PartsEntry): Draft {
     };
   }, [sections, schema, locale]);
 
-  const { airDensity, fuel } = typed;
+  const { airDensity, fuel, engineId } = typed;
+  const runs = useAppSelector((state) => selectCountedRuns(state, engineId ?? ''));
   const answer = useMemo(
-    () => recommendation && recommendedAnswer(recommendation, airDensity, fuel, box),
-    [recommendation, airDensity, fuel, box],
+    () => recommendation && recommendedAnswer(recommendation, airDensity, fuel, box, runs),
+    [recommendation, airDensity, fuel, box, runs],
   );
   const parts = answer?.carb ?? own;
   const carb = useMemo(() => assembled(parts), [parts]);
@@ -58,5 +62,5 @@ export function useDraft({ own, recommendation }: PartsEntry): Draft {
     () => STEPS.filter((step) => atFault.includes(step) || (step === 'carb' && lacksCarb)),
     [atFault, lacksCarb],
   );
-  return { ...typed, answer, parts, carb, unfinished };
+  return { ...typed, answer, runs, parts, carb, unfinished };
 }

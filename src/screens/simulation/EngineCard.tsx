@@ -8,14 +8,14 @@ import { useAppSelector } from '../../context/store';
 import { RADIUS, SPACE, TOUCH_SIZE } from '../../context/theme';
 import { type Engine, modelBesideName } from '../../modules/logbook/engine';
 import { selectCurrentEngine } from '../../modules/logbook/selectors';
-import { selectRunningTime } from '../../modules/pit/runningTime';
+import { isDue, selectRunningTime } from '../../modules/pit/runningTime';
 import { dotted } from '../../utils/text';
 import { FittedNow } from './FittedNow';
 
 function EngineLink({ engine }: { engine: Engine }): ReactNode {
   const { t, format } = useLocale();
   const navigation = useNavigation();
-  const { id: engineId, name, limitHours } = engine;
+  const { id: engineId, name } = engine;
   const { hours } = useAppSelector((state) => selectRunningTime(state, engineId, 'piston'));
   const piston = hours > 0 && t('simulation.pistonHours', { hours: format.fixed(hours, 1) });
   const model = modelBesideName(engine);
@@ -29,9 +29,7 @@ function EngineLink({ engine }: { engine: Engine }): ReactNode {
       <Row gap="xs">
         <Row fill spread wrap style={styles.captions}>
           <Caption>{model}</Caption>
-          <Caption tone={hours >= (limitHours.piston ?? Infinity) ? 'caution' : 'muted'}>
-            {piston}
-          </Caption>
+          <Caption tone={isDue(engine, 'piston', hours) ? 'caution' : 'muted'}>{piston}</Caption>
         </Row>
         <Icon name="chevron-right" />
       </Row>

@@ -11,7 +11,7 @@ import { assess } from '../../modules/jetting/build';
 import type { Carb } from '../../modules/jetting/carb';
 import { selectTarget } from '../../modules/pit/advice';
 import { selectCertainFitting, selectFitment } from '../../modules/pit/fitted';
-import { selectAirNow, selectTrackNow } from '../../modules/pit/venue';
+import { selectAirToJetFor, selectTrackNow } from '../../modules/pit/venue';
 import { describeStanding } from '../../modules/wording/describeAdvice';
 import { describeRunTime } from '../../modules/wording/describeRun';
 import { describeAge } from '../../modules/wording/describeWeather';
@@ -45,7 +45,7 @@ export function FittedNow({ engineId }: { engineId: string }): ReactNode {
   const now = useNow();
   const fitted = useAppSelector((state) => selectFitment(state, engineId).fitted);
   const isCertain = useAppSelector((state) => selectCertainFitting(state, engineId, now) !== null);
-  const air = useAppSelector((state) => selectAirNow(state, now));
+  const air = useAppSelector((state) => selectAirToJetFor(state, now));
   const track = useAppSelector((state) => selectTrackNow(state, now));
   const [isCorrecting, setCorrecting] = useState(false);
   if (!fitted && !air) return null;

@@ -73,7 +73,7 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
     const consequences = [
       count > 0 ? t('simulation.deletion.runs', { count }) : t('simulation.deletion.noRuns'),
       successor &&
-        t('simulation.deletion.successor', {
+        t(isReference ? 'simulation.deletion.successor' : 'simulation.deletion.enginesSuccessor', {
           name: successor.name,
           engine: selectEngine(state, successor.engineId)?.name,
         }),

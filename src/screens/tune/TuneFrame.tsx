@@ -17,7 +17,7 @@ import { whenSaved } from '../../modules/store/saving';
 import { describeCarb } from '../../modules/wording/describeJetting';
 import { runTitle } from '../../modules/wording/describeRun';
 import { dotted } from '../../utils/text';
-import { RunAirSheet } from './RunAirSheet';
+import { RunAirSheet } from '../../components/logbook/RunAirSheet';
 import { TuneButtons } from './TuneButtons';
 
 interface Props extends PropsWithChildren {

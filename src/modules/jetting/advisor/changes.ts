@@ -15,7 +15,7 @@ import type { NeedleSetting } from '../circuits/needleCircuit';
 import { deltaPct } from '../deltas';
 import type { Parts } from '../parts';
 import { idleFlow, mainJetFlow } from '../richness';
-import { jettingOf, type Target } from '../target';
+import { inTargetAir, type Target } from '../target';
 import { grants, mayGoLeaner, type Wish } from './wish';
 import { needleWork, WORK } from './work';
 
@@ -102,7 +102,7 @@ export function createChanges(target: Target, parts: Parts, wish: Wish): Changes
 
   return (carb, { needle, errorPct }) => {
     const stepIn = (band: Band): number =>
-      deltaPct(jettingOf(carb, target), reference, BAND_PROBES_PCT[band]);
+      deltaPct(inTargetAir(carb, target), reference, BAND_PROBES_PCT[band]);
 
     function jetChanges(band: JetBand, demand: Demand): Change[] {
       const unchangedFlow = baseFlows[band] / (1 + stepIn(band) / 100);

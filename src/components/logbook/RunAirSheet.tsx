@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { AirSheet } from '../../components/weather/AirSheet';
+import { AirSheet } from '../weather/AirSheet';
 import { useAppDispatch, useAppSelector } from '../../context/store';
 import type { Run } from '../../modules/logbook/run';
 import { editRun } from '../../modules/logbook/runEdits';
