@@ -6,8 +6,9 @@ import {
 } from '../../src/modules/jetting/carb';
 import { COMMONLY_SOLD_MAIN_JETS } from '../../src/modules/jetting/parts';
 import { modelName } from '../../src/modules/logbook/engine';
+import { logChanged } from '../../src/modules/logbook/logbookSlice';
 import { BLANK_RUN, type RunDraft } from '../../src/modules/logbook/run';
-import { addRun } from '../../src/modules/logbook/runEdits';
+import { newRun } from '../../src/modules/logbook/runEdits';
 import { selectEngines } from '../../src/modules/logbook/selectors';
 import type { Setup, SetupDraft } from '../../src/modules/logbook/setup';
 import { saveSetup } from '../../src/modules/logbook/setupEdits';
@@ -90,8 +91,11 @@ export function aRun(
 /** Adds such a run to the setup with this id. */
 export const addRunOn =
   (setupId: string, run: Parameters<typeof aRun>[1] = {}) =>
-  (dispatch, getState) =>
-    dispatch(addRun(aRun(getState().logbook.setups[setupId], run)));
+  (dispatch, getState, services) => {
+    const added = newRun(aRun(getState().logbook.setups[setupId], run), services);
+    dispatch(logChanged({ put: { runs: [added] } }));
+    return added;
+  };
 
 /** A clock that moves a second with each reading, and ids that count up. */
 export function clockAndIds(start = '2026-06-05T08:00:00Z', idPrefix = 'id') {

@@ -5,7 +5,7 @@ import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
 import type { LoggerSession } from '../../modules/logger/session';
 import type { Figure } from '../../modules/pit/figures';
-import { clashingFigures, type HeldFigures } from '../../modules/pit/loggedSession';
+import { clashingFigures, type HeldFigures } from '../../modules/pit/import/loggedSession';
 import { describeFigure } from '../../modules/wording/describeRun';
 import { CheckRow, Text } from '../ui';
 

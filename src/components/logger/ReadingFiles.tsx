@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import type { PickedFile } from '../../modules/device/files';
-import { type ReadFile, readPickedFile } from '../../modules/pit/readPickedFile';
+import { type ReadFile, readPickedFile } from '../../modules/pit/import/readPickedFile';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { Caption, Column, ProgressBar, Text } from '../ui';
 

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useLocale } from '../../context/locale';
 import { type LoggerSession, TEMPERATURE_ROLES } from '../../modules/logger/session';
 import { assignTemperatures } from '../../modules/logger/temperatures';
-import { figuresOf } from '../../modules/pit/loggedSession';
+import { figuresOf } from '../../modules/pit/import/loggedSession';
 import { describeChannels } from '../../modules/wording/describeLogger';
 import { ChipChoice } from '../fields/ChipChoice';
 import { FigureStats } from '../logbook/FigureStats';

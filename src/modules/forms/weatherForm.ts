@@ -123,7 +123,7 @@ export function isPressureInDoubt(form: WeatherForm, locale: Locale): boolean {
 
 type Faults = Partial<Record<keyof WeatherForm, string>>;
 
-/** What keeps the form from being saved. A record's own air lacks nothing. */
+/** What keeps the form from being saved. A saved record's untouched air never does. */
 export function weatherFaults(form: WeatherForm, track: TrackPlace, locale: Locale): Faults {
   const { t, format } = locale;
   const { basis } = form;

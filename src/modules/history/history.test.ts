@@ -38,7 +38,7 @@ it('searches sessions, tracks and signs in the user’s language', () => {
   const { run, found } = season();
   run('09:00', { detonation: 'heavy' });
   run('10:00', { session: { kind: 'final', number: null, label: '' } }, 'id-3');
-  expect(found({ query: 'cliquet' })).toEqual(['09:00']);
+  expect(found({ query: 'deton' })).toEqual(['09:00']);
   expect(found({ query: ' SARNO finale ' })).toEqual(['10:00']);
 });
 

@@ -19,12 +19,6 @@ export const BAND_PROBES_PCT: Record<Band, number> = { idle: 10, needle: 50, mai
 
 const OVERLAP_PCT = 10;
 
-/** The two borders count as the needle's. */
-export function bandAt(throttlePct: number): Band {
-  if (throttlePct < BAND_SPANS.needle.min) return 'idle';
-  return throttlePct > BAND_SPANS.needle.max ? 'main' : 'needle';
-}
-
 function shareBeyond(borderPct: number, throttlePct: number): number {
   return clamp((throttlePct - borderPct) / OVERLAP_PCT + 0.5, { min: 0, max: 1 });
 }

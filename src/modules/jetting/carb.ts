@@ -110,8 +110,6 @@ export function canBeAssembled(carb: FittedNeedle & Pick<Carb, 'clipPos' | 'atom
   );
 }
 
-export const carbSchema = z.object(carbFields).refine(canBeAssembled);
-
 /** For stored records, which must stay readable after a table of parts is corrected. */
 export const carbShapeSchema = z.object({
   ...carbFields,

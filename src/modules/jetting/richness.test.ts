@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { aJetting, OWN_NEEDLE } from '../../../test/support/builders';
 import { anyJetting } from '../../../test/support/jetting';
 import { roundTo } from '../../utils/numbers';
-import { carbSchema, carbShapeSchema, needleOf, STANDARD_CARB, withNeedle } from './carb';
+import { canBeAssembled, carbShapeSchema, needleOf, STANDARD_CARB, withNeedle } from './carb';
 import { deltaPct, deltas, mixtureOf } from './deltas';
 import { CATALOGUE_NEEDLES, hasSameShape, needleSchema } from './needle';
 import { richness } from './richness';
@@ -121,7 +121,7 @@ describe('parts', () => {
     ['parts that no table lists', { atomiser: 'AQ280', idleDiffuser: 'CD2', slideCutaway: '60' }],
   ])('refuses %s as input, but reads and draws it once stored', (_case, change) => {
     const carb = { ...STANDARD_CARB, ...change };
-    expect(carbSchema.safeParse(carb).success).toBe(false);
+    expect(canBeAssembled(carb)).toBe(false);
     const stored = aJetting(carbShapeSchema.parse(carb));
     for (const x of [0, 20, 25, 50, 100]) {
       expect(richness(stored, x)).toBeGreaterThan(0);

@@ -15,7 +15,7 @@ function atItsTrack(air: Air, state: PitState, { trackId }: Outing): Air | null 
   return airAtTrack(air, selectTrack(state, trackId) ?? UNKNOWN_PLACE);
 }
 
-/** A forecast may have been fetched days before and far away, so it has to show that it is the track's. */
+/** Only a forecast that is known to be for this track: it may have been fetched far away. */
 function forecastAir(state: PitState, { trackId, ranAt }: Outing): Air | undefined {
   const { forecast } = state;
   const track = selectTrack(state, trackId);

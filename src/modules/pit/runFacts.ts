@@ -66,7 +66,7 @@ export function corrected(earlier: Corrections, change: Corrections, start: RunS
   return { ...omit(earlier, overruled), ...change };
 }
 
-/** Handing back the air that a run holds confirms it if it was assumed, and otherwise says nothing. */
+/** Saving a run's air unchanged confirms it if it was assumed. Otherwise it is no correction. */
 export function airCorrection(held: RunAir, air: Air): Corrections {
   if (!isEqual(air, held.air)) return { air };
   return held.isAirAssumed ? { air, isAirConfirmed: true } : {};

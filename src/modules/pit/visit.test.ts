@@ -103,7 +103,7 @@ it('offers what may be in, and is certain again after one answer', () => {
 
 it('expects no run on parts that were merely found in the engine', () => {
   const { dispatch, state, now, engineId } = aGarage();
-  expect(selectLikelyParts(state(), engineId)).toEqual([]);
+  expect(selectLikelyParts(state(), engineId)).toMatchObject([{ from: 'reference' }]);
   dispatch(correctFitted(engineId, main(172)));
   dispatch(confirmFitted(engineId, main(178)));
   expect(selectUnloggedFittings(state(), engineId, now())).toMatchObject([{ carb: main(178) }]);

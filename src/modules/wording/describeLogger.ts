@@ -1,7 +1,7 @@
 import type { Locale } from '../i18n/locale';
 import { MAX_FILE_BYTES } from '../logger/readSession';
 import type { LoggerFormat, LoggerLap, LoggerSession } from '../logger/session';
-import type { FileFailure } from '../pit/readPickedFile';
+import type { FileFailure } from '../pit/import/readPickedFile';
 
 export const FORMAT_NAMES: Record<LoggerFormat, string> = {
   alfanoArchive: 'Alfano',

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Badge, Card, Column, Heading, Row, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import type { FileFailure } from '../../modules/pit/readPickedFile';
+import type { FileFailure } from '../../modules/pit/import/readPickedFile';
 import { describeFailure } from '../../modules/wording/describeLogger';
 
 export interface FailedFile {

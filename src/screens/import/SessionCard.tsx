@@ -6,8 +6,8 @@ import { Badge, Button, Caption, Card, Column, Divider, Notice, Row } from '../.
 import { useLocale } from '../../context/locale';
 import { useLayout } from '../../context/useLayout';
 import { useNow } from '../../context/useNow';
-import type { Import, Placement } from '../../modules/pit/importPlan';
-import { isWaiting } from '../../modules/pit/importRuns';
+import type { Import, Placement } from '../../modules/pit/import/importPlan';
+import { isWaiting } from '../../modules/pit/import/importRuns';
 import { describeRun } from '../../modules/wording/describeRun';
 import { RunChoice } from './RunChoice';
 import { StartFields, StartQuestion } from './StartQuestion';

@@ -5,8 +5,8 @@ import { TimeField } from '../../components/fields/TimeField';
 import { Caption, Column, Heading } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useNow } from '../../context/useNow';
-import { type Import, startOf } from '../../modules/pit/importPlan';
-import { possibleStarts } from '../../modules/pit/sessionTime';
+import { type Import, startOf } from '../../modules/pit/import/importPlan';
+import { possibleStarts } from '../../modules/pit/import/sessionTime';
 import type { WallClock } from '../../utils/wallClock';
 
 interface Props {

@@ -11,7 +11,7 @@ import type { PickedFile } from '../../modules/device/files';
 import { numberText, readNumbers } from '../../modules/forms/numberField';
 import { FIGURE_SPECS, type RunForm } from '../../modules/forms/runForm';
 import type { Figures } from '../../modules/pit/figures';
-import type { ReadFile } from '../../modules/pit/readPickedFile';
+import type { ReadFile } from '../../modules/pit/import/readPickedFile';
 import type { Corrections } from '../../modules/pit/runFacts';
 import { keysOf } from '../../utils/keysOf';
 import { ImportReview } from './ImportReview';

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
-import { madeUpSession } from '../../../dev/loggerFiles/madeUpSession';
-import { WRITERS } from '../../../dev/loggerFiles/writers';
-import { at, pitDay, withMain } from '../../../test/support/pitDay';
-import { selectRuns } from '../logbook/runSelectors';
-import { readSession } from '../logger/readSession';
-import { confirmFitted, selectCertainFitting } from './fitted';
+import { madeUpSession } from '../../../../dev/loggerFiles/madeUpSession';
+import { WRITERS } from '../../../../dev/loggerFiles/writers';
+import { at, pitDay, withMain } from '../../../../test/support/pitDay';
+import { selectRuns } from '../../logbook/runSelectors';
+import { readSession } from '../../logger/readSession';
+import { confirmFitted, selectCertainFitting } from '../fitted';
 import { answered, selectPlacements } from './importPlan';
 import { importSessions } from './importRuns';
 import { figuresOf, figuresToTake } from './loggedSession';

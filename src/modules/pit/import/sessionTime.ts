@@ -1,6 +1,6 @@
-import { minutesApart } from '../../utils/time';
-import type { WallClock } from '../../utils/wallClock';
-import type { LoggerSession } from '../logger/session';
+import { minutesApart } from '../../../utils/time';
+import type { WallClock } from '../../../utils/wallClock';
+import type { LoggerSession } from '../../logger/session';
 
 /** A session belongs to a run that was logged this close to its end. */
 export const JOIN_MINUTES = 30;

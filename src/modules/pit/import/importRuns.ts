@@ -1,19 +1,19 @@
 import { minBy } from 'es-toolkit';
-import type { Thunk, ThunkServices } from '../../utils/thunk';
-import { dayOf, minutesApart } from '../../utils/time';
-import { revised } from '../logbook/record';
-import { BLANK_RUN, type Run, runSchema } from '../logbook/run';
-import { newRun } from '../logbook/runEdits';
-import { selectRuns } from '../logbook/runSelectors';
-import { selectFuelOf, selectTrack } from '../logbook/selectors';
-import { knownTrack } from '../logbook/trackEdits';
+import type { Thunk, ThunkServices } from '../../../utils/thunk';
+import { dayOf, minutesApart } from '../../../utils/time';
+import { revised } from '../../logbook/record';
+import { BLANK_RUN, type Run, runSchema } from '../../logbook/run';
+import { newRun } from '../../logbook/runEdits';
+import { selectRuns } from '../../logbook/runSelectors';
+import { selectFuelOf, selectTrack } from '../../logbook/selectors';
+import { knownTrack } from '../../logbook/trackEdits';
 import { type Import, type Placement, selectPlacements, type TimedPlacement } from './importPlan';
 import { figuresOf, figuresToTake } from './loggedSession';
-import { selectAirFor } from './runAir';
-import { putPastRuns } from './runCorrections';
-import { partsSaid, selectSetupIdFor } from './runParts';
-import { minutesAfter, runsBetween } from './runsAround';
-import { type PitState, selectTrackNow } from './venue';
+import { selectAirFor } from '../runAir';
+import { putPastRuns } from '../runCorrections';
+import { partsSaid, selectSetupIdFor } from '../runParts';
+import { minutesAfter, runsBetween } from '../runsAround';
+import { type PitState, selectTrackNow } from '../venue';
 
 const DAY_MINUTES = 24 * 60;
 

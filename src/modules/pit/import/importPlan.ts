@@ -1,14 +1,14 @@
 import { sortBy, uniqBy } from 'es-toolkit';
-import { minutesApart } from '../../utils/time';
-import type { WallClock } from '../../utils/wallClock';
-import type { LogState } from '../logbook/logbook';
-import type { Run } from '../logbook/run';
-import { originalIdOf, selectRuns } from '../logbook/runSelectors';
-import type { LoggerSession } from '../logger/session';
-import type { Figure } from './figures';
+import { minutesApart } from '../../../utils/time';
+import type { WallClock } from '../../../utils/wallClock';
+import type { LogState } from '../../logbook/logbook';
+import type { Run } from '../../logbook/run';
+import { originalIdOf, selectRuns } from '../../logbook/runSelectors';
+import type { LoggerSession } from '../../logger/session';
+import type { Figure } from '../figures';
 import { isSameSession, selectRunHolding } from './loggedSession';
-import type { PartsAnswer } from './runParts';
-import { minutesAfter, runsBetween } from './runsAround';
+import type { PartsAnswer } from '../runParts';
+import { minutesAfter, runsBetween } from '../runsAround';
 import { JOIN_MINUTES, possibleStarts, type SessionTime, sessionTime } from './sessionTime';
 
 /** A session that was read, with the user's answers about it. */

@@ -1,8 +1,8 @@
-import type { PickedFile } from '../device/files';
-import { LoggerError, type LoggerFailure } from '../logger/loggerError';
-import type { ReadOptions } from '../logger/pace';
-import { MAX_FILE_BYTES, readSession } from '../logger/readSession';
-import type { LoggerSession } from '../logger/session';
+import type { PickedFile } from '../../device/files';
+import { LoggerError, type LoggerFailure } from '../../logger/loggerError';
+import type { ReadOptions } from '../../logger/pace';
+import { MAX_FILE_BYTES, readSession } from '../../logger/readSession';
+import type { LoggerSession } from '../../logger/session';
 
 /** `unreadable`: the device could not hand the file over. */
 export type FileFailure = Exclude<LoggerFailure, 'cancelled'> | 'unreadable';

@@ -1,12 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { groupBy, pick } from 'es-toolkit';
-import { roundTo } from '../../utils/numbers';
-import type { LogState } from '../logbook/logbook';
-import type { Run } from '../logbook/run';
-import { selectRuns } from '../logbook/runSelectors';
-import { highest } from '../logger/peaks';
-import type { LoggerSession, Peaks } from '../logger/session';
-import { type Figure, FIGURES, type Figures, SHOWN_DECIMALS } from './figures';
+import { roundTo } from '../../../utils/numbers';
+import type { LogState } from '../../logbook/logbook';
+import type { Run } from '../../logbook/run';
+import { selectRuns } from '../../logbook/runSelectors';
+import { highest } from '../../logger/peaks';
+import type { LoggerSession, Peaks } from '../../logger/session';
+import { type Figure, FIGURES, type Figures, SHOWN_DECIMALS } from '../figures';
 
 export type Logged = NonNullable<Run['logged']>;
 
