@@ -52,10 +52,6 @@ export interface WeatherForm extends Record<WeatherField, NumberText> {
 
 export const BY_HAND = { source: 'manual', fetchedAt: null, station: null } as const;
 
-export function isWeatherBlank(form: WeatherForm): boolean {
-  return form.basis.kind === 'typed' && CONDITIONS.every((field) => isBlank(form[field]));
-}
-
 /** Whether the fields still say what this air filled them with. A gauge's leaves three blank. */
 function isUnedited(form: WeatherForm, { conditions, place }: Air, locale: Locale): boolean {
   if (!conditions) return CONDITIONS.every((field) => isBlank(form[field]));
