@@ -88,7 +88,7 @@ test('only confirmed parts count as fitted', async ({ launch }) => {
 
 test('a box that is too small names what to buy', async ({ launch }) => {
   const log = aLog([{}], steadyDay(2));
-  const partsList = { ...log.partsList, mainJets: [170, 175, 180] };
+  const partsList = { ...log.partsList, enabledJets: [170, 175, 180] };
   const user = await launch({ ...log, partsList }, 'day-plan');
   await expect(user.group('Parts to bring')).toContainText(/buy them: Main jet 18\d/i);
 });

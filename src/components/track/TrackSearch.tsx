@@ -51,7 +51,6 @@ export function TrackSearch({ noneLabel, onPick, onManage }: Props): ReactNode {
   }
 
   function locate(): void {
-    setQuery('');
     request.start(
       () => locator.locate(),
       ({ coordinates }) => setPosition(coordinates),
@@ -87,21 +86,23 @@ export function TrackSearch({ noneLabel, onPick, onManage }: Props): ReactNode {
       keyOf={({ key }) => key}
       renderItem={({ choice }) => rowOf(choice)}
       header={
-        <Column gap="sm" style={styles.header}>
-          <Row wrap>
-            <Button
-              grow
-              icon="crosshairs-gps"
-              label={t('tracks.nearest')}
-              isBusy={request.isRunning}
-              onPress={locate}
-            />
-            {onManage && tracks.length > 0 && (
-              <Button grow icon="pencil-outline" label={t('tracks.manage')} onPress={onManage} />
-            )}
-          </Row>
-          {request.failure && <Notice kind="caution" message={t('tracks.notLocated')} />}
-        </Column>
+        name === '' && (
+          <Column gap="sm" style={styles.header}>
+            <Row wrap>
+              <Button
+                grow
+                icon="crosshairs-gps"
+                label={t('tracks.nearest')}
+                isBusy={request.isRunning}
+                onPress={locate}
+              />
+              {onManage && tracks.length > 0 && (
+                <Button grow icon="pencil-outline" label={t('tracks.manage')} onPress={onManage} />
+              )}
+            </Row>
+            {request.failure && <Notice kind="caution" message={t('tracks.notLocated')} />}
+          </Column>
+        )
       }
     />
   );

@@ -138,15 +138,19 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
           label={t('air.ofSetup')}
           onPress={() => setBorrowing(true)}
         />
-        {work === 'typing' && isOnline && (
-          <IconButton
-            icon="access-point"
-            tone="primary"
-            label={t(`weather.fetch.${request.service}`)}
-            onPress={() => fetchAir()}
-          />
-        )}
-        {shown && <Button kind="quiet" icon="chevron-up" label={t('common.done')} onPress={fold} />}
+        <Row gap="none">
+          {work === 'typing' && isOnline && (
+            <IconButton
+              icon="access-point"
+              tone="primary"
+              label={t(`weather.fetch.${request.service}`)}
+              onPress={() => fetchAir()}
+            />
+          )}
+          {shown && (
+            <Button kind="quiet" icon="chevron-up" label={t('common.done')} onPress={fold} />
+          )}
+        </Row>
       </Row>
       {isBorrowing && (
         <SetupSheet

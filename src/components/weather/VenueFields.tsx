@@ -40,6 +40,6 @@ export function VenueFields({ trackId, surface, onChange, onOpen }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 3, flexBasis: 140 },
+  track: { flexGrow: 3, flexBasis: 170 },
   surface: { flexGrow: 1 },
 });

@@ -40,7 +40,7 @@ export function WeatherPage({ weather: { request }, notice, children }: Props): 
         onFetch={(service) => request.fetchFor(place, service)}
       />
       <WeatherFields track={place} onEdited={follow} />
-      {air && form.basis.kind !== 'typed' && <WeatherOrigin air={air} />}
+      {air && <WeatherOrigin air={air} hidesHeight={form.basis.kind === 'typed'} />}
       <TrackCorrectionNotice />
       {notice}
       <AirCard air={air} />
