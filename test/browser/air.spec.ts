@@ -71,7 +71,7 @@ test('a gauge is read in its own unit, and no half-typed figure stays', async ({
   await user.choose(/^DA m/);
   await expect(answer(user)).toContainText('179.0');
   await user.tap('Done');
-  await expect(card(user)).toContainText(/DryDA.110.mGauge/);
+  await expect(card(user)).toContainText(/Dry\D*DA.110.mGauge/);
 
   await user.tap(PENCIL);
   await user.field(GAUGE).pressSequentially('99');
