@@ -24,7 +24,8 @@ const SEASON = backupOf(sampleSeason({ until: new Date('2026-05-01'), runCount: 
 
 /** Each is one thing that a user does. `setup`, `run`, `engine` and `track` are the log's, if any. */
 const EDITS = {
-  create: ({ draft }) => addSetup(draft),
+  create: ({ draft }) =>
+    addSetup({ ...draft, air: { ...draft.air, readAt: '2026-06-05T08:00:00.000Z' } }),
   edit: ({ setup, pick }) => setup && editSetup(setup.id, { carb: { mainJet: 170 + (pick % 3) } }),
   move: ({ setup, engine, track }) => setup && editSetup(setup.id, { engine, track }),
   delete: ({ setup }) => setup && undoable(deleteSetup(setup.id)),

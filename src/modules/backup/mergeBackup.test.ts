@@ -211,7 +211,7 @@ describe('a clash', () => {
 
   test.each([
     ['jet', (setup) => (setup.carb.mainJet = 130)],
-    ['air', (setup) => (setup.air.density = 1.1)],
+    ['air', (setup) => (setup.air.conditions.tempC = 21)],
   ])(
     'is what a %s that was changed in the file makes, however often it is restored',
     (_value, change) => {

@@ -4,6 +4,7 @@ import type { Logbook, Tables } from '../logbook/logbook';
 import { MAX_NAME_LENGTH } from '../logbook/record';
 import { MAX_TRACK_NAME_LENGTH } from '../logbook/track';
 import type { UserData } from '../store/store';
+import { withCorrections } from './merge/corrections';
 import { keepBoth } from './merge/keepBoth';
 import { keepOne } from './merge/keepOne';
 import { withFreeNames } from './merge/names';
@@ -79,18 +80,22 @@ export function mergeBackup(
   }
 
   const engines = keepOne(here.engines, file.engines, askAbout('engines'));
+  const tracks = keepOne(here.tracks, file.tracks, askAbout('tracks'));
+  // A needle's blank dimension is part of its shape, and must stay blank.
+  const needles = keepOne(here.needles, file.needles, askAbout('needles'), identity);
+  const mine = withCorrections(here, { tracks, needles });
+  const theirs = withCorrections(file, { tracks, needles });
   const tables: Tables = {
     engines,
-    tracks: keepOne(here.tracks, file.tracks, askAbout('tracks')),
-    // A needle's blank dimension is part of its shape, and must stay blank.
-    needles: keepOne(here.needles, file.needles, askAbout('needles'), identity),
-    setups: keepBoth(here.setups, file.setups, backup.hasHistory, askAbout('setups')),
-    runs: keepBoth(here.runs, file.runs, backup.hasHistory, askAbout('runs')),
+    tracks,
+    needles,
+    setups: keepBoth(mine.setups, theirs.setups, backup.hasHistory, askAbout('setups')),
+    runs: keepBoth(mine.runs, theirs.runs, backup.hasHistory, askAbout('runs')),
     renewals: keepOne(here.renewals, file.renewals, askAbout('renewals')),
-    fitments: backup.isSharedSetup ? here.fitments : fitmentsInDoubt(here, file, engines),
+    fitments: backup.isSharedSetup ? here.fitments : fitmentsInDoubt(mine, theirs, engines),
   };
   const data = {
-    logbook: mendLogbook(withReferences({ ...here, ...tables }, here, file, askAbout), here),
+    logbook: mendLogbook(withReferences({ ...here, ...tables }, mine, theirs, askAbout), here),
     preferences: setting('preferences', device.preferences, backup.preferences),
     partsList: setting('partsList', device.partsList, backup.partsList),
   };

@@ -1,6 +1,6 @@
 import { mapValues, omit } from 'es-toolkit';
 import fc from 'fast-check';
-import { addRunOn, aLog, aTrack } from '../../../test/support/builders';
+import { addRunOn, aLog, anAir, aTrack } from '../../../test/support/builders';
 import { aDevice, kindsOf, logOf, restore, swap } from '../../../test/support/devices';
 import {
   aFormat1Log,
@@ -13,8 +13,12 @@ import { EMPTY_LOGBOOK } from '../logbook/logbook';
 import { settle } from '../logbook/settle';
 import { parseBackup } from './readBackup';
 
+const air = anAir({ readAt: minute(0) });
 const START = aLog(
-  [{ track: aTrack() }, { name: 'Spare', engine: { brand: 'Pavesi', model: 'K9' } }],
+  [
+    { track: aTrack(), air },
+    { name: 'Spare', air, engine: { brand: 'Pavesi', model: 'K9' } },
+  ],
   addRunOn('id-1'),
   addRunOn('id-2'),
 );

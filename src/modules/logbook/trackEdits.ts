@@ -1,37 +1,30 @@
+import type { z } from 'zod';
 import type { ThunkServices } from '../../utils/thunk';
-import { airAtTrack } from '../weather/airAtTrack';
-import type { Air } from '../weather/airValue';
 import type { Change } from './change';
 import { type Logbook, type LogThunk, recordIn } from './logbook';
 import { logChanged } from './logbookSlice';
 import { created, type FieldsOf, revised } from './record';
-import { runSchema } from './run';
-import { setupSchema } from './setup';
+import { type Run, runSchema } from './run';
+import { type Setup, setupSchema } from './setup';
 import { isSameTrackName, type Track, type TrackDraft, trackSchema } from './track';
+import { atAltitudeOf } from './trackAltitude';
 
 type Records = NonNullable<Change['put']>;
 
-/** The setups and runs at a track, each with the fields that `edit` gives for its air. */
-function revisedAt(
-  trackId: string,
-  edit: (air: Air | null) => { air?: Air; trackId?: string | null },
-  { setups, runs }: Logbook,
-  services: ThunkServices,
-): Records {
+type Edit = <T extends Setup | Run>(record: T, schema: z.ZodType<T>) => T;
+
+function editedAt(trackId: string, { setups, runs }: Logbook, edit: Edit): Records {
   return {
     setups: Object.values(setups)
       .filter((setup) => setup.trackId === trackId)
-      .map((setup) => revised(setupSchema, setup, edit(setup.air), services)),
+      .map((setup) => edit(setup, setupSchema)),
     runs: Object.values(runs)
       .filter((run) => run.trackId === trackId)
-      .map((run) => revised(runSchema, run, edit(run.air), services)),
+      .map((run) => edit(run, runSchema)),
   };
 }
 
-/**
- * A new altitude also moves the pressures that were worked out for the old one. Otherwise today's
- * air would follow the correction and the reference's would not, and the gap would be jetted for.
- */
+/** The track, and its setups and runs where its altitude has changed. */
 export function recordsAfterSaving(
   track: Track,
   logbook: Logbook,
@@ -40,9 +33,12 @@ export function recordsAfterSaving(
   const saved = recordIn(logbook.tracks, track.id);
   if (!saved || saved.altitudeM === track.altitudeM) return { tracks: [track] };
 
-  const follow = (air: Air | null): { air?: Air } =>
-    air?.reported ? { air: airAtTrack(air, track) ?? air } : {};
-  return { tracks: [track], ...revisedAt(track.id, follow, logbook, services) };
+  const follow: Edit = (record, schema) => {
+    const followed = atAltitudeOf(track, saved.altitudeM, record);
+    // A moved pressure is no new version. Air that is now in doubt is, like its confirmation.
+    return followed.air === record.air ? revised(schema, record, followed, services) : followed;
+  };
+  return { tracks: [track], ...editedAt(track.id, logbook, follow) };
 }
 
 /** The track that a form means. Under another name it is another track: only `saveTrack` renames. */
@@ -80,14 +76,17 @@ export function saveTrack(fields: FieldsOf<Track>, id?: string): LogThunk<Track>
   };
 }
 
-/** Its setups and runs go to the heir, or to no track. They keep their air. */
+/** Its setups and runs go to the heir and its altitude, or to no track. */
 export function deleteTrack(id: string, heirId: string | null): LogThunk {
   return (dispatch, getState, services) => {
-    const handOver = (air: Air | null): { air?: Air; trackId: string | null } => ({
-      trackId: heirId,
-      ...(air?.trackId === id && { air: { ...air, trackId: heirId } }),
-    });
-    const put = revisedAt(id, handOver, getState().logbook, services);
-    dispatch(logChanged({ put, remove: { tracks: [id] } }));
+    const { logbook } = getState();
+    const heir = recordIn(logbook.tracks, heirId);
+    const wasM = recordIn(logbook.tracks, id)?.altitudeM ?? null;
+    const handOver: Edit = (record, schema) => {
+      const air = record.air?.trackId === id ? { ...record.air, trackId: heirId } : record.air;
+      const moved = { ...record, trackId: heirId, air };
+      return revised(schema, record, heir ? atAltitudeOf(heir, wasM, moved) : moved, services);
+    };
+    dispatch(logChanged({ put: editedAt(id, logbook, handOver), remove: { tracks: [id] } }));
   };
 }

@@ -19,7 +19,7 @@ function shapeOf(needle: Needle): string {
   return JSON.stringify({ ...needle, lengthMm: lengthMmOf(needle) }, DIMENSIONS);
 }
 
-const identityOf = (needle: Needle): string => shapeOf(needle) + needle.name;
+export const identityOf = (needle: Needle): string => shapeOf(needle) + needle.name;
 
 /** Those that setups and runs carry, then those in the box. */
 function needlesIn({ needles, setups, runs }: Logbook): Needle[] {
@@ -73,27 +73,34 @@ function namingFor(
   return { box, nameOf };
 }
 
-/** The file's log, with each own needle whose name means another one here renamed throughout. */
-export function withFreeNeedleNames(file: Logbook, here: Logbook): Logbook {
-  const { box, nameOf } = namingFor(file, here);
-
-  function renamed<T extends { carb: Carb }>(holder: T): T {
-    const { ownNeedle } = holder.carb;
-    if (!ownNeedle) return holder;
-    const name = nameOf(ownNeedle);
-    return { ...holder, carb: { ...holder.carb, needle: name, ownNeedle: { ...ownNeedle, name } } };
+/** The log with each needle that a setup, run or fitting carries replaced. */
+export function withCarriedNeedles(logbook: Logbook, replace: (needle: Needle) => Needle): Logbook {
+  function refitted<T extends { carb: Carb }>(holder: T): T {
+    const was = holder.carb.ownNeedle;
+    if (!was) return holder;
+    const ownNeedle = replace(was);
+    if (identityOf(ownNeedle) === identityOf(was)) return holder;
+    return { ...holder, carb: { ...holder.carb, needle: ownNeedle.name, ownNeedle } };
   }
 
   return {
-    ...file,
-    needles: box,
-    setups: mapValues(file.setups, renamed),
-    runs: mapValues(file.runs, renamed),
-    fitments: mapValues(file.fitments, (fitment) => ({
+    ...logbook,
+    setups: mapValues(logbook.setups, refitted),
+    runs: mapValues(logbook.runs, refitted),
+    fitments: mapValues(logbook.fitments, (fitment) => ({
       ...fitment,
-      fitted: fitment.fitted && renamed(fitment.fitted),
-      unlogged: fitment.unlogged.map(renamed),
-      advised: fitment.advised && renamed(fitment.advised),
+      fitted: fitment.fitted && refitted(fitment.fitted),
+      unlogged: fitment.unlogged.map(refitted),
+      advised: fitment.advised && refitted(fitment.advised),
     })),
   };
+}
+
+/** The file's log, with each own needle whose name means another one here renamed throughout. */
+export function withFreeNeedleNames(file: Logbook, here: Logbook): Logbook {
+  const { box, nameOf } = namingFor(file, here);
+  return withCarriedNeedles({ ...file, needles: box }, (needle) => ({
+    ...needle,
+    name: nameOf(needle),
+  }));
 }

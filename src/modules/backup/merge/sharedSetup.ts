@@ -23,8 +23,8 @@ function freeId(seed: string, { setups }: Logbook): string {
 }
 
 /**
- * What a shared file adds to the log: each setup as a new one, unless its like is there, and its
- * engine and track if they are unknown. It never changes a record that is here.
+ * What a shared file adds to the log: each setup as a new one, unless an identical one is there,
+ * and its engine and track if they are unknown. It never changes a record that is here.
  */
 export function asNewSetups(file: Logbook, here: Logbook, sharedAt: string): Logbook {
   const valuesHere = new Set(

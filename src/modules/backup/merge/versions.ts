@@ -16,9 +16,12 @@ export function workIn(record: Work, outside: object = {}): string {
   return contentOf(record, { clashOf: null, visible: null, lineColor: null, carb, ...outside });
 }
 
-/** Leaves out what an upgrade infers from the rest of a log, which differs between devices. */
+/** Leaves out what follows from the rest of a log, by an upgrade or a track's altitude. */
 export function valuesIn(record: Work): string {
-  const air = [record.air?.density, record.air?.conditions];
+  const { conditions, reported, density } = record.air ?? {};
+  const air = conditions
+    ? { ...conditions, pressureHpa: (reported ?? conditions).pressureHpa }
+    : density;
   return workIn(record, { air, trackId: null, isAirAssumed: null });
 }
 
