@@ -23,7 +23,7 @@ test('a part that is no longer in the box stays, and an empty list leads to the 
   await user.step('Carburettor');
   await expect(user.text('not in your parts list')).toBeVisible();
 
-  await user.tap('Open parts list');
+  await user.tap('Open jet box');
   await user.tap('Range…');
   await user.pick('From', '190');
   await user.pick('To', '182');

@@ -95,7 +95,7 @@ test('the advisor keeps a jet set by hand, and shows a missing part with all tha
 
   await user.pick('Top end', '8 % richer');
   await expect(user.group(/^Option/).last()).toContainText(
-    /With a part to buy.*Not in your parts list: Main jet 195.*195, K98, groove 4, DP268/,
+    /With a part to buy.*Not in your jet box: Main jet 195.*195, K98, groove 4, DP268/,
   );
   await user.tap('Save');
   await expect(user.group('Test')).toContainText(/188.*K98 \/ 4/);

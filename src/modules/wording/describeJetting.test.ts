@@ -18,7 +18,7 @@ test.each([
   ['airScrewTurns', 0.75, '¾ turn out from closed'],
   ['airScrewTurns', 0, 'Fully closed'],
   ['clipPos', 2, 'Groove 2 from the top'],
-  ['clipShim', false, 'No washer under the clip'],
+  ['clipShim', false, 'No shim under the clip'],
   ['mainJet', 180, null],
 ])('%s at %s reads %s', (setting, value, words) =>
   expect(describeSetting(setting, carbWith({ [setting]: value }), locale)).toBe(words),
