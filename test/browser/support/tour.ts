@@ -20,6 +20,7 @@ function longSeason() {
   const { id } = store.dispatch(
     addSetup({
       name: LONG_NAME,
+      engine: { name: 'Race engine' },
       track,
       carb: { needle: 'K22', clipPos: 4 },
       air: anAir({ tempC: 27 }),
@@ -64,7 +65,7 @@ export async function tour(user: User, t, stopAt: (name: string) => Promise<void
   await stopAt('restore');
   await user.tap(t('restore.confirm'));
   await expect(user.button(t('adapt.title'))).toBeVisible();
-  await expect(user.button(t('common.undo'))).toBeHidden();
+  await user.button(t('common.undo')).waitFor({ state: 'hidden' });
   await stopAt('simulation');
   await tap('simulation.actions', { name: LONG_NAME });
   await stopAt('setup-menu');
