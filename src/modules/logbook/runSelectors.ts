@@ -32,7 +32,7 @@ export const selectRunsOfEngine = runsBy('engineId');
 /** The latest first. */
 export const selectRunsOfSetup = runsBy('setupId');
 
-/** The same for the versions of one run that a restore kept side by side. */
-export function originalIdOf({ id, clashOf }: Run): string {
+/** The same for the versions of one run or setup that a restore kept side by side. */
+export function originalIdOf({ id, clashOf }: Pick<Run, 'id' | 'clashOf'>): string {
   return clashOf ?? id;
 }

@@ -16,7 +16,8 @@ import { useAppDispatch, useAppStore } from '../../context/store';
 import { trackForm, trackFormSchema } from '../../modules/forms/trackForm';
 import { selectTracks } from '../../modules/logbook/selectors';
 import type { Track } from '../../modules/logbook/track';
-import { deleteTrack, saveTrack } from '../../modules/logbook/trackEdits';
+import { saveTrack } from '../../modules/logbook/trackEdits';
+import { removeTrack } from '../../modules/pit/removeTrack';
 import { DeleteTrackButton } from './DeleteTrackButton';
 
 /** Edits this track, or a new one. */
@@ -41,7 +42,7 @@ export function TrackEditor({ track }: { track: Track | undefined }): ReactNode 
   }
 
   function remove({ id, name }: Track, heirId: string | null): boolean {
-    editWithUndo(deleteTrack(id, heirId), t('tracks.delete.done', { name }));
+    editWithUndo(removeTrack(id, heirId), t('tracks.delete.done', { name }));
     return true;
   }
 

@@ -1,11 +1,10 @@
 import { groupBy, isEqual } from 'es-toolkit';
 import { stampBeforeHistory } from '../../formats/revisions';
 import type { Table } from '../../logbook/logbook';
+import { originalIdOf } from '../../logbook/runSelectors';
 import { following, includes, isLater, isStandIn } from './history';
 import type { Ask, Difference } from './offer';
 import { latestVersions, saveOf, type Work, workIn } from './versions';
-
-export const originalIdOf = ({ id, clashOf }: Work): string => clashOf ?? id;
 
 function isSameWork(a: Work, b: Work): boolean {
   return workIn(a) === workIn(b) || saveOf(a) === saveOf(b);

@@ -1,8 +1,9 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import { type Logbook, recordIn } from '../../logbook/logbook';
+import { originalIdOf } from '../../logbook/runSelectors';
 import type { Setup } from '../../logbook/setup';
 import { isStandIn } from './history';
-import { heirOf, originalIdOf } from './keepBoth';
+import { heirOf } from './keepBoth';
 import type { Ask } from './offer';
 
 /** Each engine keeps the version of the setup that was its reference here, unless the user takes the file's. */
