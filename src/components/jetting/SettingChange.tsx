@@ -33,15 +33,20 @@ export function SettingChange({ setting, from, to, remark, children }: Props): R
           <Text variant="strong">{t(`factors.${setting}`)}</Text>
           {instruction !== '' && <Caption>{instruction}</Caption>}
         </Column>
-        <FromTo
-          variant="title"
-          from={describeValue(setting, from[setting], locale)}
-          to={describeValue(setting, to[setting], locale)}
-        />
-        {children}
+        <Row style={styles.values}>
+          <FromTo
+            variant="title"
+            from={describeValue(setting, from[setting], locale)}
+            to={describeValue(setting, to[setting], locale)}
+          />
+          {children}
+        </Row>
       </Row>
     </>
   );
 }
 
-const styles = StyleSheet.create({ words: { flexGrow: 1, flexBasis: 112 } });
+const styles = StyleSheet.create({
+  words: { flexGrow: 1, flexBasis: 112 },
+  values: { marginLeft: 'auto' },
+});

@@ -1,9 +1,14 @@
+// A Back from an editor raises a question while the navigator is still undoing that Back.
+let wasBackLast = false;
+for (const type of ['popstate', 'pointerdown', 'keydown'])
+  window.addEventListener(type, () => (wasBackLast = type === 'popstate'), { capture: true });
+
 /**
  * A Back that leaves the page cannot be cancelled, so the app's first history entry gets a twin to
  * stand on. A later Back from the twin carries on past the first.
  */
 function ensureEntryBehind({ index, key }: NavigationHistoryEntry): void {
-  if (navigation.entries()[index - 1]?.sameDocument) return;
+  if (wasBackLast || navigation.entries()[index - 1]?.sameDocument) return;
   history.pushState(history.state, '');
   window.addEventListener('popstate', function carryOn() {
     if (navigation.currentEntry?.key !== key) return;

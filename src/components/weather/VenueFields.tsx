@@ -40,6 +40,6 @@ export function VenueFields({ trackId, surface, onChange, onOpen }: Props): Reac
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 3, flexBasis: 170 },
+  track: { flexGrow: 3, flexBasis: 190 },
   surface: { flexGrow: 1 },
 });
