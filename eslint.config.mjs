@@ -5,7 +5,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 export default defineConfig(
-  globalIgnores(['android', 'ios', 'dist', 'coverage', 'test-results']),
+  globalIgnores(['android', 'ios', 'dist', 'coverage', 'test-results', 'reports', '.stryker-tmp']),
   js.configs.recommended,
   tseslint.configs.recommended,
   reactHooks.configs.flat.recommended,
