@@ -3,7 +3,7 @@ const GUARDED = [
   'jetting/{answer,adapt,build,target,secondOpinion,options,dayPlan}.ts',
   'jetting/{circuits,learning}/*.ts',
   'logbook/verdicts.ts',
-  'pit/judgedRuns.ts',
+  'pit/{judgedRuns,borrowedAir}.ts',
   'weather/{air,airAtTrack,altitude,fetchWeather}.ts',
   'forms/weatherForm.ts',
   'backup/mergeBackup.ts',
@@ -19,7 +19,7 @@ export default {
   // Constants are built once, on loading, so each of their mutants would need a new process.
   ignoreStatic: true,
   // A timeout counts as caught, so a busy machine must not cause one.
-  timeoutMS: 60_000,
+  timeoutMS: 30_000,
   reporters: ['progress', 'clear-text', 'html', 'json'],
   clearTextReporter: { reportMutants: false, reportTests: false },
   thresholds: { high: 95, low: 90, break: 90 },

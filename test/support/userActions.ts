@@ -20,7 +20,7 @@ import { anyDraft } from './arbitraries';
 import { addSetup, aRun, OWN_NEEDLE } from './builders';
 import { backupOf, editSetup } from './devices';
 
-const SEASON = backupOf(sampleSeason({ until: new Date('2026-05-01'), runCount: 3 }));
+const aSeason = () => backupOf(sampleSeason({ until: new Date('2026-05-01'), runCount: 3 }));
 
 /** Each is one thing that a user does. `setup`, `run`, `engine` and `track` are the log's, if any. */
 const EDITS = {
@@ -57,7 +57,7 @@ const ACTIONS = {
   prefer: () => changePreferences({ units: 'imperial' }),
   tickParts: ({ pick }) => enableOnly('mainJet', [150 + pick]),
   readAir: ({ draft }) => recordAirNow(draft.air),
-  restore: ({ state }) => dataRestored(mergeBackup(state, SEASON).data),
+  restore: ({ state }) => dataRestored(mergeBackup(state, aSeason()).data),
   deleteAll: () => allDataDeleted(),
 };
 

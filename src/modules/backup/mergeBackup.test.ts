@@ -276,6 +276,17 @@ describe('settings', () => {
   });
 });
 
+it('stays on its engine when the other device has moved the reference to another', () => {
+  const [a, b] = twoDevices();
+  b.dispatch(chooseReference('id-2'));
+  b.dispatch(editSetup('id-1', { engine: { id: EVO } }));
+  restore(a, b);
+  expect(logOf(a)).toMatchObject({
+    currentEngineId: TM,
+    engines: { [TM]: { referenceId: 'id-2' }, [EVO]: { referenceId: 'id-3' } },
+  });
+});
+
 it('keeps what is fitted here, takes the file’s where nothing is, and is certain of neither', () => {
   const [a, b] = twoDevices();
   a.dispatch(confirmFitted(TM, { ...STANDARD_CARB, mainJet: 172 }));

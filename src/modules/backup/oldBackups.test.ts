@@ -11,16 +11,16 @@ const savedAt = (minutes, mainJet) =>
   parseBackup(format1Backup(aFormat1Log([{ updatedAt: minute(minutes), carb: { mainJet } }])));
 
 test.each([
-  ['an earlier stamp', savedAt(5, 170), 'older setups', []],
-  ['the same stamp', savedAt(10, 170), 'clash setups', [170]],
-  ['a later stamp', savedAt(15, 170), 'clash setups', [170]],
+  ['an earlier stamp', 5, 'older setups', []],
+  ['the same stamp', 10, 'clash setups', [170]],
+  ['a later stamp', 15, 'clash setups', [170]],
 ])(
   'an old backup with %s and other values replaces nothing, edited since or not',
-  (_stamp, backup, kind, added) => {
+  (_stamp, minutes, kind, added) => {
     for (const mainJet of [180, 190]) {
       const device = aDevice('a', { logbook: savedAt(10, 180).logbook });
       device.dispatch(editSetup('s0', { carb: { mainJet } }));
-      expect(kindsOf(restore(device, backup))[0]).toBe(kind);
+      expect(kindsOf(restore(device, savedAt(minutes, 170)))[0]).toBe(kind);
       expect([jetsOn(device), selectReference(device.getState()).carb.mainJet]).toEqual([
         [...added, mainJet],
         mainJet,

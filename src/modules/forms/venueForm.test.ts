@@ -63,6 +63,11 @@ describe('typed weather', () => {
     );
   });
 
+  it('belongs to a track that has no coordinates too', () => {
+    const { air } = saved({}, picks({ ...GARDA, coordinates: null }), typesWeather('990'));
+    expect(air).toMatchObject({ trackId: 'garda', place: { altitudeM: 130 } });
+  });
+
   it('is of this moment whichever figure is typed last', () => {
     const texts = { altitudeM: '0', pressureHpa: '990', humidityPct: '50', tempC: '20' };
     expect(saved({ air: aFetchedAir() }, types(texts)).air.readAt).toBe(NOW.toISOString());

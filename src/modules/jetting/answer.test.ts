@@ -47,6 +47,14 @@ describe('ties go richer', () => {
     expect(move({}, 1.2, 1.2 * (183 / 180) ** 2, parts).carb.mainJet).toBe(184);
   });
 
+  it('between two idle jets', () => {
+    const halfway = (62 ** 2 + 63 ** 2) / 2 / 60 ** 2;
+    expect(move({ airScrewTurns: 0.5 }, 1.1, 1.1 * halfway).carb).toMatchObject({
+      idleJet: 63,
+      airScrewTurns: 0.5,
+    });
+  });
+
   it('between two grooves, with a learnt shift', () => {
     const question = { reference: aJetting({}, 1.2), airDensity: 1.2 };
     const shiftPct = { idle: 0, needle: 100 / Math.sqrt(1.04) - 100, main: 0 };

@@ -59,6 +59,13 @@ describe('where the runs ask for more fuel in thinner air', () => {
     ]);
   });
 
+  it('as it does when every band asks for more', () => {
+    const lessonsIn = (airDensity) => byBand(() => learning.lessonsIn(airDensity).main);
+    expect(spansFor(basis, [1.2, 1.19], { floors: [], lessonsIn })).toMatchObject([
+      { count: 2, carb: { mainJet: 185, clipPos: 4, airScrewTurns: 1 } },
+    ]);
+  });
+
   it('a joined span is lean if its thinner air is', () => {
     const spans = spansOfGroups(
       { ...basis, parts: { ...DEFAULT_BOX, mainJets: [] } },

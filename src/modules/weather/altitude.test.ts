@@ -1,7 +1,13 @@
 import { aFetchedAir, GARDA, kmNorth } from '../../../test/support/airs';
 import { anAir } from '../../../test/support/builders';
 import { airAtTrack } from './airAtTrack';
-import { atCorrectedAltitude, gpsAltitudeAt, mayBeSeaLevel, needsAltitude } from './altitude';
+import {
+  atCorrectedAltitude,
+  gpsAltitudeAt,
+  likeliestAltitudeM,
+  mayBeSeaLevel,
+  needsAltitude,
+} from './altitude';
 
 test.each([
   [1013, 100, 0, false],
@@ -28,6 +34,12 @@ test.each([
 
 it('gives a track with no coordinates no GPS altitude, since the user may be at home', () => {
   expect(gpsAltitudeAt(null, GARDA)).toBeNull();
+});
+
+it('believes the GPS over a reading’s own altitude only where they are over 100 m apart', () => {
+  expect([null, 500, 499, 701].map((gpsM) => likeliestAltitudeM(600, gpsM))).toEqual([
+    600, 600, 499, 701,
+  ]);
 });
 
 it('carries a corrected altitude to the next reading, on the same spot only', () => {

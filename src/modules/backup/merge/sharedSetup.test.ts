@@ -8,6 +8,7 @@ import {
 } from '../../../../test/support/builders';
 import {
   aDevice,
+  backupOf,
   editSetup,
   EXPORTED_AT,
   kindsOf,
@@ -122,6 +123,7 @@ it('comes back edited as a new setup, and changes nothing that is here', () => {
   expect(Object.values(logOf(mine).setups).map(({ carb }) => carb.mainJet)).toEqual([
     180, 170, 168,
   ]);
+  expect(backupOf(mine.getState()).logbook).toEqual(logOf(mine));
 });
 
 it('is read from Spillo 1.0, and becomes the reference of an empty log', () => {

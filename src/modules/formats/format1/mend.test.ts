@@ -50,6 +50,13 @@ describe('damage', () => {
     );
   });
 
+  it('keeps aside a track that its setup no longer has', async () => {
+    const entries = format1Entries(aFormat1Log([{ track: { name: 'Lonato' }, trackId: null }]));
+    const disk = createMemoryStorage(entries);
+    expect(logOf(await openOn(disk)).tracks).toEqual({});
+    expect(Object.values(disk.contents())).toContain(entries['tracks/s0']);
+  });
+
   it('keeps only the density of weather that does not add up, in a backup too', () => {
     const text = format1Backup(OLD).replaceAll('"tempC":20', '"tempC":30');
     const { setups, runs } = parseBackup(text).logbook;

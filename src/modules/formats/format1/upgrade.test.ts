@@ -152,6 +152,11 @@ describe('engines', () => {
     );
   });
 
+  it('are one whether or not the model was typed with a space', () => {
+    const { engines } = upgraded([{ engineModel: 'KZ R1' }, { engineModel: 'KZR1' }]);
+    expect(Object.values(engines)).toHaveLength(1);
+  });
+
   it('follow the setup that was saved last where the reference is lost', () => {
     const { engines, currentEngineId } = upgraded([{}, { updatedAt: minute(9) }, {}], {
       referenceId: 'gone',
@@ -182,6 +187,20 @@ describe('tracks', () => {
     ]);
     expect(namesOf(setups)).toEqual(['Lonato', 'Lonato', 'Lonato (2)', 'Lonato (3)', null]);
     expect(namesOf(runs)).toEqual(['Lonato (2)', 'Sarno', 'Lonato', null]);
+  });
+
+  it('stay apart however many of one name and length conflict', () => {
+    const altitudes = [130, 500, 900];
+    const { tracks } = upgraded(
+      altitudes.map((altitudeM) => ({ track: { name: 'Ala', altitudeM } })),
+    );
+    expect(Object.values(tracks).map(({ altitudeM }) => altitudeM)).toEqual(altitudes);
+  });
+
+  it.each([{ lat: 45.4 }, { lon: 10.5 }])('are kept with half a position: %j', (half) => {
+    expect(Object.values(upgraded([{ track: { name: 'Ala', ...half } }]).tracks)).toMatchObject([
+      { name: 'Ala', coordinates: null },
+    ]);
   });
 
   it('get the same id on a device that has other copies of them', () => {

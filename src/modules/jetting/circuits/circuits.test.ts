@@ -46,6 +46,12 @@ describe('the needle circuit', () => {
     );
   });
 
+  it('puts the richer of two that are equally close first', () => {
+    const [first, second] = circuitOf({ ...aim, airDensity: 1.2 * 1.02 }, {}).safeSettings();
+    expect([named(first), named(second)]).toEqual(['K98/5 DP268', 'K98/4 DP268']);
+    expect(first.errorPct).toBe(second.errorPct);
+  });
+
   it('goes richer by grooves, and then by larger atomisers only', () => {
     const settings = circuitOf(aim, { atomisers: ['DP269', 'DP267'] }).richerSettings(
       aim.reference.carb,
