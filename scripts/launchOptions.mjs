@@ -5,8 +5,8 @@ export function launchOptions() {
   return {
     executablePath: findChromium(),
     args: [
-      // Gives Skia WebGL on a machine with no GPU.
-      '--enable-unsafe-swiftshader',
+      // Emulating one on a machine that has none costs more than the app does.
+      '--disable-gpu',
       // No name resolves, so nothing can reach a real service by mistake.
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
       '--no-proxy-server',

@@ -28,16 +28,26 @@ async function main() {
     await seedStorage(page, url, storedEntries(sampleSeason({ until: new Date(), setupCount: 4 })));
     await page.goto(url);
     await play?.(new User(page));
+    await page.mouse.move(0, 0);
     await page.waitForTimeout(2000);
     await page.screenshot({ path: `docs/images/${name}.png` });
   }
 
-  await shoot('simulation', [1180, 820], 'dark');
-  await shoot('adapt', [390, 844], 'light', async (user) => {
+  async function adapt(user) {
     await user.tap('Adapt reference');
-    await user.pick('Track', 'South Garda');
+    await user.tap(/^Track: /);
+    await user
+      .button(/^South Garda/)
+      .first()
+      .click();
     await user.tap('Fetch from nearest station');
-  });
+    await user.tap(/Last fitted/);
+    await user.page.mouse.wheel(0, -2000);
+  }
+
+  await shoot('home', [390, 844], 'light', (user) => adapt(user).then(() => user.tap('Back')));
+  await shoot('adapt', [390, 844], 'light', adapt);
+  await shoot('logbook', [1180, 820], 'dark', (user) => user.tap('Logbook'));
 
   await browser.close();
   await server.close();

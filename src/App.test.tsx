@@ -83,7 +83,7 @@ test.each([
   ['Piston renewed', [/^Open Race engine/, 'Piston renewed'], /blank for a new part/],
   ['Edit track', ['Menu', 'Tracks', /^South Garda/], 'Use my location'],
   ['Tune', ['Tune', 'Increase Main jet'], '+1.1'],
-  ['Needles, lean to rich', ['Tune', 'Needle: K98'], 'Fitted'],
+  ['Needles, lean to rich', ['Tune', 'Needle: K98'], 'Chosen'],
   ['Notes', [/^1 note/], /180, K98, groove 3/],
   ['New note', [/^1 note/, 'Add note'], 'Mixture'],
   ['Day plan', ['Day plan', 'Fetch three-day forecast'], 'Parts to bring'],

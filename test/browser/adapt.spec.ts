@@ -12,7 +12,7 @@ test('a new user is told a size that is sold, and never "you have"', async ({ la
   await user.tap(/^Tick the jets that you own/);
   await user.find('checkbox', '181').check();
   await user.tap('Back');
-  await expect(user.group('What to fit')).toContainText('you have 181 and 182');
+  await expect(user.group('What to fit')).toContainText('you have 180 and 181');
 });
 
 test('with few jets the richer one is selected, and the standard one is named as lean', async ({

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { sortBy, uniq } from 'es-toolkit';
 import { applyChange } from '../logbook/change';
 import type { Logbook, Table } from '../logbook/logbook';
 import type { Versioned } from '../logbook/record';
@@ -34,7 +34,11 @@ export function mendLogbook(logbook: Logbook, before: Logbook = logbook): Logboo
     model: UNKNOWN,
     fuel: null,
     limitHours: { piston: null, bottomEnd: null },
-    referenceId: null,
+    // An engine's first setup is the likeliest to have been its reference.
+    referenceId:
+      sortBy(Object.values(logbook.setups), ['createdAt']).find(
+        ({ engineId }) => engineId === engine.id,
+      )?.id ?? null,
   }));
   const tracks = standInsFor(trackIds, logbook.tracks).map((track) => ({
     ...track,
