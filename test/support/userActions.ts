@@ -4,7 +4,7 @@ import { mergeBackup } from '../../src/modules/backup/mergeBackup';
 import { deleteEngine, editEngine, saveRenewal } from '../../src/modules/logbook/engineEdits';
 import { logChanged, undoable } from '../../src/modules/logbook/logbookSlice';
 import { addNeedle } from '../../src/modules/logbook/needleEdits';
-import { deleteRun, editRun } from '../../src/modules/logbook/runEdits';
+import { editRun } from '../../src/modules/logbook/runEdits';
 import {
   chooseReference,
   deleteSetup,
@@ -12,6 +12,7 @@ import {
 } from '../../src/modules/logbook/setupEdits';
 import { deleteTrack, saveTrack } from '../../src/modules/logbook/trackEdits';
 import { logRun } from '../../src/modules/pit/fitted';
+import { removeRun } from '../../src/modules/pit/runCorrections';
 import { recordAirNow } from '../../src/modules/pit/venue';
 import { enableOnly } from '../../src/modules/preferences/partsListSlice';
 import { changePreferences } from '../../src/modules/preferences/preferencesSlice';
@@ -34,7 +35,7 @@ const EDITS = {
   makeReference: ({ setup }) => setup && chooseReference(setup.id),
   logRun: ({ setup, text }) => setup && logRun(aRun(setup, { text })),
   editRun: ({ run, pick }) => run && editRun(run.id, { rating: 1 + (pick % 5) }),
-  deleteRun: ({ run }) => run && deleteRun(run.id),
+  deleteRun: ({ run }) => run && removeRun(run.id),
   editEngine: ({ engine, pick }) =>
     engine && editEngine(engine.id, { limitHours: { piston: 1 + pick, bottomEnd: null } }),
   deleteEngine: ({ engine, logbook }) =>
