@@ -70,6 +70,14 @@ it('offers an older version unticked, and ticking it undoes the edit on both dev
   expect([jetsOn(a), jetsOn(b)]).toEqual([[180], [180]]);
 });
 
+it('never lets an older run replace a newer one, though its clock says that it is later', () => {
+  const [, b] = twoDevices();
+  b.dispatch(editRun(RUN, { piston: 'lean' }));
+  const { runs } = logOf(b);
+  expect(kindsOf(restore(b, backupOf(START)))).toEqual(['older runs']);
+  expect(logOf(b).runs).toEqual(runs);
+});
+
 it('keeps both where two devices go back to different versions', () => {
   const [a, b] = twoDevices();
   a.dispatch(jet(175));

@@ -78,6 +78,13 @@ describe('a track’s altitude', () => {
   });
 });
 
+it('leaves setups and runs their needle when it is not taken into the box', () => {
+  const fresh = aDevice('new');
+  restore(fresh, backupOf(START), ({ subject }) => subject !== 'needles');
+  expect(logOf(fresh).needles).toEqual({});
+  expect(workOn(fresh).map((each) => each.carb)).toEqual([carb, carb]);
+});
+
 it('gives a corrected needle’s shape to whatever either device did with it meanwhile', () => {
   const [a, b] = twoDevices();
   a.dispatch(addRunOn('id-1', { detonation: 'heavy' }));

@@ -3,6 +3,7 @@ import {
   aFormat1Log,
   format1Backup,
   format1Entries,
+  MILD,
   minute,
 } from '../../../../test/support/format1';
 import { createMemoryStorage } from '../../../../test/support/memoryStorage';
@@ -48,6 +49,13 @@ describe('damage', () => {
     expect(Object.values(disk.contents())).toEqual(
       expect.arrayContaining([ENTRIES['weather/s1'], ENTRIES['tracks/s1']]),
     );
+  });
+
+  it('doubts the air of all notes of a lost setup, whose weather they may have copied', async () => {
+    const notes = [{ run: { conditions: { ...MILD, tempC: 28 } } }, { createdAt: minute(5) }];
+    const entries = { ...format1Entries(aFormat1Log([{ notes }])), 'setups/s0': '' };
+    const { runs } = logOf(await openOn(createMemoryStorage(entries)));
+    expect([runs.s0n0.isAirAssumed, runs.s0n1.isAirAssumed]).toEqual([true, true]);
   });
 
   it('keeps aside a track that its setup no longer has', async () => {
