@@ -83,7 +83,7 @@ test('a day’s files join their runs or become new ones, past a bad file and a 
   await expect(user.text('In the logbook')).toHaveCount(4);
   await user.tap('Done');
   await user.tap(/^2 notes/);
-  await expect(user.find('article')).toContainText([bestLapOf(afternoon), /Best lap46\.5Laps10/]);
+  await expect(user.find('article')).toContainText([bestLapOf(afternoon), /Best lap46\.50Laps10/]);
 });
 
 test('it asks whose run it is with two engines out, and what an unclear probe measures', async ({

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
 import { Button, Column, RadioRow, Sheet, Text } from '../ui';
 
-interface Props {
+interface Props extends PropsWithChildren {
   title: string;
   message: string;
   /** Who can take its setups and runs. `null` when it has none to hand over. */
@@ -14,7 +14,14 @@ interface Props {
 }
 
 /** Confirms the deletion of an engine or a track, asking who takes over from one that is in use. */
-export function HeirSheet({ title, message, heirs, onDelete, onClose }: Props): ReactNode {
+export function HeirSheet({
+  title,
+  message,
+  heirs,
+  onDelete,
+  onClose,
+  children,
+}: Props): ReactNode {
   const { t } = useLocale();
   const [heirId, setHeirId] = useState<string | null>();
 
@@ -35,6 +42,7 @@ export function HeirSheet({ title, message, heirs, onDelete, onClose }: Props): 
           ))}
         </View>
       )}
+      {children}
       <Column style={styles.inset}>
         <Button
           kind="primary"

@@ -71,6 +71,7 @@ test.each([
   (...[, needsCheck, fields, time = '11:00', setupId]) => {
     const { run, state } = season();
     run('10:00', { peakExhaustC: 620 });
+    run('10:30', { text: 'Order tyres' });
     const next = run(time, { peakExhaustC: 610, carb: { mainJet: 178 }, ...fields }, setupId);
     expect(selectNeedsPistonCheck(state(), next)).toBe(needsCheck);
   },

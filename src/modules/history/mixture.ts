@@ -1,14 +1,12 @@
 import { roundTo } from '../../utils/numbers';
-import { dayOf } from '../../utils/time';
 import { BAND_PROBES_PCT } from '../jetting/bands';
 import { deltaPct } from '../jetting/deltas';
 import type { LogState } from '../logbook/logbook';
 import { hasKnownAir, type Run, type Surface, type Verdict } from '../logbook/run';
-import { selectRunsOfEngine } from '../logbook/runSelectors';
 import { selectReferenceOf } from '../logbook/selectors';
 import { jettingOf } from '../logbook/setup';
 import { verdictsOf } from '../logbook/verdicts';
-import { runBefore } from '../pit/runsAround';
+import { selectRunsOnDayOf } from '../pit/runsAround';
 import { surfaceOf } from './runFilter';
 
 export const CHARTED_FIGURES = ['peakExhaustC', 'bestLapS'] as const;
@@ -53,10 +51,12 @@ export function mixturePoints(
 
 /** Leaner should run hotter. Cooler instead is a sign of detonation, which lowers exhaust temperature. */
 export function selectNeedsPistonCheck(state: LogState, run: Run): boolean {
-  const before = runBefore(selectRunsOfEngine(state, run.engineId), run.ranAt, run);
-  if (!before || before.peakExhaustC === null || run.peakExhaustC === null) return false;
-  const isCooler = roundTo(before.peakExhaustC - run.peakExhaustC, 1) >= COOLER_C;
-  if (!isCooler || dayOf(before.ranAt) !== dayOf(run.ranAt)) return false;
+  const before = selectRunsOnDayOf(state, run.ranAt).find(
+    (each) =>
+      each.engineId === run.engineId && each.ranAt < run.ranAt && each.peakExhaustC !== null,
+  );
+  if (!before?.peakExhaustC || run.peakExhaustC === null) return false;
+  if (roundTo(before.peakExhaustC - run.peakExhaustC, 1) < COOLER_C) return false;
 
   // Where either air is unknown, the parts alone are compared.
   const [was, is] =

@@ -1,6 +1,6 @@
 import { STANDARD_DENSITY } from '../weather/air';
 import { type Band, BANDS, bandWeights } from './bands';
-import { type Carb, type Jetting, needleOf, STANDARD_CARB, STANDARD_FUEL } from './carb';
+import { type Carb, type Fuel, type Jetting, needleOf, STANDARD_CARB, STANDARD_FUEL } from './carb';
 import { inSeries, jetMm2, ringMm2 } from './metering';
 import type { Needle } from './needle';
 import { AIR_SCREW_STEP } from './parts';
@@ -102,4 +102,10 @@ export function flowAt(carb: Carb, throttlePct: number): number {
 /** Compares setups with each other. It is no air/fuel ratio, and 1.0 does not mean "correct". */
 export function richness(jetting: Jetting, throttlePct: number): number {
   return flowAt(jetting.carb, throttlePct) * airAndFuelFactor(jetting);
+}
+
+/** The fuel that needs the larger jets, and so the safe one to jet for in doubt. */
+export function leanerFuel(a: Fuel, b: Fuel): Fuel {
+  const strength = (fuel: Fuel): number => airAndFuelFactor({ fuel, airDensity: STANDARD_DENSITY });
+  return strength(b) < strength(a) ? b : a;
 }

@@ -1,7 +1,8 @@
 import { compact, mapValues, orderBy } from 'es-toolkit';
-import type { z } from 'zod';
 import { freeName } from '../../utils/text';
 import type { ThunkServices } from '../../utils/thunk';
+import { leanerFuel } from '../jetting/richness';
+import type { Change } from './change';
 import {
   type Engine,
   type EngineModel,
@@ -10,10 +11,11 @@ import {
   type Renewal,
   renewalSchema,
 } from './engine';
-import { type Logbook, type LogThunk, recordIn, type Table } from './logbook';
+import { type Logbook, type LogState, type LogThunk, recordIn, type Table } from './logbook';
 import { logChanged } from './logbookSlice';
-import { created, type FieldsOf, MAX_NAME_LENGTH, revised, type Versioned } from './record';
+import { created, type FieldsOf, MAX_NAME_LENGTH, revised } from './record';
 import { runSchema } from './run';
+import { selectFuelOf } from './selectors';
 import { setupSchema } from './setup';
 
 type EngineFields = Partial<Omit<FieldsOf<Engine>, 'referenceId'>>;
@@ -55,52 +57,69 @@ export function isEngineInUse({ setups, runs }: Logbook, id: string): boolean {
   return [...Object.values(setups), ...Object.values(runs)].some(({ engineId }) => engineId === id);
 }
 
-/** The heir keeps what it has, and takes from the other what it lacks. */
-function joined(heir: Engine, other: Engine, services: ThunkServices): Engine {
-  const fuel = heir.fuel ?? other.fuel;
+/** Two records of one engine become one. Where they differ, the fuel is the leaner and nothing is certain. */
+function joined(
+  heir: Engine,
+  other: Engine,
+  state: LogState,
+  services: ThunkServices,
+): Change['put'] {
+  const { fitments, renewals } = state.logbook;
+  const inTank = selectFuelOf(state, heir.id);
+  const takesFuel =
+    other.fuel && (heir.referenceId === null || leanerFuel(inTank, other.fuel) !== inTank);
+  const fuel = takesFuel ? other.fuel : heir.fuel;
   const limitHours = mapValues(heir.limitHours, (hours, part) => hours ?? other.limitHours[part]);
+  const known = compact([fitments[heir.id], fitments[other.id]]);
+  const [latest] = orderBy(known, [({ fitted }) => fitted?.at ?? ''], ['desc']);
   return {
-    ...revised(engineSchema, heir, { fuel, limitHours }, services),
-    referenceId: heir.referenceId ?? other.referenceId,
+    engines: [
+      {
+        ...revised(engineSchema, heir, { fuel, limitHours }, services),
+        referenceId: heir.referenceId ?? other.referenceId,
+      },
+    ],
+    fitments: latest ? [{ ...latest, id: heir.id, isInDoubt: true }] : [],
+    renewals: ownedBy(other.id, renewals).map((each) =>
+      revised(renewalSchema, each, { engineId: heir.id }, services),
+    ),
   };
 }
 
-/** The heir takes its setups, runs and renewals. One that is in use cannot go without an heir. */
-export function deleteEngine(id: string, heirId: string | null): LogThunk {
+function ownedBy<T extends { engineId: string }>(id: string, table: Table<T>): T[] {
+  return Object.values(table).filter(({ engineId }) => engineId === id);
+}
+
+/**
+ * An engine that is in use needs an heir for its setups and runs. Unless the two are the same engine,
+ * the heir learns nothing from those runs.
+ */
+export function deleteEngine(id: string, heirId: string | null, { isSame = true } = {}): LogThunk {
   return (dispatch, getState, services) => {
     const { logbook } = getState();
     const engine = recordIn(logbook.engines, id);
     const heir = heirId === id ? undefined : recordIn(logbook.engines, heirId);
     if (!engine || (!heir && isEngineInUse(logbook, id))) return;
 
-    const own = <T extends { engineId: string }>(table: Table<T>): T[] =>
-      Object.values(table).filter(({ engineId }) => engineId === id);
-    const remove = { engines: [id], fitments: [id] };
-    if (!heir) {
-      const renewals = own(logbook.renewals).map((renewal) => renewal.id);
-      dispatch(logChanged({ remove: { ...remove, renewals } }));
-      return;
-    }
-
-    const handedOver = <T extends Versioned & { engineId: string }>(
-      schema: z.ZodType<T>,
-      table: Table<T>,
-    ): T[] =>
-      own(table).map((each) => revised(schema, each, { ...each, engineId: heir.id }, services));
-    const [latest] = orderBy(
-      compact([logbook.fitments[heir.id], logbook.fitments[id]]),
-      [({ fitted }) => fitted?.at ?? ''],
-      ['desc'],
-    );
-    const put = {
-      engines: [joined(heir, engine, services)],
-      fitments: latest ? [{ ...latest, id: heir.id, isInDoubt: true }] : [],
-      setups: handedOver(setupSchema, logbook.setups),
-      runs: handedOver(runSchema, logbook.runs),
-      renewals: handedOver(renewalSchema, logbook.renewals),
+    const renewals = ownedBy(id, logbook.renewals).map((renewal) => renewal.id);
+    const put = heir && {
+      ...(isSame && joined(heir, engine, getState(), services)),
+      setups: ownedBy(id, logbook.setups).map((setup) =>
+        revised(setupSchema, setup, { engineId: heir.id }, services),
+      ),
+      runs: ownedBy(id, logbook.runs).map((run) =>
+        revised(
+          runSchema,
+          run,
+          { engineId: heir.id, isLeftOut: run.isLeftOut || !isSame },
+          services,
+        ),
+      ),
     };
-    const currentEngineId = logbook.currentEngineId === id ? heir.id : logbook.currentEngineId;
-    dispatch(logChanged({ put, remove, currentEngineId }));
+    const currentEngineId = logbook.currentEngineId === id ? heirId : logbook.currentEngineId;
+    dispatch(
+      logChanged({ put, remove: { engines: [id], fitments: [id], renewals }, currentEngineId }),
+    );
   };
 }
 

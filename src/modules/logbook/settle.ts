@@ -1,5 +1,6 @@
-import { maxBy, orderBy } from 'es-toolkit';
+import { isEqual, maxBy, orderBy } from 'es-toolkit';
 import { sequence } from '../../utils/numbers';
+import { leanerFuel } from '../jetting/richness';
 import { applyChange } from './change';
 import { type Logbook, recordIn, referenceIdOf } from './logbook';
 import { LINE_COLOR_COUNT, type Setup } from './setup';
@@ -17,6 +18,25 @@ function withEngineReferences(logbook: Logbook): Logbook {
     const own = Object.values(logbook.setups).filter(({ engineId }) => engineId === engine.id);
     const referenceId = successorAmong(own)?.id ?? null;
     return referenceId === engine.referenceId ? engine : { ...engine, referenceId };
+  });
+  return applyChange(logbook, { put: { engines } });
+}
+
+/**
+ * A reference on other fuel than the last may be a correction, a change of fuel or an old record.
+ * Nothing tells which, so the tank is taken to hold the leaner of the two.
+ */
+function withSafeFuel(logbook: Logbook, before: Logbook): Logbook {
+  const engines = Object.values(logbook.engines).map((engine) => {
+    const was = recordIn(before.engines, engine.id);
+    const oldFuel = recordIn(before.setups, was?.referenceId)?.fuel;
+    const newFuel = recordIn(logbook.setups, engine.referenceId)?.fuel;
+    if (!oldFuel || !newFuel || isEqual(oldFuel, newFuel) || !isEqual(was?.fuel, engine.fuel))
+      return engine;
+
+    const hasRun = Object.values(logbook.runs).some(({ engineId }) => engineId === engine.id);
+    const fuel = leanerFuel(newFuel, engine.fuel ?? (hasRun ? oldFuel : newFuel));
+    return { ...engine, fuel: fuel === newFuel ? null : fuel };
   });
   return applyChange(logbook, { put: { engines } });
 }
@@ -56,11 +76,11 @@ function withReadableGraph(logbook: Logbook, before: Logbook): Logbook {
 }
 
 /**
- * Restores what must hold after any change: each engine with a setup has one as its reference, the
- * log has exactly one reference, and the graph stays readable.
+ * Restores what must hold after any change: each engine with a setup has one as its reference
+ * and fuel that is safe to jet for, the log has exactly one reference, and the graph stays readable.
  */
 export function settle(logbook: Logbook, before: Logbook = logbook): Logbook {
-  const referenced = withCurrentEngine(withEngineReferences(logbook));
+  const referenced = withCurrentEngine(withSafeFuel(withEngineReferences(logbook), before));
   return withReadableGraph(withNewReferenceShown(referenced, before), before);
 }
 

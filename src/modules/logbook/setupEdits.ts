@@ -1,14 +1,13 @@
-import { compact, isEqual } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import type { ThunkServices } from '../../utils/thunk';
 import type { Change } from './change';
 import type { Engine } from './engine';
-import { editEngine, newEngine } from './engineEdits';
+import { newEngine } from './engineEdits';
 import { type Logbook, type LogThunk, recordIn, referenceIdOf } from './logbook';
 import { logChanged } from './logbookSlice';
 import { created, revised } from './record';
 import { runSchema } from './run';
 import { runsFollowing } from './runsFollowing';
-import { selectEngine, selectReferenceOf, selectSetup } from './selectors';
 import { successorAmong } from './settle';
 import { type EngineChoice, type Setup, type SetupDraft, setupSchema } from './setup';
 import { recordsAfterSaving, trackFor } from './trackEdits';
@@ -42,9 +41,7 @@ export function saveSetup(
     const setup = existing
       ? revised(setupSchema, existing, fields, services)
       : created(setupSchema, asNew, services, setupId);
-    const followers = existing
-      ? runsFollowing(existing, setup, { takesRuns, now: services.now() }, logbook)
-      : [];
+    const followers = existing ? runsFollowing(existing, setup, takesRuns, logbook) : [];
     const runs = followers.map(({ run, fields: changed }) =>
       revised(
         runSchema,
@@ -82,16 +79,8 @@ function asReference(setup: Setup | undefined, { engines }: Logbook): Change {
 /** Makes the setup its engine's reference, and that engine the current one. */
 export function chooseReference(id: string): LogThunk {
   return (dispatch, getState) => {
-    const state = getState();
-    const setup = selectSetup(state, id);
-    const engine = selectEngine(state, setup?.engineId);
-    if (!setup || !engine) return;
-
-    // Fuel that was typed for this setup is later word than what was said of the tank before it.
-    const isOtherFuel = !isEqual(setup.fuel, selectReferenceOf(state, engine.id)?.fuel);
-    if (isOtherFuel && setup.createdAt > engine.updatedAt)
-      dispatch(editEngine(engine.id, { fuel: null }));
-    dispatch(logChanged(asReference(setup, getState().logbook)));
+    const { logbook } = getState();
+    dispatch(logChanged(asReference(recordIn(logbook.setups, id), logbook)));
   };
 }
 

@@ -7,6 +7,7 @@ import { selectDraftOf, selectFuelOf } from '../logbook/selectors';
 import { chooseReference, deleteSetup, saveSetup } from '../logbook/setupEdits';
 import { describeReasons } from '../wording/describeAdvice';
 import { selectAnswer } from './advice';
+import { fitSetup } from './fitted';
 import { selectCountedRuns, selectRunsBehind, selectRunsNeedingAir } from './judgedRuns';
 import { selectTuning, suggestionsFor } from './tuning';
 import { recordAirNow } from './venue';
@@ -150,29 +151,33 @@ describe('the jet that detonated stays ruled out', () => {
       ),
     );
 
-  it('when the reference’s fuel is corrected', () => {
-    const { dispatch, run, answer, log } = garageOfTwo();
-    run('10:00', { detonation: 'heavy' });
-    const others = [
-      run('11:00', {}, 'id-2'),
-      run('11:30', { fuel: { fuelDensity: 0.7, oilMixPct: 3 } }),
-    ];
-    dispatch(correct({ fuel: { fuelDensity: 0.78, oilMixPct: 4 } }));
-    expect(answer().carb.mainJet).toBe(182);
-    expect(others.map(({ id }) => log().runs[id])).toEqual(others);
+  test.each([0.72, 0.76])(
+    'when the reference’s fuel becomes %f, and the run keeps its own',
+    (fuelDensity) => {
+      const { dispatch, run, answer, log } = garageOfTwo();
+      const detonated = run('10:00', { detonation: 'heavy' });
+      dispatch(correct({ fuel: { fuelDensity, oilMixPct: 4 } }));
+      expect(answer().carb.mainJet).toBe(185);
+      expect(log().runs[detonated.id]).toEqual(detonated);
+    },
+  );
+
+  test.each([
+    [11, 20],
+    [30, 30],
+  ])('when the %i °C that the run took from its setup is corrected to 20', (typedC, keptC) => {
+    const { dispatch, run, log } = garageOfTwo();
+    dispatch(correct({ air: anAir({ tempC: typedC }) }));
+    const runs = [run('10:00', { detonation: 'heavy' }), run('10:30', { plug: 'good' })];
+    dispatch(correct({ air: anAir() }));
+    expect(runs.map(({ id }) => log().runs[id].air.conditions.tempC)).toEqual([keptC, typedC]);
   });
 
-  it('when the reference’s air, which the run took, is corrected that day', () => {
-    const { dispatch, run, answer, at, log } = garageOfTwo();
-    const readAt = at('09:40');
-    dispatch(correct({ air: anAir({ tempC: 11, readAt }) }));
-    const { id } = run('10:00', { detonation: 'heavy' });
-    dispatch(correct({ air: anAir({ readAt }) }));
-    expect(answer().carb.mainJet).toBe(182);
-
-    at('2026-06-13T09:00');
-    dispatch(correct({ air: anAir({ tempC: 30, readAt }) }));
-    expect(log().runs[id].air.conditions.tempC).toBe(20);
+  it('when the reading that the run borrows is a lower station’s', () => {
+    const { dispatch, run, at, counted } = garageOfTwo();
+    run('10:00', { detonation: 'heavy', air: null });
+    dispatch(recordAirNow(anAir({ readAt: at('10:05'), reported: { pressureHpa: 1013, atM: 0 } })));
+    expect(counted()).toMatchObject([{ airDensity: anAir({ pressureHpa: 997.7 }).density }]);
   });
 
   it('when the reading that the run borrowed is replaced', () => {
@@ -211,15 +216,27 @@ describe('the jet that detonated stays ruled out', () => {
   });
 });
 
-it('takes the fuel of a newer reference, and keeps the tank’s over an older one', () => {
-  const { dispatch, state, at, engineId } = garageOfTwo();
-  const fuel = (fuelDensity) => ({ fuelDensity, oilMixPct: 4 });
-  const older = dispatch(addSetup({ fuel: fuel(0.76) }));
-  at('09:00');
-  dispatch(editEngine(engineId, { fuel: fuel(0.73) }));
-  dispatch(chooseReference(older.id));
-  expect(selectFuelOf(state(), engineId)).toEqual(fuel(0.73));
-  at('10:00');
-  dispatch(chooseReference(dispatch(addSetup({ fuel: fuel(0.72) })).id));
-  expect(selectFuelOf(state(), engineId)).toEqual(fuel(0.72));
+test.each([
+  [0.76, 0.73],
+  [0.72, 0.72],
+])(
+  'with 0.73 in the tank, a reference or fitted setup on %f is jetted for %f',
+  (brought, taken) => {
+    const fuel = (fuelDensity) => ({ fuelDensity, oilMixPct: 4 });
+    for (const use of [({ id }) => chooseReference(id), fitSetup]) {
+      const { dispatch, state, engineId } = garageOfTwo();
+      dispatch(editEngine(engineId, { fuel: fuel(0.73) }));
+      dispatch(use(dispatch(addSetup({ fuel: fuel(brought) }))));
+      expect(selectFuelOf(state(), engineId)).toEqual(fuel(taken));
+    }
+  },
+);
+
+it('learns nothing from the runs, and takes nothing of the fuel, of an engine that was sold', () => {
+  const { dispatch, run, answer, setup, engineId } = garageOfTwo();
+  for (const time of ['09:00', '10:00', '11:00'])
+    run(time, { piston: 'good', carb: { mainJet: 168 } }, 'id-2');
+  dispatch(editEngine(setup(2).engineId, { fuel: { fuelDensity: 0.77, oilMixPct: 3 } }));
+  dispatch(deleteEngine(setup(2).engineId, engineId, { isSame: false }));
+  expect(answer().carb.mainJet).toBe(180);
 });

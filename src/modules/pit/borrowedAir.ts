@@ -3,21 +3,13 @@ import { groupBy, minBy } from 'es-toolkit';
 import { dayOf, minutesApart } from '../../utils/time';
 import type { LogState } from '../logbook/logbook';
 import { hasKnownAir, type Run } from '../logbook/run';
-import { selectRuns } from '../logbook/runSelectors';
+import { selectTrack } from '../logbook/selectors';
 import { ranLean } from '../logbook/verdicts';
+import { airAtTrack } from '../weather/airAtTrack';
 import type { Air } from '../weather/airValue';
-import { minutesAfter, runsBetween } from './runsAround';
+import { selectRunsOnDayOf } from './runsAround';
 
 type State = LogState & { airNow: Air | null };
-
-const DAY_MINUTES = 25 * 60;
-
-function selectRunsOnDayOf(state: LogState, moment: string): Run[] {
-  const [from, to] = [minutesAfter(moment, -DAY_MINUTES), minutesAfter(moment, DAY_MINUTES)];
-  return runsBetween(selectRuns(state), from, to).filter(
-    ({ ranAt }) => dayOf(ranAt) === dayOf(moment),
-  );
-}
 
 const selectSetupsByDay = createSelector([(state: LogState) => state.logbook.setups], (setups) =>
   groupBy(Object.values(setups), ({ air }) => (air.readAt === null ? '' : dayOf(air.readAt))),
@@ -29,6 +21,7 @@ export function selectNearestAir(
   { ranAt, trackId, air: assumed }: Run,
 ): Air | undefined {
   const day = dayOf(ranAt);
+  const track = selectTrack(state, trackId);
   const readings = [
     ...selectRunsOnDayOf(state, ranAt)
       .filter(hasKnownAir)
@@ -39,18 +32,19 @@ export function selectNearestAir(
     ),
   ].flatMap(({ air, at, trackId: where }) => {
     const isThere = !trackId || !where || where === trackId;
-    return at !== null && dayOf(at) === day && isThere
-      ? { air, minutes: minutesApart(at, ranAt) }
-      : [];
+    const atTrack = track ? airAtTrack({ ...air, trackId: where }, track) : air;
+    if (at === null || dayOf(at) !== day || !isThere || !atTrack) return [];
+    return { air: atTrack, minutes: minutesApart(at, ranAt) };
   });
   return minBy(readings, ({ minutes }) => minutes)?.air;
 }
 
-/** The lean runs with no air whose floor rests on the air now, and would move when that is replaced. */
-export function selectRunsBorrowingAirNow(state: State): Run[] {
-  const { airNow } = state;
-  if (!airNow?.readAt) return [];
-  return selectRunsOnDayOf(state, airNow.readAt).filter(
-    (run) => !hasKnownAir(run) && ranLean(run) && selectNearestAir(state, run) === airNow,
-  );
+/** The lean runs with no air whose floor rests on the air now, each with that air at its track. */
+export function selectRunsBorrowingAirNow(state: State): { run: Run; air: Air }[] {
+  const readAt = state.airNow?.readAt;
+  if (!readAt) return [];
+  return selectRunsOnDayOf(state, readAt).flatMap((run) => {
+    const air = !hasKnownAir(run) && ranLean(run) && selectNearestAir(state, run);
+    return air && air.readAt === readAt ? { run, air } : [];
+  });
 }

@@ -4,12 +4,15 @@ import { keysOf } from '../../utils/keysOf';
 import { dayOf, minutesApart } from '../../utils/time';
 import type { Carb } from '../jetting/carb';
 import { isSameCarb } from '../jetting/differences';
+import { leanerFuel } from '../jetting/richness';
+import { editEngine, switchEngine } from '../logbook/engineEdits';
 import type { Fitment, Fitting } from '../logbook/fitment';
 import { type LogState, type LogThunk, recordIn } from '../logbook/logbook';
 import { logChanged } from '../logbook/logbookSlice';
 import type { Run, RunDraft } from '../logbook/run';
 import { newRun } from '../logbook/runEdits';
-import { selectReferenceOf } from '../logbook/selectors';
+import { selectFuelOf, selectReferenceOf } from '../logbook/selectors';
+import type { Setup } from '../logbook/setup';
 
 const NOTHING_KNOWN: Omit<Fitment, 'id'> = {
   fitted: null,
@@ -59,6 +62,16 @@ export function confirmFitted(engineId: string, carb: Carb): LogThunk {
   };
 }
 
+/** The same for a setup's parts. They may have gone in with its fuel, so the leaner fuel is jetted for. */
+export function fitSetup({ engineId, carb, fuel }: Setup): LogThunk {
+  return (dispatch, getState) => {
+    const inTank = selectFuelOf(getState(), engineId);
+    if (leanerFuel(inTank, fuel) !== inTank) dispatch(editEngine(engineId, { fuel }));
+    dispatch(confirmFitted(engineId, carb));
+    dispatch(switchEngine(engineId));
+  };
+}
+
 /** The user says what was in it already. As the day's first word, Log run will not ask about it. */
 export function correctFitted(engineId: string, carb: Carb): LogThunk {
   return (dispatch, getState, { now }) => {
@@ -70,6 +83,10 @@ export function correctFitted(engineId: string, carb: Carb): LogThunk {
 
 /** An estimate: too short to change a jet in, and long enough to correct a typed figure. */
 const QUICKEST_JET_CHANGE_MINUTES = 2;
+
+export function isTimeToFitBetween(from: string, to: string): boolean {
+  return minutesApart(from, to) >= QUICKEST_JET_CHANGE_MINUTES;
+}
 
 /**
  * These parts are on screen for the engine, unconfirmed. The user may fit them, so whatever else was
@@ -83,8 +100,7 @@ export function noteAdvised(
   return (dispatch, getState, { now }) => {
     const { fitted, isInDoubt } = selectFitment(getState(), engineId);
     const at = now().toISOString();
-    const mayLift =
-      ownDoubtSince !== null && minutesApart(ownDoubtSince, at) < QUICKEST_JET_CHANGE_MINUTES;
+    const mayLift = ownDoubtSince !== null && !isTimeToFitBetween(ownDoubtSince, at);
     dispatch(
       changeFitment(engineId, {
         advised: { carb, at },

@@ -1,4 +1,5 @@
 import { isEqual, omit } from 'es-toolkit';
+import { dayOf } from '../../utils/time';
 import type { Carb } from '../jetting/carb';
 import type { Run, RunDraft, Session } from '../logbook/run';
 import { selectRun } from '../logbook/runSelectors';
@@ -13,6 +14,7 @@ import {
   selectCertainParts,
   selectSetupIdFor,
 } from './runParts';
+import { selectRunNear } from './runsAround';
 import { selectNextKind, selectSessionNumber } from './sessions';
 import { type PitState, selectSurfaceNow, selectTrackNow } from './venue';
 
@@ -92,8 +94,12 @@ function timeOfRunOn(option: PartsOption | undefined, loggedAt: string): string 
 
 function usualSetting(state: PitState, start: RunStart, corrections: Corrections): Setting {
   if (start.kind === 'saved') return start.run;
-  const trackId = selectTrackNow(state, new Date(start.at))?.id ?? null;
-  const surface = selectSurfaceNow(state, new Date(start.at));
+  const { ranAt = start.at } = corrections;
+  const isToday = dayOf(ranAt) === dayOf(start.at);
+  const moment = new Date(isToday ? start.at : ranAt);
+  const near = isToday ? undefined : selectRunNear(state, ranAt);
+  const trackId = near?.trackId ?? selectTrackNow(state, moment)?.id ?? null;
+  const surface = isToday ? selectSurfaceNow(state, moment) : (near?.surface ?? 'dry');
   const usual = { surface, ranAt: timeOfRunOn(corrections.option, start.at), logged: null };
 
   if (start.kind === 'log') {

@@ -69,8 +69,8 @@ export function recordAirNow(air: Air | null): Thunk<PitState> {
     const { airNow: old } = getState();
     const oldSince = old?.fetchedAt ?? old?.readAt;
     if (oldSince && minutesApart(oldSince, now()) >= TYPING_MINUTES) {
-      for (const { id } of selectRunsBorrowingAirNow(getState()))
-        dispatch(editRun(id, { air: old, isAirAssumed: true }));
+      for (const { run, air: borrowed } of selectRunsBorrowingAirNow(getState()))
+        dispatch(editRun(run.id, { air: borrowed, isAirAssumed: true }));
     }
     dispatch(airRead(air));
     dispatch(chooseVenue());

@@ -1,6 +1,5 @@
-import { isSameCarb } from '../jetting/differences';
 import type { Fitment, Fitting } from '../logbook/fitment';
-import { certainFitting } from './fitted';
+import { certainFitting, isTimeToFitBetween } from './fitted';
 
 /** One stay on a screen that shows parts for an engine. */
 export interface Visit {
@@ -14,7 +13,7 @@ export interface Visit {
 
 /**
  * A screen overlooks the doubt that its own advice raises, so that its arrows stay put. That ends
- * when the user leaves, or when the fitted parts are back on screen too late to lift the doubt.
+ * when the user leaves, or when the advice changes after there was time to fit it.
  */
 export function nextVisit(
   last: Visit | null,
@@ -24,13 +23,13 @@ export function nextVisit(
 ): Visit {
   const { fitted, advised, isInDoubt } = fitment;
   const hasStayed = last?.engineId === engineId && last.isFocused && isFocused;
-  const showsOtherParts =
-    fitted !== null && advised !== null && !isSameCarb(advised.carb, fitted.carb);
-  const isOwnDoubt = isInDoubt && hasStayed && last.fitted === fitted && showsOtherParts;
+  const since = last?.ownDoubtSince ?? advised?.at;
+  const mayBeFitted = !since || !advised || isTimeToFitBetween(since, advised.at);
+  const isOwnDoubt = isInDoubt && hasStayed && last.fitted === fitted && !mayBeFitted;
   return {
     engineId,
     isFocused,
     fitted: certainFitting({ ...fitment, isInDoubt: isInDoubt && !isOwnDoubt }, now),
-    ownDoubtSince: isOwnDoubt ? (last.ownDoubtSince ?? advised.at) : null,
+    ownDoubtSince: isOwnDoubt ? since : null,
   };
 }

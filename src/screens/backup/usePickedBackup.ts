@@ -7,6 +7,7 @@ import type { Offer } from '../../modules/backup/merge/offer';
 import { mergeBackup } from '../../modules/backup/mergeBackup';
 import { type Backup, readBackup, type Refusal } from '../../modules/backup/readBackup';
 import type { Logbook } from '../../modules/logbook/logbook';
+import { logChanged } from '../../modules/logbook/logbookSlice';
 
 export interface Comparison {
   here: Logbook;
@@ -48,10 +49,10 @@ export function usePickedBackup(): Outcome & { pick: () => Promise<void>; close:
     if ('cause' in backup) return refused(backup);
 
     const state = store.getState();
-    const { offers } = mergeBackup(state, backup);
-    return offers.length > 0
-      ? { comparison: { here: state.logbook, backup, offers } }
-      : { report: { kind: 'info', message: t('restore.nothingNew') } };
+    const { offers, data } = mergeBackup(state, backup);
+    if (offers.length > 0) return { comparison: { here: state.logbook, backup, offers } };
+    store.dispatch(logChanged({ put: { fitments: Object.values(data.logbook.fitments) } }));
+    return { report: { kind: 'info', message: t('restore.nothingNew') } };
   }
 
   return {

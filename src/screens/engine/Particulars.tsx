@@ -4,7 +4,7 @@ import { FittedSheet } from '../../components/engine/FittedSheet';
 import { FuelRow } from '../../components/engine/FuelRow';
 import { useUndoable } from '../../components/hooks/useUndoable';
 import { HeirSheet } from '../../components/logbook/HeirSheet';
-import { Card, Divider, ListRow } from '../../components/ui';
+import { Card, CheckRow, Divider, ListRow } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { type Engine, modelName } from '../../modules/logbook/engine';
@@ -28,11 +28,12 @@ function Deletion({
   const heirs = useAppSelector(selectEngines)
     .filter((other) => other.id !== id)
     .map((other) => ({ id: other.id, title: other.name, detail: modelName(other) }));
+  const [isSame, setSame] = useState(false);
   const question = heirs.length > 0 ? 'whichHeir' : 'noHeir';
 
   function remove(heirId: string | null): void {
     navigation.goBack();
-    doWithUndo(deleteEngine(id, heirId), t('simulation.deletion.done', { name }));
+    doWithUndo(deleteEngine(id, heirId, { isSame }), t('simulation.deletion.done', { name }));
   }
 
   return (
@@ -42,7 +43,19 @@ function Deletion({
       heirs={isInUse ? heirs : null}
       onDelete={remove}
       onClose={onClose}
-    />
+    >
+      {isInUse && heirs.length > 0 && (
+        <>
+          <Divider />
+          <CheckRow
+            title={t('engines.delete.same')}
+            detail={t('engines.delete.sameHint')}
+            isChecked={isSame}
+            onPress={() => setSame(!isSame)}
+          />
+        </>
+      )}
+    </HeirSheet>
   );
 }
 

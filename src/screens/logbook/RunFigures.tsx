@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Badge, Caption, Icon, Row, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
-import type { Run } from '../../modules/logbook/run';
+import { hasKnownAir, type Run } from '../../modules/logbook/run';
 import { describeNeedleAndClip, NO_VALUE } from '../../modules/wording/describeJetting';
 import { describeFigure, describeMixture, runTitle } from '../../modules/wording/describeRun';
 import { keysOf } from '../../utils/keysOf';
@@ -50,7 +50,8 @@ function Rating({ run: { rating } }: { run: Run }): ReactNode {
 export function RunLines({ run, isFastest, remarks }: Props): ReactNode {
   const locale = useLocale();
   const { format } = locale;
-  const { carb, air, peakExhaustC } = run;
+  const { carb, peakExhaustC } = run;
+  const air = hasKnownAir(run) ? run.air : null;
   return (
     <>
       <Row>
@@ -81,7 +82,8 @@ export function RunLines({ run, isFastest, remarks }: Props): ReactNode {
 export function RunCells({ run, isFastest, remarks }: Props): ReactNode {
   const locale = useLocale();
   const { format } = locale;
-  const { carb, air, peakExhaustC } = run;
+  const { carb, peakExhaustC } = run;
+  const air = hasKnownAir(run) ? run.air : null;
   return (
     <>
       <Row gap="none">

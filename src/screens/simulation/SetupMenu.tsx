@@ -20,7 +20,7 @@ import {
   saveSetup,
   successorOf,
 } from '../../modules/logbook/setupEdits';
-import { confirmFitted } from '../../modules/pit/fitted';
+import { fitSetup } from '../../modules/pit/fitted';
 import { whenSaved } from '../../modules/store/saving';
 
 interface Props {
@@ -54,8 +54,7 @@ export function SetupMenu({ setup, isReference, onClose }: Props): ReactNode {
   }
 
   function confirmParts(): void {
-    store.dispatch(confirmFitted(setup.engineId, setup.carb));
-    store.dispatch(switchEngine(setup.engineId));
+    store.dispatch(fitSetup(setup));
     void notifyOnceSaved({
       message: t('simulation.fitted', { name: setup.name, engine: engine?.name }),
     });

@@ -1,10 +1,7 @@
-import { minBy } from 'es-toolkit';
 import type { Thunk, ThunkServices } from '../../../utils/thunk';
-import { dayOf, minutesApart } from '../../../utils/time';
 import { revised } from '../../logbook/record';
 import { BLANK_RUN, type Run, runSchema } from '../../logbook/run';
 import { newRun } from '../../logbook/runEdits';
-import { selectRuns } from '../../logbook/runSelectors';
 import { selectFuelOf, selectTrack } from '../../logbook/selectors';
 import { knownTrack } from '../../logbook/trackEdits';
 import { type Import, type Placement, selectPlacements, type TimedPlacement } from './importPlan';
@@ -12,10 +9,8 @@ import { figuresOf, figuresToTake } from './loggedSession';
 import { selectAirFor } from '../runAir';
 import { putPastRuns } from '../runCorrections';
 import { partsSaid, selectSetupIdFor } from '../runParts';
-import { minutesAfter, runsBetween } from '../runsAround';
+import { selectRunNear, selectRunsOnDayOf } from '../runsAround';
 import { type PitState, selectTrackNow } from '../venue';
-
-const DAY_MINUTES = 24 * 60;
 
 /** A new run waits for the user to confirm its parts. */
 export function isReady({ kind, entry }: Placement): boolean {
@@ -32,14 +27,9 @@ export function selectTrackIdOf(
   { entry, endedAt }: TimedPlacement,
 ): string | null {
   if (entry.trackId !== undefined) return selectTrack(state, entry.trackId)?.id ?? null;
-  const thatDay = runsBetween(
-    selectRuns(state),
-    minutesAfter(endedAt, -DAY_MINUTES),
-    minutesAfter(endedAt, DAY_MINUTES),
-  ).filter(({ ranAt, trackId }) => trackId !== null && dayOf(ranAt) === dayOf(endedAt));
   const track =
     knownTrack({ name: entry.session.trackName ?? '' }, state.logbook) ??
-    selectTrack(state, minBy(thatDay, ({ ranAt }) => minutesApart(ranAt, endedAt))?.trackId) ??
+    selectTrack(state, selectRunNear(state, endedAt)?.trackId) ??
     selectTrackNow(state, new Date(endedAt));
   return track?.id ?? null;
 }
@@ -62,7 +52,13 @@ function runFor(placement: Placement, state: PitState, services: ThunkServices):
     trackId: selectTrackIdOf(state, placement),
     ranAt: placement.endedAt,
   };
-  const kart = { carb, fuel: selectFuelOf(state, engineId), air: selectAirFor(state, outing) };
+  const thatDay = selectRunsOnDayOf(state, outing.ranAt).find((run) => run.engineId === engineId);
+  const kart = {
+    carb,
+    fuel: thatDay?.fuel ?? selectFuelOf(state, engineId),
+    surface: selectRunNear(state, outing.ranAt)?.surface ?? null,
+    air: selectAirFor(state, outing),
+  };
   return [newRun({ ...BLANK_RUN, ...outing, ...kart, ...figuresOf(session), logged }, services)];
 }
 
