@@ -6,7 +6,7 @@ import { MAX_TRACK_NAME_LENGTH } from '../logbook/track';
 import type { UserData } from '../store/store';
 import { withCorrections } from './merge/corrections';
 import { keepBoth } from './merge/keepBoth';
-import { keepOne } from './merge/keepOne';
+import { keepOne, withBlanksFilled } from './merge/keepOne';
 import { withFreeNames } from './merge/names';
 import { withFreeNeedleNames } from './merge/needleNames';
 import { type Ask, type Offer, offerKey, type Subject, type Subjects } from './merge/offer';
@@ -79,7 +79,11 @@ export function mergeBackup(
     return isOffered && askAbout(name)({ kind: 'setting', mine, theirs }) ? theirs : mine;
   }
 
-  const engines = keepOne(here.engines, file.engines, askAbout('engines'));
+  // An engine's blank fuel says that it runs on its reference's, and must stay blank.
+  const engines = keepOne(here.engines, file.engines, askAbout('engines'), (engine, from) => ({
+    ...withBlanksFilled(engine, from),
+    fuel: engine.fuel,
+  }));
   const tracks = keepOne(here.tracks, file.tracks, askAbout('tracks'));
   // A needle's blank dimension is part of its shape, and must stay blank.
   const needles = keepOne(here.needles, file.needles, askAbout('needles'), identity);

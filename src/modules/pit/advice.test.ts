@@ -1,6 +1,6 @@
 import { addRunOn, addSetup, aGarage, anAir, aTrack } from '../../../test/support/builders';
 import { createLocale } from '../i18n/locale';
-import { editEngine } from '../logbook/engineEdits';
+import { deleteEngine, editEngine } from '../logbook/engineEdits';
 import { logChanged } from '../logbook/logbookSlice';
 import { editRun } from '../logbook/runEdits';
 import { selectDraftOf, selectFuelOf } from '../logbook/selectors';

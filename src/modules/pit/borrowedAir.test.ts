@@ -55,5 +55,5 @@ it('knows which lean runs rest on the air now', () => {
   run('16:00', { plug: 'lean', air: anAir() });
   run('16:30', { plug: 'lean' });
   dispatch(recordAirNow(airAt('10:30')));
-  expect(selectRunsBorrowingAirNow(state())).toEqual([borrower]);
+  expect(selectRunsBorrowingAirNow(state())).toMatchObject([{ run: borrower }]);
 });

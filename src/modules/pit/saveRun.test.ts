@@ -147,6 +147,17 @@ describe('the venue', () => {
     expect(selectFuelOf(day.getState(), day.race.engineId)).toEqual(fuel);
   });
 
+  it('gives a run that is logged days late the track and surface of its own day', () => {
+    day.log(at('09:00', 1), { trackId: day.race.trackId, surface: 'wet' });
+    day.goTo(at('09:00', 20));
+    const { id: trackId } = day.dispatch(saveTrack(aTrack({ name: 'Sarno' })));
+    day.dispatch(chooseVenue({ trackId }));
+    expect(day.log(at('09:00', 20), { ranAt: at('15:00', 1) })).toMatchObject({
+      trackId: day.race.trackId,
+      surface: 'wet',
+    });
+  });
+
   it('is left alone by a run from another day', () => {
     day.dispatch(chooseVenue({ trackId: day.race.trackId }));
     const { id: trackId } = day.dispatch(saveTrack(aTrack({ name: 'Sarno' })));

@@ -10,7 +10,7 @@ function isSame(a: Versioned, b: Versioned): boolean {
   return contentOf(a, { referenceId: null }) === contentOf(b, { referenceId: null });
 }
 
-function withBlanksFilled<T>(values: T, from: T): T {
+export function withBlanksFilled<T>(values: T, from: T): T {
   if (!isPlainObject(values) || !isPlainObject(from)) return values ?? from;
   return mapValues(values, (value, field) => withBlanksFilled(value, from[field]));
 }

@@ -34,13 +34,22 @@ function expectKart({ engines }, record, was, conditions) {
   expect(record).toMatchObject({
     carb: was.carb,
     fuel: was.fuel,
-    air: {
-      density: was.airDensity,
-      conditions: conditions && omit(conditions, ['altitudeM']),
-      place: { altitudeM: conditions?.altitudeM ?? null },
-      trackId: record.trackId,
-    },
+    air: { trackId: record.trackId },
   });
+  const { reported, place } = record.air;
+  const isMovedToTrack = reported !== null && reported.atM !== place.altitudeM;
+  expect(record.air).toMatchObject(
+    isMovedToTrack
+      ? {
+          conditions: omit(conditions, ['altitudeM', 'pressureHpa']),
+          reported: { pressureHpa: conditions.pressureHpa, atM: conditions.altitudeM },
+        }
+      : {
+          density: was.airDensity,
+          conditions: conditions && omit(conditions, ['altitudeM']),
+          place: { altitudeM: conditions?.altitudeM ?? null },
+        },
+  );
   expect(modelKey(engines[record.engineId])).toBe(
     modelKey({ brand: was.engineBrand, model: was.engineModel }),
   );
@@ -250,6 +259,18 @@ it('lets a fetched pressure follow the altitude, in its setup’s notes too, and
     place: { coordinates: { lat: 45, lon: 10 } },
   });
   expect(runs.s0n0.air).toEqual(setups.s0.air);
+});
+
+it('takes a fetched pressure from the station’s height to its track’s', () => {
+  const origin = { source: 'station', fetchedAt: minute(2) };
+  const { setups, runs } = upgraded([
+    { origin, notes: [{}], track: { name: 'Lonato', altitudeM: 900 } },
+  ]);
+  for (const { air } of [setups.s0, runs.s0n0])
+    expect(air).toMatchObject({
+      conditions: { pressureHpa: 925.3 },
+      reported: { pressureHpa: 1013 },
+    });
 });
 
 test.each([
