@@ -45,8 +45,8 @@ it('signs deltas, and never writes −0.0', () => {
 it('writes lap times as a stopwatch does', () => {
   expect([47.312, 62.5, 119.9999].map(onDevice('en').format.lapTime)).toEqual([
     '47.312',
-    '1:02.5',
-    '2:00.0',
+    '1:02.50',
+    '2:00.00',
   ]);
 });
 

@@ -111,17 +111,22 @@ describe('parts', () => {
   });
 
   it.each([
-    ['a groove that the needle lacks', { needle: 'K22', clipPos: 5 }],
-    ['an unknown needle', { needle: 'K10' }],
+    ['a groove that the needle lacks', { needle: 'K22', clipPos: 5 }, false],
+    ['an unknown needle', { needle: 'K10' }, false],
     [
       'a needle as thick as the bore',
       withNeedle(STANDARD_CARB, { ...needleOf(STANDARD_CARB), name: 'Fat', shankMm: 2.68 }),
+      false,
     ],
-    ['a needle thicker than the bore', { atomiser: 'DP240' }],
-    ['parts that no table lists', { atomiser: 'AQ280', idleDiffuser: 'CD2', slideCutaway: '60' }],
-  ])('refuses %s as input, but reads and draws it once stored', (_case, change) => {
+    ['a needle thicker than the bore', { atomiser: 'DP240' }, false],
+    [
+      'parts that no table lists',
+      { atomiser: 'AQ280', idleDiffuser: 'CD2', slideCutaway: '60' },
+      true,
+    ],
+  ])('reads and draws %s once stored', (_case, change, goesTogether) => {
     const carb = { ...STANDARD_CARB, ...change };
-    expect(canBeAssembled(carb)).toBe(false);
+    expect(canBeAssembled(carb)).toBe(goesTogether);
     const stored = aJetting(carbShapeSchema.parse(carb));
     for (const x of [0, 20, 25, 50, 100]) {
       expect(richness(stored, x)).toBeGreaterThan(0);
