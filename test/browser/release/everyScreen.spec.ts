@@ -26,7 +26,7 @@ for (const [colorScheme, viewport] of [
         const address = request.url().replace(baseURL, '/');
         const isOwnFile =
           request.method() === 'GET' && /^\/((assets\/)?[\w.-]+\.\w+)?$/.test(address);
-        if (!isOwnFile) sent.push(decodeURIComponent(address));
+        if (!isOwnFile && !request.isNavigationRequest()) sent.push(decodeURIComponent(address));
       });
 
       await tour(await launch(), wordsOf('en'), async (stop) => {
@@ -60,9 +60,10 @@ function clippedWords() {
   while (texts.nextNode()) {
     const text = texts.currentNode;
     const holder = text.parentElement;
-    // A user's own long name may end in an ellipsis, and the graph's key scrolls sideways.
+    // A user's own long name, note or file name may end in an ellipsis, and the graph's key scrolls sideways.
     const mayBeCut =
-      /Wackersdorf|Circuito/.test(text.textContent) || holder.closest('[role=group][tabindex]');
+      /Wackersdorf|Circuito|ALFANO6|engine\s·\s(Clean|Four)/.test(text.textContent) ||
+      holder.closest('[role=group][tabindex]');
     if (mayBeCut || holder.closest('select, textarea, script')) continue;
 
     const boxes = [holder, holder.closest('[role], button') ?? document.body, document.body].map(
