@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { SPACE, type Tone } from '../../context/theme';
 import { Caption, Row, Text } from '../ui';
@@ -7,6 +7,9 @@ import type { GraphLine } from './plot';
 import { Swatch } from './Swatch';
 
 const MAX_IN_A_ROW = 3;
+
+/** The screen width that each entry of a row needs to show a word such as "Riferimento" whole. */
+const ROOM_PER_ENTRY = 120;
 
 /** What is sure to be left of a name in a row on the narrowest phone. */
 const LETTERS_LEFT = 5;
@@ -22,9 +25,12 @@ export interface LineReading extends Omit<GraphLine, 'jetting'> {
 type EntryProps = Omit<LineReading, 'key'>;
 
 /** A row cuts names short, so it serves only while their beginnings differ. */
-function fitsInARow(readings: readonly LineReading[]): boolean {
+function fitsInARow(readings: readonly LineReading[], room: number): boolean {
   const beginnings = new Set(readings.map(({ label }) => label.slice(0, LETTERS_LEFT)));
-  return readings.length <= MAX_IN_A_ROW && beginnings.size === readings.length;
+  return (
+    readings.length <= Math.min(MAX_IN_A_ROW, room / ROOM_PER_ENTRY) &&
+    beginnings.size === readings.length
+  );
 }
 
 const RowEntry = memo(function RowEntry({
@@ -74,7 +80,8 @@ interface Props {
 /** Every line's value at one throttle opening. It is also the graph's key. */
 export function Readout({ throttlePct, readings }: Props): ReactNode {
   const { t } = useLocale();
-  const isRow = fitsInARow(readings);
+  const screen = useWindowDimensions();
+  const isRow = fitsInARow(readings, screen.width / screen.fontScale);
   const longest = Math.max(0, ...readings.map(({ label }) => label.length));
   const width = ENTRY_WIDTH.figure + longest * ENTRY_WIDTH.letter;
   return (
