@@ -18,6 +18,8 @@ export default {
   ignorePatterns: ['/android', '/ios', '/dist', '/docs'],
   // Constants are built once, on loading, so each of their mutants would need a new process.
   ignoreStatic: true,
+  appendPlugins: ['./test/mutationIgnorer.mjs'],
+  ignorers: ['cached-values'],
   // A timeout counts as caught, so a busy machine must not cause one.
   timeoutMS: 30_000,
   reporters: ['progress', 'clear-text', 'html', 'json'],

@@ -57,6 +57,15 @@ test.each([
   expect(read(recordsOf(tables)).damage).toHaveLength(isSound ? 0 : 2);
 });
 
+it('makes a lost engine’s own first setup its reference', () => {
+  const setups = [
+    { id: 'late', createdAt: '2026-03-01T00:00:00.000Z' },
+    { id: 'first', createdAt: '2026-02-01T00:00:00.000Z' },
+    { id: 'spare', createdAt: '2026-01-01T00:00:00.000Z', engineId: 'other' },
+  ].map((fields) => ({ ...garage.setup(), ...fields }));
+  expect(read(recordsOf({ setups })).logbook.engines[engineId].referenceId).toBe('first');
+});
+
 it('reads a run with no air', () => {
   const run = { ...RUN, air: null };
   expect(read(recordsOf({ ...TABLES, runs: [run] })).logbook.runs).toEqual({ [run.id]: run });
