@@ -17,6 +17,7 @@ export default defineConfig(
     files: ['**/*.js'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['test/mutation.js'], languageOptions: { globals: globals.mocha } },
   {
     files: ['{src,web,dev}/**/*.{ts,tsx}'],
     ignores: ['**/*.test.{ts,tsx}'],
