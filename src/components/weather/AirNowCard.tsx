@@ -11,6 +11,7 @@ import { atCorrectedAltitude } from '../../modules/weather/altitude';
 import { UNKNOWN_PLACE } from '../../modules/weather/place';
 import type { WeatherService } from '../../modules/weather/weatherSource';
 import { describeLapsedAir } from '../../modules/wording/describeWeather';
+import { useLatestCallback } from '../hooks/useLatestCallback';
 import { SetupSheet } from '../logbook/SetupSheet';
 import { Button, Caption, Card, IconButton, Row } from '../ui';
 import { AirSummary, WhatIfLabel } from './AirSummary';
@@ -56,19 +57,20 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
     request.fetchFor(place, service);
   }
 
-  function noteTyping(): void {
+  // These two keep their identity, so that starting a fetch renders no field again.
+  const noteTyping = useLatestCallback(() => {
     setWork('typing');
     setWhatIf(null);
     request.yieldToTyping();
-  }
+  });
 
-  function changeVenue(choice: VenueChoice): void {
+  const changeVenue = useLatestCallback((choice: VenueChoice) => {
     dispatch(chooseVenue(choice));
     if (!('trackId' in choice)) return;
     setWhatIf(null);
     // The last reading, refused at the track before, may be this one's.
     if (hasLapsed && work !== 'typing') refillFields();
-  }
+  });
 
   function fold(): void {
     Keyboard.dismiss();
