@@ -1,6 +1,6 @@
-import type { PropsWithChildren, ReactNode } from 'react';
-import type { ViewProps } from 'react-native';
-import { Card as PaperCard, Divider as PaperDivider } from 'react-native-paper';
+import type { ReactNode } from 'react';
+import { View, type ViewProps } from 'react-native';
+import { Divider as PaperDivider } from 'react-native-paper';
 import { makeStyles, RADIUS, SPACE } from '../../context/theme';
 import { Heading } from './Text';
 
@@ -12,16 +12,7 @@ interface Props extends ViewProps {
   fill?: boolean;
 }
 
-/** Paper gives each child of a card new props on every render. They stop here. */
-function Content({ title, children }: PropsWithChildren<Pick<Props, 'title'>>): ReactNode {
-  return (
-    <>
-      {title !== undefined && <Heading>{title}</Heading>}
-      {children}
-    </>
-  );
-}
-
+/** Paper's is an animated view, whose styles are worked out again with every tap on a stepper. */
 export function Card({
   title,
   isHighlighted,
@@ -32,15 +23,16 @@ export function Card({
   ...props
 }: Props): ReactNode {
   const styles = useStyles();
+  const look = [
+    !isFlush && styles.padded,
+    isHighlighted && styles.highlighted,
+    fill && styles.fill,
+  ];
   return (
-    <PaperCard
-      {...props}
-      mode="contained"
-      style={[styles.card, isHighlighted && styles.highlighted, fill && styles.fill, style]}
-      contentStyle={[!isFlush && styles.padded, fill && styles.fill]}
-    >
-      <Content title={title}>{children}</Content>
-    </PaperCard>
+    <View {...props} style={[styles.card, look, style]}>
+      {title !== undefined && <Heading>{title}</Heading>}
+      {children}
+    </View>
   );
 }
 
@@ -57,6 +49,5 @@ const useStyles = makeStyles((palette) => ({
   },
   padded: { padding: SPACE.md, gap: SPACE.sm },
   highlighted: { borderColor: palette.primary },
-  // On iOS a card has two layers, and the inner one grows only if the card names a height.
-  fill: { flexGrow: 1, flexShrink: 1, height: 'auto' },
+  fill: { flexGrow: 1, flexShrink: 1 },
 }));
