@@ -26,6 +26,9 @@ export function createLocale(
     lng: language,
     resources: { [language]: { translation: TRANSLATIONS[language] } },
     initAsync: false,
+    // Unless told, i18next tests every key for being a sentence.
+    keySeparator: '.',
+    nsSeparator: false,
     // React escapes what it shows.
     interpolation: { escapeValue: false },
   });
