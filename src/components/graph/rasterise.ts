@@ -1,11 +1,18 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { paintShapes } from './paintShapes';
 import type { Sketch } from './shapes';
 
 /** A finer grain costs time with every tap, and no eye sees it in a line. */
 const MAX_PIXEL_RATIO = 2;
 
-const FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Unpremul };
+function pictureBytesOf({ shapes, size }: Sketch): Uint8Array | null {
+  const recorder = Skia.PictureRecorder();
+  paintShapes(recorder.beginRecording(Skia.XYWHRect(0, 0, size.width, size.height)), shapes);
+  const picture = recorder.finishRecordingAsPicture();
+  const bytes = picture.serialize();
+  for (const used of [picture, recorder]) used.dispose();
+  return bytes;
+}
 
 /**
  * Has Skia paint a browser's canvas on the CPU. Its own `Canvas` would make a WebGL context and
@@ -17,16 +24,15 @@ export function rasterise(target: HTMLCanvasElement, { shapes, size }: Sketch): 
   const height = Math.ceil(size.height * ratio);
   if (target.width !== width || target.height !== height) Object.assign(target, { width, height });
 
-  const surface = Skia.Surface.Make(width, height);
-  if (!surface) throw new Error(`Skia has no room for ${width} by ${height} pixels`);
+  // Only CanvasKit's own surface shows its pixels without copying them twice first.
+  const surface = CanvasKit.MakeSWCanvasSurface(target);
+  const bytes = pictureBytesOf({ shapes, size });
+  const picture = bytes && CanvasKit.MakePicture(bytes);
+  if (!surface || !picture) throw new Error(`Skia cannot draw ${width} by ${height} pixels`);
   const canvas = surface.getCanvas();
   canvas.scale(ratio, ratio);
-  paintShapes(canvas, shapes);
-  const pixels = canvas.readPixels(0, 0, { width, height, ...FORMAT });
+  canvas.drawPicture(picture);
+  surface.flush();
+  picture.delete();
   surface.dispose();
-
-  const context = target.getContext('2d');
-  if (!pixels || !context) throw new Error('The drawing cannot be shown');
-  const image = new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), width, height);
-  context.putImageData(image, 0, 0);
 }
