@@ -93,6 +93,18 @@ test('"Leave it" lasts until other parts have been on screen unconfirmed, even i
   await expect(user.text('Leave')).toHaveCount(0);
 });
 
+test('the last of several quick steps is what may have been fitted', async ({ launch }) => {
+  const user = await launch(aLog([{}]));
+  await user.setupAction('Baseline', 'I fitted this');
+  await user.tap('Adapt reference');
+  await user.typeWeather('20', '50', '1013');
+  await user.tap('Decrease Main jet');
+  await user.tap('Decrease Main jet');
+  await user.tap('Back');
+  await user.tap('Adapt reference');
+  await expect(user.button(/^175.*Last advised/)).toBeVisible();
+});
+
 test('the parts on the engine’s card can be corrected', async ({ launch }) => {
   const user = await launch(aLog([{}]), 'adapt');
   await user.typeWeather('20', '50', '1013');
