@@ -5,6 +5,8 @@ import { seedStorage } from '../test/browser/support/seedStorage';
 import { User } from '../test/browser/support/User';
 import { launchOptions } from './launchOptions.mjs';
 
+const SEASON_END = new Date('2026-09-28');
+
 async function main() {
   const { preview } = await import('vite');
   const server = await preview({ preview: { port: 0 } });
@@ -24,8 +26,12 @@ async function main() {
       serviceWorkers: 'block',
     });
     await answerWeather(context);
+    // As in an installed app, whose log the browser keeps.
+    await context.addInitScript(
+      'navigator.storage.persist = navigator.storage.persisted = async () => true',
+    );
     const page = await context.newPage();
-    await seedStorage(page, url, storedEntries(sampleSeason({ until: new Date(), setupCount: 4 })));
+    await seedStorage(page, url, storedEntries(sampleSeason({ until: SEASON_END, setupCount: 4 })));
     await page.goto(url);
     await play?.(new User(page));
     await page.mouse.move(0, 0);
