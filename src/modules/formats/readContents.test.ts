@@ -66,6 +66,12 @@ it('makes a lost engine’s own first setup its reference', () => {
   expect(read(recordsOf({ setups })).logbook.engines[engineId].referenceId).toBe('first');
 });
 
+it('doubts no confirmed air again once fetched air is at its track’s altitude', () => {
+  const air = anAir({ altitudeM: 130, source: 'model', reported: { pressureHpa: 1013, atM: 130 } });
+  const { runs } = read(recordsOf({ ...TABLES, setups: [{ ...garage.setup(), air }] })).logbook;
+  expect(runs).toEqual(TABLES.runs);
+});
+
 it('reads a run with no air', () => {
   const run = { ...RUN, air: null };
   expect(read(recordsOf({ ...TABLES, runs: [run] })).logbook.runs).toEqual({ [run.id]: run });

@@ -47,6 +47,13 @@ test.each([
   expect(tempFor(run('12:00', {}, place))).toBe(tempC);
 });
 
+it('passes over another track’s reading, however near that is in place and time', () => {
+  const { run, tempFor } = garage();
+  run('09:00', { air: anAir({ tempC: 11 }) });
+  run('12:10', { air: anAir({ place: aTrack() }) }, 'elsewhere');
+  expect(tempFor(run('12:00'))).toBe(11);
+});
+
 it('knows which lean runs rest on the air now', () => {
   const { dispatch, state, run, airAt } = garage();
   const borrower = run('10:00', { plug: 'lean' });
