@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit';
 import { STANDARD_DENSITY } from '../weather/air';
 import { type Band, BANDS, bandWeights } from './bands';
 import { type Carb, type Fuel, type Jetting, needleOf, STANDARD_CARB, STANDARD_FUEL } from './carb';
@@ -15,9 +16,9 @@ const STANDARD_SLIDE = 50;
 const STANDARD_NEEDLE = needleOf(STANDARD_CARB);
 const STANDARD_JET_MM2 = jetMm2(STANDARD_CARB.mainJet);
 
-function standardRingMm2(throttlePct: number): number {
-  return ringMm2(STANDARD_NEEDLE, STANDARD_CARB.atomiser, throttlePct);
-}
+const standardRingMm2 = memoize((throttlePct: number): number =>
+  ringMm2(STANDARD_NEEDLE, STANDARD_CARB.atomiser, throttlePct),
+);
 
 // Each flow below is relative to the standard carburettor's.
 

@@ -1,4 +1,3 @@
-import { omit } from 'es-toolkit';
 import { type DamageReport, keyOf } from '../rawData';
 import { NEVER, stampedRevision } from '../revisions';
 import { airOf, holdsWeather, isAirAssumed, isDensityOf } from './air';
@@ -26,8 +25,9 @@ export function runOf(
   tables: Tables,
   tracks: SharedTracks,
   report: DamageReport,
-): { id: string } {
-  const { run, setupId, createdAt } = note;
+): { id: string; [field: string]: unknown } {
+  const { run, session, ...unchanged } = note;
+  const { setupId, createdAt } = note;
   const setup = tables.setups[setupId];
   const weather = tables.weather[setupId];
   const setupTrack = tables.tracks[setupId];
@@ -40,8 +40,7 @@ export function runOf(
   if (isDamaged) report.partlyUsed(keyOf('notes', note.id));
   const conditions = weather && holdsWeather(note, weather) ? weather : run.conditions;
 
-  const upgraded = {
-    ...note,
+  return {
     revisions: [stampedRevision(note)],
     clashOf: null,
     engineId: engineIdOf(run),
@@ -51,13 +50,13 @@ export function runOf(
     fuel: run.fuel,
     air: airOf(run.airDensity, isDamaged ? null : conditions, trackId, coordinatesOf(track)),
     isAirAssumed: isDamaged || !setup || setup.updatedAt === NEVER || isAirAssumed(note, setup),
-    session: sessionOf(note.session),
+    session: sessionOf(session),
     detonation: null,
     lapCount: null,
     minutes: null,
     topSpeedKmh: null,
     logged: null,
     isLeftOut: false,
+    ...unchanged,
   };
-  return omit(upgraded, ['run']);
 }
