@@ -9,8 +9,6 @@ const fc = require('fast-check');
 const { bind } = require('jest-each');
 const jest = require('jest-mock');
 
-const { describe, it } = globalThis;
-
 /** How the paths of the tests to run begin. Examples come before the slower properties. */
 const SUITES = [
   'src/modules/weather/air',
