@@ -112,6 +112,8 @@ test('another device’s backup: what differs, going back, choosing, and Undo', 
     await expect(
       user.find('img', 'Main jet: 178 here, 185 in the file', user.group('Baseline')),
     ).toBeVisible();
+    // Hovering waits for the screen to settle, as no user goes back within its first frame.
+    await user.button('Cancel').hover();
     await goBack();
     await expect(user.find('heading', 'Backup and export')).toBeVisible();
     await expect(page).toHaveURL(/backup$/);
