@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { useServices } from '../../context/services';
@@ -40,7 +40,8 @@ export function TrackSearch({ noneLabel, onPick, onManage }: Props): ReactNode {
   const request = useRequest();
   const [query, setQuery] = useState('');
   const [position, setPosition] = useState<Coordinates | null>(null);
-  const name = query.trim();
+  // The letter shows first, and quick typing skips the lists in between.
+  const name = useDeferredValue(query.trim());
 
   function choices(): Choice[] {
     const atlas = { tracks, circuits };

@@ -14,7 +14,7 @@ export interface Circuit {
 }
 
 /** More than a screenful would only slow the typing down. */
-const MAX_FOUND = 15;
+const MAX_FOUND = 8;
 
 /** With no case, accents or punctuation, and a space before every word. Łódź becomes " lodz". */
 export function searchText(text: string): string {
