@@ -109,7 +109,9 @@ test('the air follows the time, a label outlives a kind, and a run with no air i
 
   await user.tap('Edit note');
   await user.tap('Add air');
-  await user.type({ Temperature: '24', Humidity: '40', Pressure: '998' });
+  // Today's track says nothing of where yesterday's run was, nor how high.
+  await expect(user.field('Altitude')).toHaveValue('');
+  await user.typeWeather('24', '40', '998', '130');
   await user.answer('Save');
   await user.tap('Save');
   await expect(user.find('article')).toContainText(/24\s°C/);
