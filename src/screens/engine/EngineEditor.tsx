@@ -1,9 +1,9 @@
 import { type ReactNode, useMemo } from 'react';
-import { FormProvider, useFormState } from 'react-hook-form';
 import { NumberFields } from '../../components/fields/NumberFields';
 import { TextField } from '../../components/fields/TextField';
-import { useValidatedForm, validated } from '../../components/fields/useValidatedForm';
-import { FormSheet, SheetForm } from '../../components/fields/SheetForm';
+import { useValidatedForm } from '../../components/fields/useValidatedForm';
+import { FormSheet } from '../../components/fields/SheetForm';
+import { ValidatedSheetForm } from '../../components/fields/ValidatedSheetForm';
 import { Caption, Grid } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch, useAppSelector } from '../../context/store';
@@ -27,36 +27,25 @@ function EngineFields({ engine, onClose }: Props): ReactNode {
     return engineFormSchema(names, locale);
   }, [engines, engine.name, locale]);
   const form = useValidatedForm(schema, () => engineForm(engine, locale));
-  const { errors, isDirty } = useFormState({ control: form.control });
-
-  async function save(): Promise<void> {
-    const fields = await validated(form);
-    if (!fields) return;
-    dispatch(editEngine(engine.id, fields));
-    onClose();
-  }
 
   return (
-    <FormProvider {...form}>
-      <SheetForm
-        isEdited={isDirty}
-        confirmLabel={t('common.save')}
-        fault={Object.keys(errors).length > 0 ? t('fields.unfinished') : null}
-        onConfirm={() => void save()}
-      >
-        <TextField name="name" label={t('engines.name')} />
-        <Grid>
-          <TextField name="brand" label={t('engine.brand')} />
-          <TextField name="model" label={t('engine.model')} />
-        </Grid>
-        <NumberFields
-          section="limitHours"
-          specs={LIMIT_SPECS}
-          labelOf={(part) => t(`engines.limits.${part}`)}
-        />
-        <Caption>{t('engines.limits.hint')}</Caption>
-      </SheetForm>
-    </FormProvider>
+    <ValidatedSheetForm
+      form={form}
+      onSave={(fields) => dispatch(editEngine(engine.id, fields))}
+      onClose={onClose}
+    >
+      <TextField name="name" label={t('engines.name')} />
+      <Grid>
+        <TextField name="brand" label={t('engine.brand')} />
+        <TextField name="model" label={t('engine.model')} />
+      </Grid>
+      <NumberFields
+        section="limitHours"
+        specs={LIMIT_SPECS}
+        labelOf={(part) => t(`engines.limits.${part}`)}
+      />
+      <Caption>{t('engines.limits.hint')}</Caption>
+    </ValidatedSheetForm>
   );
 }
 
