@@ -1,6 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { createLocale } from '../../../src/modules/i18n/locale';
 import { answerWeather } from '../support/answerWeather';
+import { seriousViolations } from '../support/seriousViolations';
 import { expect, test } from '../support/test';
 import { tour } from '../support/tour';
 
@@ -30,16 +30,7 @@ for (const [colorScheme, viewport] of [
       });
 
       await tour(await launch(), wordsOf('en'), async (stop) => {
-        const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-        const serious = violations.filter(
-          ({ impact }) => impact === 'serious' || impact === 'critical',
-        );
-        expect
-          .soft(
-            serious.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`),
-            stop,
-          )
-          .toEqual([]);
+        expect.soft(await seriousViolations(page), stop).toEqual([]);
         if (stop === 'adapt-form') expect(sent).toEqual([]);
       });
 
