@@ -32,9 +32,11 @@ const installable = VitePWA({
 
 export default defineConfig({
   plugins: [reactNativeWeb(), fonts(), loadFailure(), metarProxy(), devEntry(), installable],
+  // Skia asks for Reanimated only to animate, which the worker never does.
+  worker: { format: 'es', rolldownOptions: { external: [/^react-native-reanimated/] } },
   publicDir: 'web/public',
   server: LOOPBACK,
   preview: LOOPBACK,
-  optimizeDeps: { entries: ['index.html', 'dev/index.html'] },
+  optimizeDeps: { entries: ['index.html', 'dev/index.html', 'src/**/*.worker.ts'] },
   build: { chunkSizeWarningLimit: 2500 },
 });

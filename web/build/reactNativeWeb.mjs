@@ -27,9 +27,13 @@ const workletsForPrebundling = {
   },
 };
 
+// The plugin says `window`, which a worker lacks.
+const define = { global: 'globalThis' };
+
 const corrections = {
   name: 'react-native-web-corrections',
   config: () => ({
+    define,
     resolve: {
       // As a list, it goes ahead of the alias for `react-native` itself.
       alias: [
@@ -42,7 +46,11 @@ const corrections = {
     // Shims would hide an import that does not exist.
     build: { rolldownOptions: { shimMissingExports: false } },
     optimizeDeps: {
-      rolldownOptions: { shimMissingExports: false, plugins: [workletsForPrebundling] },
+      rolldownOptions: {
+        shimMissingExports: false,
+        transform: { define },
+        plugins: [workletsForPrebundling],
+      },
     },
   }),
 };

@@ -1,8 +1,15 @@
-import { PaintStyle, type SkCanvas, Skia, StrokeJoin } from '@shopify/react-native-skia';
+import type * as SkiaLibrary from '@shopify/react-native-skia';
 import type { Shape } from './shapes';
 
+/** A phone has these from the library's main entry, and a browser's worker from its headless one. */
+type SkiaKit = Pick<typeof SkiaLibrary, 'Skia' | 'PaintStyle' | 'StrokeJoin'>;
+
 /** Skia's objects are freed by hand, since a browser's garbage collector cannot see them. */
-export function paintShapes(canvas: SkCanvas, shapes: readonly Shape[]): void {
+export function paintShapes(
+  { Skia, PaintStyle, StrokeJoin }: SkiaKit,
+  canvas: SkiaLibrary.SkCanvas,
+  shapes: readonly Shape[],
+): void {
   for (const { path, color, strokeWidth, dash } of shapes) {
     const outline = Skia.Path.MakeFromSVGString(path);
     if (!outline) continue;

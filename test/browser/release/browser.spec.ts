@@ -102,9 +102,9 @@ test('the browser going offline disables Fetch', async ({ launch, context }) => 
 test.describe('where Skia cannot start', () => {
   test.use({ expectedErrors: /./ });
 
-  test('having no canvas costs only the graph', async ({ launch, page }) => {
+  test('having no canvas for a worker costs only the graph', async ({ launch, page }) => {
     await page.addInitScript(() =>
-      Object.assign(HTMLCanvasElement.prototype, { getContext: () => null }),
+      Object.assign(HTMLCanvasElement.prototype, { transferControlToOffscreen: undefined }),
     );
     const user = await launch(aLog([{}]));
     await expect(user.text('This device cannot draw the graph')).toBeVisible();

@@ -7,6 +7,7 @@ import { expect, test } from '../support/test';
 import { User } from '../support/User';
 
 const WASM = '**/*.wasm';
+const PAINTER = '**/assets/painter.worker-*.js';
 const ENTRY_SCRIPT = '**/assets/index-*.js';
 
 const expectReferenceLine = (page) =>
@@ -41,42 +42,24 @@ test('while Skia is on its way, a graph has its frame and figures', async ({ lau
   expect(await user.find('slider').boundingBox()).toEqual(frame);
 });
 
-test('a graph needs no WebGL', async ({ launch, page }) => {
-  await page.addInitScript(() => {
-    const { getContext } = HTMLCanvasElement.prototype;
-    HTMLCanvasElement.prototype.getContext = function (kind) {
-      return kind === '2d' ? getContext.call(this, kind) : null;
-    };
-  });
-  await launch(aLog([{}]));
-  await expectReferenceLine(page);
-});
-
 test.describe('a download that fails', () => {
   test.use({ expectedErrors: /Failed to load resource/ });
 
   const failOnce = (page, file) => page.route(file, (route) => route.abort(), { times: 1 });
 
-  test('Retry fetches Skia again, and keeps unsaved work', async ({ launch, page }) => {
-    await failOnce(page, WASM);
-    const user = await launch(aLog([{}]));
-    await expect(user.text('The lines did not load.')).toBeVisible();
-    await user.tap('Tune');
-    await user.tap('Increase Needle clip');
+  for (const [name, file] of Object.entries({ Skia: WASM, 'the script that draws': PAINTER }))
+    test(`Retry fetches ${name} again, and keeps unsaved work`, async ({ launch, page }) => {
+      await failOnce(page, file);
+      const user = await launch(aLog([{}]));
+      await expect(user.text('The lines did not load.')).toBeVisible();
+      await user.tap('Tune');
+      await user.tap('Increase Needle clip');
 
-    await user.button('Retry').first().tap();
-    await expectReferenceLine(page);
-    await expect(user.button('Retry')).toHaveCount(0);
-    await user.expectDeltas(user.find('main'), ['0.0', '+4.0', '+4.0', '+2.0', '0.0']);
-  });
-
-  test('Retry fetches the script that draws', async ({ launch, page }) => {
-    await failOnce(page, '**/assets/rasterise-*.js');
-    const user = await launch(aLog([{}]));
-    await user.tap('Retry');
-    await page.locator('canvas').waitFor();
-    await expectReferenceLine(page);
-  });
+      await user.button('Retry').first().tap();
+      await expectReferenceLine(page);
+      await expect(user.button('Retry')).toHaveCount(0);
+      await user.expectDeltas(user.find('main'), ['0.0', '+4.0', '+4.0', '+2.0', '0.0']);
+    });
 
   test('the page speaks for the app, in the language last used', async ({ launch, page }) => {
     const log = aLog([{}]);

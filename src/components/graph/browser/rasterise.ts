@@ -1,13 +1,17 @@
-import { Skia } from '@shopify/react-native-skia';
-import { paintShapes } from './paintShapes';
-import type { Sketch } from './shapes';
-
-/** A finer grain costs time with every tap, and no eye sees it in a line. */
-const MAX_PIXEL_RATIO = 2;
+import {
+  getSkiaExports,
+  PaintStyle,
+  StrokeJoin,
+} from '@shopify/react-native-skia/lib/module/headless';
+import { paintShapes } from '../paintShapes';
+import type { Sketch } from '../shapes';
+import type { PaintOrder } from './messages';
 
 function pictureBytesOf({ shapes, size }: Sketch): Uint8Array | null {
+  const { Skia } = getSkiaExports();
   const recorder = Skia.PictureRecorder();
-  paintShapes(recorder.beginRecording(Skia.XYWHRect(0, 0, size.width, size.height)), shapes);
+  const canvas = recorder.beginRecording(Skia.XYWHRect(0, 0, size.width, size.height));
+  paintShapes({ Skia, PaintStyle, StrokeJoin }, canvas, shapes);
   const picture = recorder.finishRecordingAsPicture();
   const bytes = picture.serialize();
   for (const used of [picture, recorder]) used.dispose();
@@ -18,10 +22,9 @@ function pictureBytesOf({ shapes, size }: Sketch): Uint8Array | null {
  * Has Skia paint a browser's canvas on the CPU. Its own `Canvas` would make a WebGL context and
  * compile shaders for each chart that appears, which costs far more than these few lines do.
  */
-export function rasterise(target: HTMLCanvasElement, { shapes, size }: Sketch): void {
-  const ratio = Math.min(devicePixelRatio, MAX_PIXEL_RATIO);
-  const width = Math.ceil(size.width * ratio);
-  const height = Math.ceil(size.height * ratio);
+export function rasterise(target: OffscreenCanvas, { shapes, size, pixelRatio }: PaintOrder): void {
+  const width = Math.ceil(size.width * pixelRatio);
+  const height = Math.ceil(size.height * pixelRatio);
   if (target.width !== width || target.height !== height) Object.assign(target, { width, height });
 
   // Only CanvasKit's own surface shows its pixels without copying them twice first.
@@ -30,7 +33,7 @@ export function rasterise(target: HTMLCanvasElement, { shapes, size }: Sketch): 
   const picture = bytes && CanvasKit.MakePicture(bytes);
   if (!surface || !picture) throw new Error(`Skia cannot draw ${width} by ${height} pixels`);
   const canvas = surface.getCanvas();
-  canvas.scale(ratio, ratio);
+  canvas.scale(pixelRatio, pixelRatio);
   canvas.drawPicture(picture);
   surface.flush();
   picture.delete();
