@@ -10,7 +10,7 @@ import { FIRST_READ_PCT, RichnessGraph, type ThrottleReading } from './RichnessG
 
 const COMPACT_HEIGHT = 56;
 
-type Labelled = Pick<GraphLine, 'label' | 'jetting'>;
+export type Labelled = Pick<GraphLine, 'label' | 'jetting'>;
 
 interface Props extends PropsWithChildren {
   /** What is being worked on. While it has no curve, the graph shows `emptyMessage`. */

@@ -2,7 +2,9 @@ import type * as SkiaLibrary from '@shopify/react-native-skia';
 import type { Shape } from './shapes';
 
 /** A phone has these from the library's main entry, and a browser's worker from its headless one. */
-type SkiaKit = Pick<typeof SkiaLibrary, 'Skia' | 'PaintStyle' | 'StrokeJoin'>;
+interface SkiaKit extends Pick<typeof SkiaLibrary, 'PaintStyle' | 'StrokeJoin'> {
+  Skia: Pick<typeof SkiaLibrary.Skia, 'Color' | 'Paint' | 'Path' | 'PathEffect'>;
+}
 
 /** Skia's objects are freed by hand, since a browser's garbage collector cannot see them. */
 export function paintShapes(

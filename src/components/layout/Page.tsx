@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import { ScrollView, type ScrollViewProps, StyleSheet, View } from 'react-native';
 import { COLUMN_WIDTH, SPACE } from '../../context/theme';
-import { ScrollerContext } from '../ui/Reveal';
+import { ScrollerContext } from '../ui/scroller';
 import { useScroller } from './useScroller';
 
 const styles = StyleSheet.create({
@@ -23,14 +23,14 @@ export const PAGE_PROPS = {
   keyboardShouldPersistTaps: 'handled',
 } as const;
 
-/** A scrolling column, centred on a wide window. A `Reveal` inside it can scroll it. */
+/** A scrolling column, centred on a wide window. `Reveal` and `WhenReached` work inside it. */
 export function Page({ children, ...props }: ScrollViewProps): ReactNode {
   const scrollView = useRef<ScrollView>(null);
   const contentTop = useRef<View>(null);
-  const scroller = useScroller(scrollView, contentTop);
+  const [scroller, handlers] = useScroller(scrollView, contentTop);
   return (
     <ScrollerContext value={scroller}>
-      <ScrollView {...PAGE_PROPS} {...props} ref={scrollView}>
+      <ScrollView {...PAGE_PROPS} {...props} {...handlers} ref={scrollView}>
         {children}
         <View ref={contentTop} collapsable={false} style={styles.top} />
       </ScrollView>

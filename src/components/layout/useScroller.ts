@@ -1,7 +1,7 @@
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
-import type { ScrollView, View } from 'react-native';
+import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { SPACE } from '../../context/theme';
-import type { Scroller } from '../ui/Reveal';
+import type { Scroller } from '../ui/scroller';
 
 interface Span {
   top: number;
@@ -21,11 +21,15 @@ function distanceToShow(view: Span, frame: Span): number {
   return view.bottom > frame.bottom ? Math.min(toTop, view.bottom - frame.bottom + SPACE.md) : 0;
 }
 
+type Handlers = Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'>;
+
+/** Also gives the handlers that the scroll view needs. */
 export function useScroller(
   scrollView: RefObject<ScrollView | null>,
   contentTop: RefObject<View | null>,
-): Scroller {
+): [Scroller, Handlers] {
   const hasOpened = useRef(false);
+  const watched = useRef(new Map<View, () => void>());
   useEffect(() => {
     hasOpened.current = true;
     return () => void (hasOpened.current = false);
@@ -43,6 +47,25 @@ export function useScroller(
       const distance = distanceToShow(target, frame);
       if (distance !== 0) scrollView.current?.scrollTo({ y: frame.top - content.top + distance });
     }
-    return { hasOpened: () => hasOpened.current, show: (view) => void show(view) };
+
+    async function reachIfInSight(view: View): Promise<void> {
+      const frameView = scrollView.current?.getNativeScrollRef();
+      if (!frameView) return;
+      const [target, frame] = await Promise.all([measure(view), measure(frameView)]);
+      if (target.top < frame.bottom + SPACE.xl) watched.current.get(view)?.();
+    }
+
+    function watch(view: View, onReach: () => void): () => void {
+      watched.current.set(view, onReach);
+      void reachIfInSight(view);
+      return () => watched.current.delete(view);
+    }
+
+    const lookAgain = (): void => watched.current.forEach((_, view) => void reachIfInSight(view));
+    const reachAll = (): void => watched.current.forEach((onReach) => onReach());
+    return [
+      { hasOpened: () => hasOpened.current, show: (view) => void show(view), watch },
+      { onScroll: reachAll, onLayout: lookAgain, onContentSizeChange: lookAgain },
+    ];
   }, [scrollView, contentTop]);
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { ActivityIndicator, Button as PaperButton } from 'react-native-paper';
+import { Button as PaperButton } from 'react-native-paper';
 import { useLocale } from '../../context/locale';
-import { makeStyles, RADIUS, SPACE, type Tone, TOUCH_SIZE, usePalette } from '../../context/theme';
+import { makeStyles, RADIUS, SPACE, TOUCH_SIZE } from '../../context/theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps, useControl } from './Touchable';
 
@@ -18,14 +18,6 @@ interface Props extends TouchableProps {
 }
 
 const TONES = { primary: 'onPrimary', secondary: 'text', quiet: 'primary' } as const;
-
-function Spinner({ tone }: { tone: Tone }): ReactNode {
-  return (
-    <View aria-hidden>
-      <ActivityIndicator size={20} color={usePalette()[tone]} />
-    </View>
-  );
-}
 
 function BoxedButton({
   kind,
@@ -78,7 +70,11 @@ export function Button({
   };
   const face = (
     <>
-      {isBusy ? <Spinner tone={tone} /> : icon && <Icon name={icon} size={20} tone={tone} />}
+      {isBusy ? (
+        <Spinner aria-hidden tone={tone} />
+      ) : (
+        icon && <Icon name={icon} size={20} tone={tone} />
+      )}
       <Text variant="strong" tone={tone} centred>
         {label}
       </Text>

@@ -3,7 +3,7 @@ import { Modal } from 'react-native';
 import { useLatestCallback } from '../hooks/useLatestCallback';
 import { catchBrowserBack } from './catchBrowserBack';
 import { type OverlayProps, useIsCovered } from './overlays';
-import { ScrollerContext } from './Reveal';
+import { ScrollerContext } from './scroller';
 
 /** A browser hides what lies behind a modal by itself. */
 export function OverlayHost({ children }: PropsWithChildren): ReactNode {

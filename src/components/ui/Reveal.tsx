@@ -1,14 +1,7 @@
-import { createContext, type ReactNode, use, useEffect, useRef } from 'react';
+import { type ReactNode, use, useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { Column, type ColumnProps } from './Flex';
-
-export interface Scroller {
-  /** False while the page's first content is mounting. */
-  hasOpened: () => boolean;
-  show: (view: View) => void;
-}
-
-export const ScrollerContext = createContext<Scroller | null>(null);
+import { ScrollerContext } from './scroller';
 
 interface Props extends ColumnProps {
   /** It scrolls again whenever this changes, and never while this is `false` or `null`. */

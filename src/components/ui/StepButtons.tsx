@@ -9,21 +9,20 @@ import { useTap } from './useTap';
 interface ButtonProps {
   icon: IconName;
   label: string;
-  onPress: (() => void) | undefined;
+  disabled: boolean;
+  onPress: () => void;
   style: StyleProp<ViewStyle>;
 }
 
 /** It has no ripple, which would compete with the graph for the frames after a tap. */
-function StepButton({ icon, label, onPress, style }: ButtonProps): ReactNode {
+function StepButton({ icon, label, disabled, onPress, style }: ButtonProps): ReactNode {
   const styles = useStyles();
-  const tap = useTap(() => onPress?.());
-  const disabled = !onPress;
   return (
     <Pressable
       role="button"
       aria-label={label}
       disabled={disabled}
-      onPress={tap}
+      onPress={onPress}
       style={({ pressed }) => [
         styles.button,
         style,
@@ -49,19 +48,23 @@ interface Props {
 export function StepButtons({ label, onDecrease, onIncrease, isInField }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
+  const decrease = useTap(() => onDecrease?.());
+  const increase = useTap(() => onIncrease?.());
   const style = isInField ? styles.inField : styles.alone;
   return (
     <Row gap={isInField ? 'none' : 'sm'} align={isInField ? 'stretch' : 'center'}>
       <StepButton
         icon="minus"
         label={t('fields.decrease', { label })}
-        onPress={onDecrease}
+        disabled={!onDecrease}
+        onPress={decrease}
         style={style}
       />
       <StepButton
         icon="plus"
         label={t('fields.increase', { label })}
-        onPress={onIncrease}
+        disabled={!onIncrease}
+        onPress={increase}
         style={style}
       />
     </Row>

@@ -119,7 +119,7 @@ export function AirNowCard({ target }: { target: TargetAir }): ReactNode {
         trackId={trackNow?.id ?? null}
         surface={surface}
         onChange={changeVenue}
-        onOpen={() => work === 'none' && setWork('choosing')}
+        onOpen={() => setWork((last) => (last === 'none' ? 'choosing' : last))}
       />
       <LiveAirFields
         key={fieldsKey}

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 import { useLocale } from '../../context/locale';
 import { useIsOnline } from '../../context/services';
 import { TOUCH_SIZE } from '../../context/theme';
-import { IconButton } from '../ui';
+import { IconButton, Spinner } from '../ui';
 
 export function RefreshButton({
   isBusy,
@@ -15,7 +14,7 @@ export function RefreshButton({
 }): ReactNode {
   const { t } = useLocale();
   const isOnline = useIsOnline();
-  if (isBusy) return <ActivityIndicator aria-label={t('weather.fetching')} style={styles.busy} />;
+  if (isBusy) return <Spinner aria-label={t('weather.fetching')} style={styles.busy} />;
   return (
     <IconButton
       icon={isOnline ? 'refresh' : 'wifi-off'}

@@ -78,7 +78,8 @@ export interface Part {
 }
 
 export function isInBox(parts: Parts, part: BoxedPart, size: Size): boolean {
-  return parts[LIST_OF[part]].some((each) => each === size);
+  const sizes: readonly Size[] = parts[LIST_OF[part]];
+  return sizes.includes(size);
 }
 
 export function needlesOf({ needles, ownNeedles }: Parts): Needle[] {

@@ -1,6 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useEditor } from '../../components/hooks/useEditor';
+import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { Button } from '../../components/ui';
 import { useConfirm } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
@@ -13,21 +14,16 @@ import { confirmFitted } from '../../modules/pit/fitted';
 import { chooseVenue } from '../../modules/pit/venue';
 import type { Air } from '../../modules/weather/airValue';
 import { describeLeanness } from '../../modules/wording/describeAdvice';
-import type { Advice } from './useAdvice';
+import { useAdvice } from './Advice';
 
 interface Props {
-  advice: Advice;
   reference: Setup;
   air: Air;
   track: Track | undefined;
 }
 
-export function Actions({
-  advice: { engineId, chosen, fitted },
-  reference,
-  air,
-  track,
-}: Props): ReactNode {
+export function Actions({ reference, air, track }: Props): ReactNode {
+  const { engineId, chosen, fitted } = useAdvice();
   const locale = useLocale();
   const { t } = locale;
   const confirm = useConfirm();
@@ -55,15 +51,19 @@ export function Actions({
     return mayCreate;
   }
 
+  // They keep their identity, so that a step renders neither button.
+  const create = useLatestCallback(() => finish(createSetup));
+  const fit = useLatestCallback(() => finish(confirmParts));
+
   return (
     <>
-      <Button grow label={t('common.createSetup')} onPress={() => finish(createSetup)} />
+      <Button grow label={t('common.createSetup')} onPress={create} />
       <Button
         grow
         kind="primary"
         icon={staysIn ? 'check' : 'wrench-outline'}
         label={t(staysIn ? 'adapt.leftIn' : 'fitted.confirm')}
-        onPress={() => finish(confirmParts)}
+        onPress={fit}
       />
     </>
   );

@@ -13,11 +13,11 @@ import type { Engine } from '../../modules/logbook/engine';
 import type { Setup } from '../../modules/logbook/setup';
 import { dotted } from '../../utils/text';
 import { Actions } from './Actions';
+import { AdviceProvider } from './Advice';
 import { AnswerCards } from './AnswerCards';
 import { LeanRunsWithoutAir } from './LeanRunsWithoutAir';
 import { PastRuns } from './PastRuns';
 import { Supplies } from './Supplies';
-import { useAdvice } from './useAdvice';
 
 interface Props {
   engine: Engine;
@@ -30,14 +30,13 @@ export function Adapter({ engine, reference, forecastHour }: Props): ReactNode {
   const { isSplit } = useLayout();
   const target = useTargetAir(forecastHour);
   const { air, track, surface } = target;
-  const advice = useAdvice(engine.id, air?.density);
 
   const outcome = (
     <>
       <EmptyBoxNotice />
       <LeanRunsWithoutAir engineId={engine.id} />
-      {advice && <AnswerCards advice={advice} isWet={surface === 'wet'} />}
-      {isSplit && !advice && (
+      {air && <AnswerCards isWet={surface === 'wet'} />}
+      {isSplit && !air && (
         <EmptyState
           icon="swap-horizontal"
           title={t('adapt.empty.title')}
@@ -48,23 +47,23 @@ export function Adapter({ engine, reference, forecastHour }: Props): ReactNode {
   );
 
   return (
-    <Screen
-      title={t('adapt.title')}
-      subtitle={dotted(engine.name, reference.name !== engine.name && reference.name)}
-      help="adapt"
-      footer={
-        advice && air && <Actions advice={advice} reference={reference} air={air} track={track} />
-      }
-    >
-      <Panes pinned={isSplit && outcome} isPinnedLast>
-        <Page>
-          <EngineSelect />
-          <AirNowCard target={target} />
-          {!isSplit && outcome}
-          <Supplies engineId={engine.id} />
-          <PastRuns engineId={engine.id} trackId={track?.id} airDensity={air?.density} />
-        </Page>
-      </Panes>
-    </Screen>
+    <AdviceProvider engineId={engine.id} airDensity={air?.density}>
+      <Screen
+        title={t('adapt.title')}
+        subtitle={dotted(engine.name, reference.name !== engine.name && reference.name)}
+        help="adapt"
+        footer={air && <Actions reference={reference} air={air} track={track} />}
+      >
+        <Panes pinned={isSplit && outcome} isPinnedLast>
+          <Page>
+            <EngineSelect />
+            <AirNowCard target={target} />
+            {!isSplit && outcome}
+            <Supplies engineId={engine.id} />
+            <PastRuns engineId={engine.id} trackId={track?.id} airDensity={air?.density} />
+          </Page>
+        </Panes>
+      </Screen>
+    </AdviceProvider>
   );
 }

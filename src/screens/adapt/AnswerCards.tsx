@@ -1,12 +1,12 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { ComparisonCard } from '../../components/graph/ComparisonCard';
-import { Caption, Notice } from '../../components/ui';
+import { Caption, Notice, WhenReached } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { inTargetAir } from '../../modules/jetting/target';
 import { describeRemark, describeRemedy } from '../../modules/wording/describeAdvice';
 import { Options } from './Options';
 import { InTheWet } from './PastRuns';
-import type { Advice } from './useAdvice';
+import { type Advice, useAdvice } from './Advice';
 import { WhatToFit } from './WhatToFit';
 import { WhichIsIn } from './WhichIsIn';
 
@@ -25,11 +25,10 @@ function BeforeAndAfter({ advice: { answer, chosen, fitted } }: { advice: Advice
   );
 }
 
-export function AnswerCards({ advice, isWet }: { advice: Advice; isWet: boolean }): ReactNode {
+export function AnswerCards({ isWet }: { isWet: boolean }): ReactNode {
+  const advice = useAdvice();
   const locale = useLocale();
   const { engineId, answer, fitted } = advice;
-  // The parts to fit are drawn first, and the graph a moment later.
-  const hasGraph = useDeferredValue(true, false);
   const remarks = answer.remarks.map((remark) => describeRemark(remark, locale));
 
   return (
@@ -39,8 +38,10 @@ export function AnswerCards({ advice, isWet }: { advice: Advice; isWet: boolean 
       {answer.isLean && <Notice kind="lean" message={describeRemedy(answer, locale)} />}
       {isWet && <InTheWet engineId={engineId} airDensity={answer.target.airDensity} />}
       <Options advice={advice} />
-      {!fitted && advice.likely[0]?.from === 'fitted' && <WhichIsIn advice={advice} />}
-      {hasGraph && <BeforeAndAfter advice={advice} />}
+      <WhenReached>
+        {!fitted && advice.likely[0]?.from === 'fitted' && <WhichIsIn advice={advice} />}
+        <BeforeAndAfter advice={advice} />
+      </WhenReached>
     </>
   );
 }

@@ -9,7 +9,7 @@ import { isSameCarb } from '../../modules/jetting/differences';
 import { describeStanding } from '../../modules/wording/describeAdvice';
 import { dotted } from '../../utils/text';
 import { SettingSteps } from './SettingSteps';
-import type { Advice } from './useAdvice';
+import type { Advice } from './Advice';
 
 function describeSizes(answer: Answer, isBoxEdited: boolean, { t, format }: Locale): string {
   const [first, second] = answer.neighbouringJets;

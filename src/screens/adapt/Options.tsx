@@ -10,7 +10,7 @@ import { type Option, type OptionKind, otherOptionsFor } from '../../modules/jet
 import { selectParts } from '../../modules/preferences/partsListSlice';
 import { describeStanding } from '../../modules/wording/describeAdvice';
 import { describeCarb } from '../../modules/wording/describeJetting';
-import type { Advice } from './useAdvice';
+import type { Advice } from './Advice';
 
 function nameOf(kind: OptionKind, answer: Answer): OptionKind | 'fromRuns' {
   if (kind !== 'answer') return kind;

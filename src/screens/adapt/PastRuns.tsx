@@ -1,7 +1,7 @@
-import { Fragment, type ReactNode, useDeferredValue } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { shallowEqual } from 'react-redux';
 import { RunSummary } from '../../components/logbook/RunSummary';
-import { Card, Divider, Text } from '../../components/ui';
+import { Card, Divider, Text, WhenReached } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import type { Run } from '../../modules/logbook/run';
@@ -17,19 +17,21 @@ interface RunsProps {
 function Runs({ title, intro, runs, airDensity }: RunsProps): ReactNode {
   if (intro === undefined && !runs.some(({ run }) => run)) return null;
   return (
-    <Card title={title} role="group" aria-label={title}>
-      {intro !== undefined && <Text>{intro}</Text>}
-      {runs.map(
-        ({ run, label }) =>
-          run && (
-            <Fragment key={run.id}>
-              <Divider />
-              {label !== undefined && <Text variant="label">{label}</Text>}
-              <RunSummary run={run} todaysDensity={airDensity} />
-            </Fragment>
-          ),
-      )}
-    </Card>
+    <WhenReached>
+      <Card title={title} role="group" aria-label={title}>
+        {intro !== undefined && <Text>{intro}</Text>}
+        {runs.map(
+          ({ run, label }) =>
+            run && (
+              <Fragment key={run.id}>
+                <Divider />
+                {label !== undefined && <Text variant="label">{label}</Text>}
+                <RunSummary run={run} todaysDensity={airDensity} />
+              </Fragment>
+            ),
+        )}
+      </Card>
+    </WhenReached>
   );
 }
 
@@ -52,9 +54,12 @@ export function InTheWet({ engineId, airDensity }: Props): ReactNode {
 }
 
 /** This engine's last and fastest run at the track, and its good runs in similar air. */
-export function PastRuns({ engineId, trackId, ...props }: Props & { trackId?: string }): ReactNode {
+export function PastRuns({
+  engineId,
+  trackId,
+  airDensity,
+}: Props & { trackId?: string }): ReactNode {
   const { t } = useLocale();
-  const airDensity = useDeferredValue(props.airDensity);
   const here = useAppSelector((state) =>
     trackId === undefined ? undefined : selectLastTimeHere(state, engineId, trackId),
   );

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../context/store';
 import type { CarbSetting } from '../../modules/jetting/differences';
 import { isStepped, stepped } from '../../modules/pit/instructions';
 import { selectParts } from '../../modules/preferences/partsListSlice';
-import type { Advice } from './useAdvice';
+import type { Advice } from './Advice';
 
 interface Props {
   setting: CarbSetting;

@@ -13,7 +13,7 @@ import { dotted } from '../../utils/text';
 import { MainJet } from './MainJet';
 import { SettingSteps } from './SettingSteps';
 import { StartingPoint } from './StartingPoint';
-import type { Advice } from './useAdvice';
+import type { Advice } from './Advice';
 
 /** The answer, large enough to read at arm's length. */
 export function WhatToFit({ advice }: { advice: Advice }): ReactNode {

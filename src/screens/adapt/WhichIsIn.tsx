@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../context/store';
 import { SPACE } from '../../context/theme';
 import { correctFitted } from '../../modules/pit/fitted';
 import { describeCarb } from '../../modules/wording/describeJetting';
-import type { Advice } from './useAdvice';
+import type { Advice } from './Advice';
 
 /** One tap says what is in the carburettor now. The arrows then run from that. */
 export function WhichIsIn({ advice: { engineId, likely } }: { advice: Advice }): ReactNode {

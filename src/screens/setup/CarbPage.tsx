@@ -5,21 +5,16 @@ import { EmptyBoxNotice } from '../../components/jetting/EmptyBoxNotice';
 import { Heading } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { RECORDED_SPECS } from '../../modules/forms/setupForm';
-import type { Carb, CarbDraft } from '../../modules/jetting/carb';
-
-interface Props extends PropsWithChildren {
-  parts: CarbDraft;
-  saved: Carb | undefined;
-  onChange: (parts: CarbDraft) => void;
-}
+import { useWizard } from './WizardProvider';
 
 /** Its children stand under the simulated parts. */
-export function CarbPage({ parts, saved, onChange, children }: Props): ReactNode {
+export function CarbPage({ children }: PropsWithChildren): ReactNode {
+  const { start, draft, enterParts } = useWizard();
   const { t } = useLocale();
   return (
     <>
       <EmptyBoxNotice />
-      <CarbControls carb={parts} saved={saved} onChange={onChange} />
+      <CarbControls carb={draft.parts} saved={start.draft.carb} onChange={enterParts} />
       {children}
       <Heading>{t('carb.notSimulated')}</Heading>
       <NumberFields

@@ -6,23 +6,20 @@ import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { useLayout } from '../../context/useLayout';
 import { selectReference, selectReferenceOf } from '../../modules/logbook/selectors';
-import { jettingOf, type Setup } from '../../modules/logbook/setup';
+import { jettingOf } from '../../modules/logbook/setup';
 import { STANDARD_DENSITY } from '../../modules/weather/air';
-import type { Draft } from './useDraft';
+import { useWizard } from './WizardProvider';
 
 interface Props {
-  draft: Draft;
-  original: Setup | undefined;
   /** For a page with no room for the graph. */
   isFiguresOnly?: boolean;
 }
 
 /** What is in the form, against its engine's reference or else the log's. */
-export function Preview({
-  draft: { engineId, carb, fuel, airDensity },
-  original,
-  isFiguresOnly,
-}: Props): ReactNode {
+export function Preview({ isFiguresOnly }: Props): ReactNode {
+  const { start, draft } = useWizard();
+  const { original } = start;
+  const { engineId, carb, fuel, airDensity } = draft;
   const { t } = useLocale();
   const { isShort } = useLayout();
   const reference = useAppSelector(

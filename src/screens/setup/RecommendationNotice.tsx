@@ -3,27 +3,14 @@ import { type ReactNode, useState } from 'react';
 import { AnswerNotices } from '../../components/jetting/AnswerNotices';
 import { Button, Notice } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import type { PartsEntry } from '../../modules/forms/setupParts';
-import type { CarbDraft } from '../../modules/jetting/carb';
 import { describeLessons } from '../../modules/wording/describeAdvice';
 import { describeSwaps } from '../../modules/wording/describeJetting';
-import type { Draft } from './useDraft';
+import { useWizard } from './WizardProvider';
 
-interface Props extends Pick<Draft, 'answer' | 'runs'> {
-  entry: PartsEntry;
-  /** Also speaks up when the recommendation stands unchanged. */
-  showsSource: boolean;
-  onUndo: (parts: CarbDraft) => void;
-}
-
-/** Says what the recommendation has done to the carburettor. */
-export function RecommendationNotice({
-  entry,
-  answer,
-  runs,
-  showsSource,
-  onUndo,
-}: Props): ReactNode {
+/** Says what the recommendation has done to the carburettor and, beside the parts, where it is from. */
+export function RecommendationNotice(): ReactNode {
+  const { step, entry, draft, enterParts } = useWizard();
+  const { answer, runs } = draft;
   const locale = useLocale();
   const { t, format } = locale;
 
@@ -43,13 +30,13 @@ export function RecommendationNotice({
     describeLessons(shown.answer.target.lessons, shown.runs, locale);
 
   const undo = (): void => {
-    onUndo(own);
+    enterParts(own);
     setShown(null);
   };
 
   return (
     <>
-      {(changes !== '' || showsSource) && (
+      {(changes !== '' || step === 'carb') && (
         <Notice message={changes === '' ? source : t('recommendations.scaled', { changes })}>
           {!isEqual(own, shown.answer.carb) && (
             <Button grow icon="undo" label={t('common.undo')} disabled={!answer} onPress={undo} />

@@ -3,6 +3,7 @@ import { Icon, Row, Text, Touchable } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { COLUMN_WIDTH, makeStyles, SPACE, TOUCH_SIZE } from '../../context/theme';
 import { type Step, STEPS } from '../../modules/forms/setupForm';
+import { useWizard } from './WizardProvider';
 
 const LOOKS = {
   current: { icon: 'record-circle-outline', tone: 'primary' },
@@ -11,16 +12,10 @@ const LOOKS = {
   ahead: { icon: 'circle-outline', tone: 'muted' },
 } as const;
 
-interface Props {
-  current: Step;
-  unfinished: readonly Step[];
-  /** The track is optional, so its page can be in order and still empty. */
-  hasTrack: boolean;
-  onChoose: (step: Step) => void;
-}
-
 /** The wizard's four pages. One that the user has been to or passed is ticked, or marked. */
-export function Steps({ current, unfinished, hasTrack, onChoose }: Props): ReactNode {
+export function Steps(): ReactNode {
+  const { step: current, draft, turn } = useWizard();
+  const { unfinished, hasTrack } = draft;
   const styles = useStyles();
   const { t } = useLocale();
   const [furthest, setFurthest] = useState(0);
@@ -30,6 +25,7 @@ export function Steps({ current, unfinished, hasTrack, onChoose }: Props): React
     if (step === current) return 'current';
     if (index > furthest) return 'ahead';
     if (unfinished.includes(step)) return 'atFault';
+    // The track is optional, so its page can be in order and still empty.
     return step === 'track' && !hasTrack ? 'ahead' : 'done';
   }
 
@@ -49,7 +45,7 @@ export function Steps({ current, unfinished, hasTrack, onChoose }: Props): React
                 ? t(`setup.stepStates.${state}`, { step: label })
                 : label
             }
-            onPress={() => onChoose(step)}
+            onPress={() => turn(step)}
             style={[
               styles.step,
               state !== 'ahead' && styles.passed,

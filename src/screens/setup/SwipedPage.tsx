@@ -1,19 +1,16 @@
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
-import { useLatestCallback } from '../../components/hooks/useLatestCallback';
 import { Page } from '../../components/layout/Page';
 import { Column } from '../../components/ui';
+import { stepBeside } from '../../modules/forms/setupForm';
+import { useWizard } from './WizardProvider';
 
 const SWIPE_DISTANCE = 64;
 const GROW = { flexGrow: 1 };
 
-interface Props extends PropsWithChildren {
-  onSwipe: (pages: 1 | -1) => void;
-}
-
-export function SwipedPage({ onSwipe, children }: Props): ReactNode {
-  const turn = useLatestCallback(onSwipe);
+export function SwipedPage({ children }: PropsWithChildren): ReactNode {
+  const { step, turn } = useWizard();
   const swipe = useMemo(
     () =>
       Gesture.Pan()
@@ -27,9 +24,10 @@ export function SwipedPage({ onSwipe, children }: Props): ReactNode {
         )
         .onEnd(
           ({ translationX }) =>
-            Math.abs(translationX) > SWIPE_DISTANCE && turn(translationX < 0 ? 1 : -1),
+            Math.abs(translationX) > SWIPE_DISTANCE &&
+            turn(stepBeside(step, translationX < 0 ? 1 : -1) ?? step),
         ),
-    [turn],
+    [step, turn],
   );
 
   return (

@@ -3,27 +3,14 @@ import { SaveButton } from '../../components/layout/SaveButton';
 import { Screen } from '../../components/layout/Screen';
 import { Button } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { type Step, stepBeside } from '../../modules/forms/setupForm';
-
-interface Props extends PropsWithChildren {
-  isNew: boolean;
-  step: Step;
-  unfinished: readonly Step[];
-  isFetching: boolean;
-  onTurn: (step: Step) => void;
-  onSave: () => void;
-}
+import { stepBeside } from '../../modules/forms/setupForm';
+import { useWizard } from './WizardProvider';
 
 /** The wizard's header and footer. Save is on every page, and takes the place of Next on the last. */
-export function WizardFrame({
-  isNew,
-  step,
-  unfinished,
-  isFetching,
-  onTurn,
-  onSave,
-  children,
-}: Props): ReactNode {
+export function WizardFrame({ children }: PropsWithChildren): ReactNode {
+  const { start, step, draft, weather, turn, save } = useWizard();
+  const { unfinished } = draft;
+  const isFetching = weather.request.isRunning;
   const { t } = useLocale();
   const previous = stepBeside(step, -1);
   const next = stepBeside(step, 1);
@@ -33,12 +20,12 @@ export function WizardFrame({
 
   return (
     <Screen
-      title={t(isNew ? 'setup.new' : 'setup.edit')}
+      title={t(start.original ? 'setup.edit' : 'setup.new')}
       leading="close"
       help={step}
       actions={
         next && (
-          <Button kind="quiet" label={t('common.save')} disabled={cannotSave} onPress={onSave} />
+          <Button kind="quiet" label={t('common.save')} disabled={cannotSave} onPress={save} />
         )
       }
       footnote={isFetching ? t('setup.waitsForWeather') : missing}
@@ -49,13 +36,13 @@ export function WizardFrame({
               grow
               icon="chevron-left"
               label={t('common.back')}
-              onPress={() => onTurn(previous)}
+              onPress={() => turn(previous)}
             />
           )}
           {next ? (
-            <Button grow kind="primary" label={t('common.next')} onPress={() => onTurn(next)} />
+            <Button grow kind="primary" label={t('common.next')} onPress={() => turn(next)} />
           ) : (
-            <SaveButton disabled={cannotSave} onPress={onSave} />
+            <SaveButton disabled={cannotSave} onPress={save} />
           )}
         </>
       }

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import type { Step } from '../../modules/forms/setupForm';
 
-interface Pages {
+export interface Pages {
   step: Step;
   /** With a `gate` that resolves to false, it opens the weather page instead. */
   turnTo: (step: Step, gate?: () => Promise<boolean>) => Promise<void>;

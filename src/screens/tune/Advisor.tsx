@@ -1,39 +1,31 @@
 import type { ReactNode } from 'react';
 import { Column, Fold, Notice, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
-import { type Wish, wishedBands } from '../../modules/jetting/advisor/wish';
+import { wishedBands } from '../../modules/jetting/advisor/wish';
 import { BANDS } from '../../modules/jetting/bands';
-import { canBeAssembled, type Carb } from '../../modules/jetting/carb';
+import { canBeAssembled } from '../../modules/jetting/carb';
 import { isSameCarb } from '../../modules/jetting/differences';
-import type { Suggestions } from '../../modules/pit/tuning';
 import { describeSteps } from '../../modules/wording/describeSteps';
 import { BuildCard } from './BuildCard';
 import { WishStepper } from './WishStepper';
+import { useWorkbench } from './Workbench';
 
-interface Props {
-  suggestions: Suggestions | null;
-  /** What a run has asked for already. The steppers then fold, to leave the fix in view. */
-  firstWish: Wish;
-  wish: Wish;
-  onWish: (change: (wish: Wish) => Wish) => void;
-  tried: Carb;
-  onTry: (carb: Carb) => void;
-}
-
-export function Advisor({ suggestions, firstWish, wish, onWish, tried, onTry }: Props): ReactNode {
+export function Advisor(): ReactNode {
+  const { tuning, carb, suggestions, wish, setWish, tryOut } = useWorkbench();
   const locale = useLocale();
   const { t } = locale;
   const steppers = (
     <Column gap="sm">
       {BANDS.map((band) => (
-        <WishStepper key={band} band={band} pct={wish[band]} onWish={onWish} />
+        <WishStepper key={band} band={band} pct={wish[band]} onWish={setWish} />
       ))}
     </Column>
   );
 
   return (
     <>
-      {wishedBands(firstWish).length > 0 ? (
+      {/* Where a run has asked already, the steppers fold to leave the fix in view. */}
+      {wishedBands(tuning.firstWish).length > 0 ? (
         <Fold
           label={t('advisor.asked', {
             steps: describeSteps(wish, wish, locale) || t('advisor.asItIs'),
@@ -46,7 +38,7 @@ export function Advisor({ suggestions, firstWish, wish, onWish, tried, onTry }: 
       )}
       {!suggestions && (
         <Text tone="muted">
-          {t(canBeAssembled(tried) ? 'advisor.intro' : 'carb.doesNotAssemble')}
+          {t(canBeAssembled(carb) ? 'advisor.intro' : 'carb.doesNotAssemble')}
         </Text>
       )}
       {suggestions?.builds.map((build, index) => (
@@ -56,8 +48,8 @@ export function Advisor({ suggestions, firstWish, wish, onWish, tried, onTry }: 
           rank={index}
           base={suggestions.base}
           wish={wish}
-          isTried={isSameCarb(build.carb, tried)}
-          onTry={() => onTry(build.carb)}
+          isTried={isSameCarb(build.carb, carb)}
+          onTry={() => tryOut(build.carb)}
         />
       ))}
       {suggestions?.builds.every(({ isMatch }) => !isMatch) && (

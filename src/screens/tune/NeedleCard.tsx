@@ -1,27 +1,25 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { Swatch } from '../../components/graph/Swatch';
 import { Caption, Card, Row } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { usePalette } from '../../context/theme';
-import { type Carb, needleOf } from '../../modules/jetting/carb';
+import { needleOf } from '../../modules/jetting/carb';
 import { meteringDepthMm } from '../../modules/jetting/metering';
 import { diameterAtMm, type Needle } from '../../modules/jetting/needle';
 import { seriesOf } from '../../modules/jetting/parts';
 import { dotted } from '../../utils/text';
 import { NeedleDrawing } from './NeedleDrawing';
-
-interface Props {
-  needle: Needle;
-  atomiser: string;
-  other: Carb;
-  otherName: string;
-  throttlePct: number;
-}
+import { useWorkbench } from './Workbench';
 
 /** The needle in its atomiser, over the other setup's, at the throttle being read on the graph. */
-export function NeedleCard({ needle, atomiser, other, otherName, throttlePct }: Props): ReactNode {
+export function NeedleCard(): ReactNode {
   const { t, format } = useLocale();
   const palette = usePalette();
+  const { carb, comparison, throttlePct } = useWorkbench();
+  const needle = useMemo(() => needleOf(carb), [carb]);
+  const { atomiser } = carb;
+  const { against, otherName } = comparison;
+  const other = against.jetting.carb;
 
   function describeMetering(each: Needle, inAtomiser: string): string {
     const diameterMm = diameterAtMm(each, meteringDepthMm(each, seriesOf(inAtomiser), throttlePct));

@@ -19,17 +19,11 @@ import { runTitle } from '../../modules/wording/describeRun';
 import { dotted } from '../../utils/text';
 import { RunAirSheet } from '../../components/logbook/RunAirSheet';
 import { TuneButtons } from './TuneButtons';
-
-interface Props extends PropsWithChildren {
-  tuning: Tuning;
-  carb: Carb;
-  /** The advisor shows other parts than the graph, so "this" would be unclear. */
-  isAmbiguous: boolean;
-  onReset: () => void;
-}
+import { useWorkbench } from './Workbench';
 
 /** Tune's header and footer: what can be done with the parts on the graph. */
-export function TuneFrame({ tuning, carb, isAmbiguous, onReset, children }: Props): ReactNode {
+export function TuneFrame({ children }: PropsWithChildren): ReactNode {
+  const { tuning, carb, isDirty, isAmbiguous, reset } = useWorkbench();
   const { engine, setup, run, start } = tuning;
   const locale = useLocale();
   const { t } = locale;
@@ -45,7 +39,6 @@ export function TuneFrame({ tuning, carb, isAmbiguous, onReset, children }: Prop
     const fitting = selectCertainFitting(state, engine.id, now);
     return fitting !== null && isSameCarb(fitting.carb, carb);
   });
-  const isDirty = !isSameCarb(carb, start.carb);
   const isWhole = canBeAssembled(carb);
   const finish = useEditor(isDirty && !isFitted, () =>
     navigation.dispatch(StackActions.popToTop()),
@@ -83,7 +76,7 @@ export function TuneFrame({ tuning, carb, isAmbiguous, onReset, children }: Prop
       subtitle={run ? dotted(runTitle(run.session, locale), engine.name) : setup?.name}
       help="tune"
       actions={
-        <IconButton icon="restore" label={t('tune.reset')} disabled={!isDirty} onPress={onReset} />
+        <IconButton icon="restore" label={t('tune.reset')} disabled={!isDirty} onPress={reset} />
       }
       footer={
         <TuneButtons

@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { type PropsWithChildren, type ReactNode, useMemo, useState } from 'react';
 import { usePartsOnScreen, useVisit } from '../../components/engine/usePartsOnScreen';
+import { createRequiredContext } from '../../context/createRequiredContext';
 import { useAppSelector, useAppStore } from '../../context/store';
 import type { Answer } from '../../modules/jetting/answer';
 import { assess, type Build } from '../../modules/jetting/build';
@@ -26,6 +27,11 @@ export interface Advice {
   step: (carb: Carb) => void;
 }
 
+interface Question {
+  engineId: string;
+  airDensity: number | undefined;
+}
+
 interface Choice {
   answer: Answer;
   option: Option;
@@ -33,7 +39,7 @@ interface Choice {
 }
 
 /** The engine's answer for this air, and what the user has made of it. */
-export function useAdvice(engineId: string, airDensity: number | undefined): Advice | null {
+function useAdviceFor({ engineId, airDensity }: Question): Advice | null {
   const answer = useAppSelector((state) =>
     airDensity === undefined ? undefined : selectAnswer(state, engineId, airDensity),
   );
@@ -67,4 +73,12 @@ export function useAdvice(engineId: string, airDensity: number | undefined): Adv
     pick: (option) => choose({ answer, option, carb: option.build.carb }),
     step: (stepped) => choose({ answer, option: picked, carb: stepped }),
   };
+}
+
+const [AdviceContext, useAdvice] = createRequiredContext<Advice>('Advice');
+export { useAdvice };
+
+/** There is advice whenever there is air. A step renders what reads it, and not the screen around that. */
+export function AdviceProvider({ children, ...question }: PropsWithChildren<Question>): ReactNode {
+  return <AdviceContext value={useAdviceFor(question)}>{children}</AdviceContext>;
 }
