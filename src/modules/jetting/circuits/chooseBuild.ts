@@ -3,6 +3,7 @@ import { adapt } from '../adapt';
 import type { Band } from '../bands';
 import { assess, type Build, secondOpinionMiss } from '../build';
 import { type Carb, needleOf } from '../carb';
+import { NEUTRAL_EDGE_PCT } from '../deltas';
 import type { Parts } from '../parts';
 import { FLOW_PER_GROOVE, flowAt, mainJetFlow, mainRingFlow } from '../richness';
 import { equivalentDensity, type Target } from '../target';
@@ -92,9 +93,13 @@ export function chooseBuild(target: Target, parts: Parts): Build {
     return undefined;
   }
 
-  return (
-    firstSwap(circuit.safeSettings(), (pct) => pct === 0) ??
-    firstSwap(circuit.richestSettings(), (pct) => pct < leanPct(richest, 'needle')) ??
-    richest
-  );
+  const safe = firstSwap(circuit.safeSettings(), (pct) => pct === 0);
+  if (safe) return safe;
+
+  // No jet helps where the needle works alone, so one that falls further short there is not tried.
+  const ownPct = leanPct(richest, 'needle');
+  const rivals = circuit
+    .richestSettings()
+    .filter(({ shortPct }) => shortPct < Math.max(ownPct, NEUTRAL_EDGE_PCT));
+  return firstSwap(rivals, (pct) => pct < ownPct) ?? richest;
 }

@@ -18,8 +18,9 @@ export interface NeedleSetting {
   margin: number;
   /** The furthest that it is off the target, either way. */
   errorPct: number;
-  /** The furthest that it is above the target. */
+  /** The furthest that it is above the target, and below it. */
   richPct: number;
+  shortPct: number;
 }
 
 /** The settings that a box allows. They keep the reference's shim and series of atomiser. */
@@ -88,8 +89,9 @@ export function createNeedleCircuit(target: Target, parts: Parts): NeedleCircuit
     const { margin, lowest, highest } = extremesOf(needle, atomiser);
     return clips.slice(0, needle.grooves).map(({ clipPos, flow }) => {
       const richPct = (flow * highest - 1) * 100;
-      const errorPct = withoutNoise(Math.max(richPct, (1 - flow * lowest) * 100));
-      return { needle, atomiser, clipPos, margin: flow * margin, errorPct, richPct };
+      const shortPct = (1 - flow * lowest) * 100;
+      const errorPct = withoutNoise(Math.max(richPct, shortPct));
+      return { needle, atomiser, clipPos, margin: flow * margin, errorPct, richPct, shortPct };
     });
   }
 
