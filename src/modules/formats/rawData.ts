@@ -1,5 +1,5 @@
-import { mapValues } from 'es-toolkit';
-import type { z } from 'zod';
+import { mapValues, memoize } from 'es-toolkit';
+import { z } from 'zod';
 
 /** Unchecked records of one format. A table's are under `<table>/<id>`, a single one under its name. */
 export type RawData = Map<string, unknown>;
@@ -33,6 +33,9 @@ export interface Parsed<Tables extends TableSchemas, Singles extends SingleSchem
   singles: { [Name in keyof Singles]?: z.infer<Singles[Name]> };
 }
 
+/** A table has thousands of records, which a compiled schema checks several times as fast. */
+const compiled = memoize((schema: TableSchemas[string]) => z.compile(schema));
+
 /** The records that fit a format's schemas. A single value that it does not know is set aside. */
 export function parseRecords<Tables extends TableSchemas, Singles extends SingleSchemas>(
   data: RawData,
@@ -52,7 +55,8 @@ export function parseRecords<Tables extends TableSchemas, Singles extends Single
       else if (single || tableSchemas.has(name)) report.unreadable(key);
       else report.partlyUsed(key);
     } else {
-      const record = tableSchemas.get(name)?.safeParse(raw).data;
+      const schema = tableSchemas.get(name);
+      const record = schema && compiled(schema).safeParse(raw).data;
       const table = tables[name];
       if (table && record?.id === id) table[id] = record;
       else report.unreadable(key);

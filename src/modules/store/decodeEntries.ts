@@ -8,7 +8,9 @@ import { EMPTY_STATE, type RootState } from './store';
 
 export class NewerVersionError extends Error {}
 
-const envelopeSchema = z.object({ version: z.number().int().min(1), data: z.unknown().optional() });
+const envelopeSchema = z.compile(
+  z.object({ version: z.number().int().min(1), data: z.unknown().optional() }),
+);
 
 export interface Decoded {
   state: RootState;
