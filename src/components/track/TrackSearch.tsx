@@ -8,18 +8,17 @@ import {
   draftOfFound,
   findTracks,
   type Found,
-  isOwnTrack,
-  nameOfFound,
   nearestTracks,
   trackNamed,
 } from '../../modules/logbook/findTracks';
 import { selectTracks } from '../../modules/logbook/selectors';
 import { isSameTrackName, type TrackDraft } from '../../modules/logbook/track';
-import { describeFound } from '../../modules/wording/describeTrack';
 import type { Coordinates } from '../../utils/geography';
 import { SearchList } from '../fields/SearchList';
+import { useLatestCallback } from '../hooks/useLatestCallback';
 import { Button, Column, ListRow, Notice, Row } from '../ui';
 import { useRequest } from '../weather/useRequest';
+import { FoundRow } from './FoundRow';
 import { useCircuits } from './useCircuits';
 
 interface Props {
@@ -58,6 +57,10 @@ export function TrackSearch({ noneLabel, onPick, onManage }: Props): ReactNode {
     );
   }
 
+  const pickFound = useLatestCallback((found: Found) =>
+    onPick(draftOfFound(found, tracks, locale)),
+  );
+
   function rowOf(choice: Choice): ReactElement {
     if (choice === 'none')
       return (
@@ -67,14 +70,7 @@ export function TrackSearch({ noneLabel, onPick, onManage }: Props): ReactNode {
       const add = (): void => onPick(trackNamed(name));
       return <ListRow icon="plus" title={t('tracks.addNamed', { name })} onPress={add} />;
     }
-    return (
-      <ListRow
-        icon={isOwnTrack(choice) ? 'flag-checkered' : 'map-marker-outline'}
-        title={nameOfFound(choice, locale)}
-        detail={describeFound(choice, position, locale)}
-        onPress={() => onPick(draftOfFound(choice, tracks, locale))}
-      />
-    );
+    return <FoundRow found={choice} position={position} onPick={pickFound} />;
   }
 
   return (
