@@ -20,7 +20,17 @@ import { DEFAULT_PREFERENCES } from '../modules/preferences/preferences';
 import { Presentation } from './app/Presentation';
 import { ChoiceField } from './fields/ChoiceField';
 import { NumberFields } from './fields/NumberFields';
-import { Button, FilterButton, Fold, ProgressBar, Sheet, StepButtons, Text } from './ui';
+import { Page } from './layout/Page';
+import {
+  Button,
+  FilterButton,
+  Fold,
+  ProgressBar,
+  Sheet,
+  StepButtons,
+  Text,
+  WhenReached,
+} from './ui';
 
 jest.useFakeTimers();
 afterEach(() => jest.clearAllMocks());
@@ -248,4 +258,17 @@ it('tells a screen reader the state of a filter, a fold and a progress bar', asy
     now: 100,
     text: '3.6 of 3 h',
   });
+});
+
+it('mounts what lies below the edge of a page once that scrolls', async () => {
+  await show(() => (
+    <Page>
+      <WhenReached>
+        <Text>Far down</Text>
+      </WhenReached>
+    </Page>
+  ));
+  expect(screen.queryByText('Far down')).toBeNull();
+  fireEvent.scroll(screen.UNSAFE_getByType(ScrollView));
+  expect(await screen.findByText('Far down')).toBeOnTheScreen();
 });

@@ -1,5 +1,7 @@
+import { LIGHT } from '../../src/context/theme/palette';
 import { enableOnly } from '../../src/modules/preferences/partsListSlice';
 import { addRunOn, aLog, anAir } from '../support/builders';
+import { lineThicknesses } from './support/graphPixels';
 import { expect, test } from './support/test';
 
 test('a new user is told a size that is sold, and never "you have"', async ({ launch }) => {
@@ -126,4 +128,23 @@ test('a lean run with no air is shown, and counts once it has its air', async ({
   await user.answer('Save');
   await expect(user.find('img', 'from 180 to 182')).toBeVisible();
   await expect(user.group('A lean run without air')).toHaveCount(0);
+});
+
+test.describe('the graph below the edge of the screen', () => {
+  const ways = {
+    'the page scrolls': (page) => page.mouse.move(8, 400).then(() => page.mouse.wheel(0, 40)),
+    'the window grows': (page) => page.setViewportSize({ width: 390, height: 1800 }),
+    'the tablet is turned': (page) => page.setViewportSize({ width: 1180, height: 820 }),
+    'the keyboard’s focus nears it': (page) =>
+      page.getByRole('button', { name: 'Other options' }).focus(),
+  };
+  for (const [way, act] of Object.entries(ways))
+    test(`is drawn when ${way}`, async ({ launch, page }) => {
+      const user = await launch(aLog([{}]), 'adapt');
+      await user.typeWeather('6', '80', '1020');
+      await expect(user.group('What to fit')).toBeVisible();
+      await expect(user.find('slider')).toHaveCount(0);
+      await act(page);
+      await expect.poll(() => lineThicknesses(page, LIGHT.edited)).not.toHaveLength(0);
+    });
 });

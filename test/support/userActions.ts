@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { sampleSeason } from '../../dev/sampleSeason';
 import { mergeBackup } from '../../src/modules/backup/mergeBackup';
 import { deleteEngine, editEngine, saveRenewal } from '../../src/modules/logbook/engineEdits';
-import { logChanged, undoable } from '../../src/modules/logbook/logbookSlice';
 import { addNeedle } from '../../src/modules/logbook/needleEdits';
 import { editRun } from '../../src/modules/logbook/runEdits';
 import {
@@ -13,6 +12,7 @@ import {
 import { deleteTrack, saveTrack } from '../../src/modules/logbook/trackEdits';
 import { logRun } from '../../src/modules/pit/fitted';
 import { removeRun } from '../../src/modules/pit/runCorrections';
+import { undoable } from '../../src/modules/pit/undoable';
 import { recordAirNow } from '../../src/modules/pit/venue';
 import { enableOnly } from '../../src/modules/preferences/partsListSlice';
 import { changePreferences } from '../../src/modules/preferences/preferencesSlice';
@@ -30,7 +30,7 @@ const EDITS = {
   edit: ({ setup, pick }) => setup && editSetup(setup.id, { carb: { mainJet: 170 + (pick % 3) } }),
   move: ({ setup, engine, track }) => setup && editSetup(setup.id, { engine, track }),
   delete: ({ setup }) => setup && undoable(deleteSetup(setup.id)),
-  undo: ({ lastResult }) => lastResult?.put && logChanged(lastResult),
+  undo: ({ lastResult }) => (typeof lastResult === 'function' ? lastResult : undefined),
   hide: ({ setup }) => setup && toggleVisibility(setup.id),
   makeReference: ({ setup }) => setup && chooseReference(setup.id),
   logRun: ({ setup, text }) => setup && logRun(aRun(setup, { text })),

@@ -1,4 +1,4 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
+import { AlphaType, ColorType, PaintStyle, Skia, StrokeJoin } from '@shopify/react-native-skia';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { LocaleProvider } from '../../context/locale';
@@ -71,7 +71,7 @@ test('a screen reader steps through the marks from the left, and opens one', () 
 test('lean points down, rich points up, good is round and no verdict is hollow', () => {
   const { places, shapes } = laidOut(MARKS);
   const canvas = Skia.Surface.Make(SIZE.width, SIZE.height).getCanvas();
-  paintShapes(canvas, shapes);
+  paintShapes({ Skia, PaintStyle, StrokeJoin }, canvas, shapes);
 
   const pixel = {
     width: 1,

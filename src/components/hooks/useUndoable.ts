@@ -1,7 +1,7 @@
 import { useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppDispatch } from '../../context/store';
-import { logChanged, undoable } from '../../modules/logbook/logbookSlice';
+import { undoable } from '../../modules/pit/undoable';
 import type { AppThunk } from '../../modules/store/store';
 
 /** Edits the log, and says so with an offer to take it back. */
@@ -14,7 +14,7 @@ export function useUndoable(): (edit: AppThunk<unknown>, message: string) => voi
     const undo = dispatch(undoable(edit));
     notify({
       message,
-      action: { label: t('common.undo'), onPress: () => dispatch(logChanged(undo)) },
+      action: { label: t('common.undo'), onPress: () => dispatch(undo) },
     });
   };
 }

@@ -1,4 +1,3 @@
-import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { type ReactNode, useState } from 'react';
 import { useLocale } from '../../context/locale';
 import { useNow } from '../../context/useNow';
@@ -10,10 +9,8 @@ import { UNKNOWN_PLACE } from '../../modules/weather/place';
 import { describeAir, describeFetchPlace } from '../../modules/wording/describeWeather';
 import { dotted } from '../../utils/text';
 import { minutesApart } from '../../utils/time';
-import { useDiscardQuestion } from '../hooks/useDiscardQuestion';
-import { PAGE_PROPS } from '../layout/Page';
-import { SaveButton } from '../layout/SaveButton';
-import { Caption, Column, Row, Sheet, Text } from '../ui';
+import { FormSheet, SheetForm } from '../fields/SheetForm';
+import { Caption, Column, Text } from '../ui';
 import { AirFields } from './AirFields';
 import { FetchWeather } from './FetchWeather';
 import { useAirForm } from './useAirForm';
@@ -29,11 +26,9 @@ interface Props {
   onClose: () => void;
 }
 
-/** Corrects or supplies the air of one run. */
-export function AirSheet({ air: saved, track, moment, onSave, onClose }: Props): ReactNode {
+function AirForm({ air: saved, track, moment, onSave, onClose }: Props): ReactNode {
   const locale = useLocale();
   const { t, format } = locale;
-  const mayDiscard = useDiscardQuestion();
   const isNow = minutesApart(moment, useNow()) <= AIR_LASTS_MINUTES;
   const place = track ?? UNKNOWN_PLACE;
   const { form, air } = useAirForm(saved, place);
@@ -52,34 +47,38 @@ export function AirSheet({ air: saved, track, moment, onSave, onClose }: Props):
     onClose();
   }
 
-  async function close(): Promise<void> {
-    if (!hasTyping || (await mayDiscard())) onClose();
-  }
-
+  const lack = air ? null : t('air.incomplete');
   return (
-    <Sheet holdsList isFixed label={t('air.ofRun')} onClose={() => void close()}>
-      <BottomSheetScrollView {...PAGE_PROPS}>
-        <Caption>{dotted(track?.name, format.dateTime(moment))}</Caption>
-        {isNow && (
-          <FetchWeather
-            request={request}
-            caption={describeFetchPlace(place, track?.name, locale)}
-            onFetch={(service) => request.fetchFor(place, service)}
-          />
-        )}
-        <AirFields form={form} track={place} moment={moment} onEdited={noteTyping} />
-        {air ? (
-          <Column gap="none">
-            <Text variant="heading">{describeAir(air, locale)}</Text>
-            <WeatherOrigin air={air} />
-          </Column>
-        ) : (
-          <Caption>{t('air.incomplete')}</Caption>
-        )}
-        <Row>
-          <SaveButton disabled={!air || request.isRunning} onPress={save} />
-        </Row>
-      </BottomSheetScrollView>
-    </Sheet>
+    <SheetForm
+      isEdited={hasTyping}
+      confirmLabel={t('common.save')}
+      fault={request.isRunning ? t('weather.fetching') : lack}
+      onConfirm={save}
+    >
+      <Caption>{dotted(track?.name, format.dateTime(moment))}</Caption>
+      {isNow && (
+        <FetchWeather
+          request={request}
+          caption={describeFetchPlace(place, track?.name, locale)}
+          onFetch={(service) => request.fetchFor(place, service)}
+        />
+      )}
+      <AirFields form={form} track={place} moment={moment} onEdited={noteTyping} />
+      {air && (
+        <Column gap="none">
+          <Text variant="heading">{describeAir(air, locale)}</Text>
+          <WeatherOrigin air={air} />
+        </Column>
+      )}
+    </SheetForm>
+  );
+}
+
+/** Corrects or supplies the air of one run. */
+export function AirSheet(props: Props): ReactNode {
+  return (
+    <FormSheet label={useLocale().t('air.ofRun')} onClose={props.onClose}>
+      <AirForm {...props} />
+    </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { addRunOn, addSetup, aDraft, aGarage, anAir, aTrack } from '../../../test/support/builders';
 import { deleteEngine, saveRenewal, switchEngine } from './engineEdits';
-import { logChanged, undoable } from './logbookSlice';
+import { undoable } from '../pit/undoable';
 import { selectRunsOfEngine, selectRunsOfSetup } from './runSelectors';
 import {
   selectDraftOf,
@@ -77,7 +77,7 @@ it('keeps the runs of a deleted setup, and undoes the deletion whole', () => {
   const before = state();
   const undo = dispatch(undoable(deleteSetup('id-1')));
   expect(selectRunsOfEngine(state(), engineId)).toHaveLength(1);
-  dispatch(logChanged(undo));
+  dispatch(undo);
   expect(state()).toEqual(before);
   expect(selectRunsOfSetup(state(), 'id-1')).toHaveLength(1);
 });

@@ -1,7 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { Thunk } from '../../utils/thunk';
-import { applyChange, type Change, changeBetween } from './change';
-import { EMPTY_LOGBOOK, type Logbook, type LogState } from './logbook';
+import { applyChange, type Change } from './change';
+import { EMPTY_LOGBOOK, type Logbook } from './logbook';
 import { settle } from './settle';
 
 export const logChanged = createAction<Change>('logbook/changed');
@@ -15,15 +14,4 @@ export function logbookReducer(logbook: Logbook = EMPTY_LOGBOOK, action: Unknown
     changed.engines === logbook.engines &&
     changed.currentEngineId === logbook.currentEngineId;
   return isSettled ? changed : settle(changed, logbook);
-}
-
-/** Runs an edit, and returns the change that takes it back through `logChanged`. */
-export function undoable<State extends LogState>(
-  edit: Thunk<State, unknown>,
-): Thunk<State, Change> {
-  return (dispatch, getState) => {
-    const before = getState().logbook;
-    dispatch(edit);
-    return changeBetween(getState().logbook, before);
-  };
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type Toast, useFeedback } from '../../context/feedback';
 import { useLocale } from '../../context/locale';
 import { useAppStore } from '../../context/store';
-import { logChanged, undoable } from '../../modules/logbook/logbookSlice';
+import { undoable } from '../../modules/pit/undoable';
 import type { Run } from '../../modules/logbook/run';
 import { selectReference } from '../../modules/logbook/selectors';
 import { makeReference, type Offer, selectOfferAfter } from '../../modules/pit/afterRun';
@@ -22,7 +22,7 @@ export function useOfferAction(): (offer: Offer, run: Run) => NonNullable<Toast[
     if (!(await store.dispatch(whenSaved()))) return;
     notify({
       message: t('run.isReference', { name: selectReference(store.getState())?.name ?? name }),
-      action: { label: t('common.undo'), onPress: () => store.dispatch(logChanged(undo)) },
+      action: { label: t('common.undo'), onPress: () => store.dispatch(undo) },
     });
   }
 
