@@ -148,3 +148,14 @@ test.describe('the graph below the edge of the screen', () => {
       await expect.poll(() => lineThicknesses(page, LIGHT.edited)).not.toHaveLength(0);
     });
 });
+
+for (const width of [320, 360, 390])
+  test(`+ stays under the finger at ${width} dp`, async ({ launch, page }) => {
+    await page.setViewportSize({ width, height: 1200 });
+    const user = await launch(aLog([{}]), 'adapt');
+    await user.typeWeather('20', '50', '1013');
+    const before = await user.button('Increase Main jet').boundingBox();
+    await user.tap('Increase Main jet');
+    await expect(user.find('img', 'from 180 to 182')).toBeVisible();
+    expect(await user.button('Increase Main jet').boundingBox()).toEqual(before);
+  });

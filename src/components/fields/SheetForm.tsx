@@ -10,18 +10,23 @@ import {
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../context/theme';
+import { useLayout } from '../../context/useLayout';
 import { useDiscardQuestion } from '../hooks/useDiscardQuestion';
 import { Button, Caption, Column, Divider, Sheet } from '../ui';
 
+/** Enough for the longest form, which is the parts'. A phone gives every form its full height. */
+const TABLET_HEIGHT = 660;
+
 const ReportEdited = createContext<(isEdited: boolean) => void>(() => undefined);
 
-/** A sheet of full height for a `SheetForm`. Closing it with edits asks first. */
+/** A sheet for a `SheetForm`. Closing it with edits asks first. */
 export function FormSheet({
   label,
   onClose,
   children,
 }: PropsWithChildren<{ label: string; onClose: () => void }>): ReactNode {
   const mayDiscard = useDiscardQuestion();
+  const { isWide } = useLayout();
   const [isEdited, setEdited] = useState(false);
 
   async function close(): Promise<void> {
@@ -29,7 +34,13 @@ export function FormSheet({
   }
 
   return (
-    <Sheet holdsList isFixed label={label} onClose={() => void close()}>
+    <Sheet
+      holdsList
+      isFixed
+      height={isWide ? TABLET_HEIGHT : undefined}
+      label={label}
+      onClose={() => void close()}
+    >
       <ReportEdited value={setEdited}>{children}</ReportEdited>
     </Sheet>
   );

@@ -8,10 +8,12 @@ interface Props {
   from: string;
   to: string;
   variant: keyof typeof ARROW_SIZES;
+  /** For where only the new value can be large. */
+  fromVariant?: keyof typeof ARROW_SIZES;
 }
 
 /** "180 → 185", or the one value where it stays. */
-export function FromTo({ from, to, variant }: Props): ReactNode {
+export function FromTo({ from, to, variant, fromVariant = variant }: Props): ReactNode {
   const { t } = useLocale();
   if (from === to) return <Text variant={variant}>{to}</Text>;
   return (
@@ -19,13 +21,13 @@ export function FromTo({ from, to, variant }: Props): ReactNode {
       accessible
       role="img"
       aria-label={t('common.fromTo', { from, to })}
-      gap={variant === 'hero' ? 'md' : 'xs'}
+      gap={fromVariant === 'hero' ? 'md' : 'xs'}
       wrap
     >
-      <Text variant={variant} tone="muted">
+      <Text variant={fromVariant} tone="muted">
         {from}
       </Text>
-      <Icon name="arrow-right" size={ARROW_SIZES[variant]} />
+      <Icon name="arrow-right" size={ARROW_SIZES[fromVariant]} />
       <Text variant={variant}>{to}</Text>
     </Row>
   );

@@ -20,6 +20,8 @@ interface Props<T> {
   options: readonly FilterOption<T>[];
   value: T;
   onChange: (value: T) => void;
+  /** A shorter text for the button than the choice. */
+  text?: string;
   kind?: 'outlined' | 'quiet' | 'heading';
   /** The choice hides something, which its colour then shows. */
   isActive?: boolean;
@@ -33,6 +35,7 @@ export function FilterButton<T extends string | number | null>({
   options,
   value,
   onChange,
+  text,
   kind = 'outlined',
   isActive,
   grow,
@@ -57,7 +60,7 @@ export function FilterButton<T extends string | number | null>({
         style={[styles.button, styles[kind], grow && styles.grow]}
       >
         <Text variant={kind === 'heading' ? 'heading' : 'strong'} tone={tone} numberOfLines={2}>
-          {chosen}
+          {text ?? chosen}
         </Text>
         <Icon name="menu-down" tone={tone} />
       </Touchable>

@@ -2,6 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { List } from 'react-native-paper';
 import { RADIUS, SPACE } from '../../context/theme';
+import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Caption, Text } from './Text';
 import { type TouchableProps, useControl } from './Touchable';
@@ -9,6 +10,8 @@ import { type TouchableProps, useControl } from './Touchable';
 interface Props extends TouchableProps {
   title: string;
   detail?: string;
+  /** Stands beside the detail, or under it where the two are too long for one line. */
+  badge?: ReactNode;
   icon?: IconName;
   /** Shows that the row leads to another screen. */
   leadsOn?: boolean;
@@ -18,16 +21,27 @@ interface Props extends TouchableProps {
 export const ListRow = memo(function ListRow({
   title,
   detail,
+  badge,
   icon,
   leadsOn,
   children,
   ...props
 }: Props): ReactNode {
+  const caption = detail !== undefined && <Caption>{detail}</Caption>;
   return (
     <List.Item
       borderless
       title={() => <Text variant="strong">{title}</Text>}
-      description={() => detail !== undefined && <Caption>{detail}</Caption>}
+      description={() =>
+        badge ? (
+          <Row wrap spread gap="xs">
+            {caption}
+            {badge}
+          </Row>
+        ) : (
+          caption
+        )
+      }
       left={() =>
         icon && <Icon name={icon} size={24} tone={props['aria-checked'] ? 'primary' : 'muted'} />
       }

@@ -12,19 +12,20 @@ import { Scrim } from './Scrim';
 import { Heading } from './Text';
 
 const MAX_WIDTH = 640;
-const FULL_HEIGHT = ['100%'];
 const ANIMATION = { duration: 220 };
 const OVERDUE_MS = ANIMATION.duration + 180;
 
 interface Props extends Omit<OverlayProps, 'titleRef'> {
-  /** The children scroll by themselves, in a sheet of full height, and mount once it has opened. */
+  /** The children scroll by themselves, and mount once it has opened. */
   holdsList?: boolean;
+  /** With `holdsList`. Unless given, it is all that there is. */
+  height?: number;
   /** It cannot be dragged away, because its content takes drags of its own. */
   isFixed?: boolean;
 }
 
 /** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ label, onClose, holdsList, isFixed, children }: Props): ReactNode {
+export function Sheet({ label, onClose, holdsList, height, isFixed, children }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
@@ -56,7 +57,7 @@ export function Sheet({ label, onClose, holdsList, isFixed, children }: Props): 
         handleComponent={null}
         animationConfigs={ANIMATION}
         enableDynamicSizing={!holdsList}
-        snapPoints={holdsList ? FULL_HEIGHT : undefined}
+        snapPoints={holdsList ? [height ?? '100%'] : undefined}
         topInset={insets.top + 2 * SPACE.xl}
         // Unclipped, or a browser scrolls the sheet's frame to reach the focus while it slides in.
         detached

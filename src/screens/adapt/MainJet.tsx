@@ -3,6 +3,7 @@ import { FromTo } from '../../components/jetting/FromTo';
 import { Badge, Caption, Column, Row, Text } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
+import { useLayout } from '../../context/useLayout';
 import type { Locale } from '../../modules/i18n/locale';
 import type { Answer } from '../../modules/jetting/answer';
 import { isSameCarb } from '../../modules/jetting/differences';
@@ -37,6 +38,7 @@ function headlineOf({ answer, chosen, fitted }: Advice, { t }: Locale): string |
 export function MainJet({ advice }: { advice: Advice }): ReactNode {
   const locale = useLocale();
   const { t } = locale;
+  const { isNarrow } = useLayout();
   const isBoxEdited = useAppSelector((state) => state.partsList.isEdited);
   const { answer, chosen, fitted } = advice;
   const { mainJet } = chosen.carb;
@@ -49,6 +51,8 @@ export function MainJet({ advice }: { advice: Advice }): ReactNode {
       <Row spread wrap gap="xs">
         <FromTo
           variant="hero"
+          // Or the first step would push − and + from under the finger, onto a line of their own.
+          fromVariant={isNarrow ? 'title' : 'hero'}
           from={String((fitted ?? answer.target.reference).carb.mainJet)}
           to={String(mainJet)}
         />

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Badge, Caption, Card, Fold, RadioRow, Row } from '../../components/ui';
+import { Badge, Caption, Card, Fold, RadioRow } from '../../components/ui';
 import { useLocale } from '../../context/locale';
 import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
@@ -26,13 +26,10 @@ function OptionRow({ option, advice }: { option: Option; advice: Advice }): Reac
     <RadioRow
       title={locale.t(`adapt.options.${nameOf(kind, answer)}`)}
       detail={describeCarb(build.carb, comparedWith, locale)}
+      badge={<Badge {...describeStanding(build, locale)} />}
       isChecked={kind === picked.kind && isSameCarb(build.carb, chosen.carb)}
       onPress={() => pick(option)}
-    >
-      <Row style={styles.standing}>
-        <Badge {...describeStanding(build, locale)} />
-      </Row>
-    </RadioRow>
+    />
   );
 }
 
@@ -64,6 +61,5 @@ export function Options({ advice }: { advice: Advice }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  standing: { maxWidth: '40%' },
   none: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.md },
 });

@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '../../components/fields/SearchField';
@@ -23,6 +24,10 @@ function OneOf<T extends string>({ allLabel, choices, ...props }: OneOfProps<T>)
     <FilterButton
       {...props}
       grow
+      // While it hides nothing, it takes as little of a phone's width as it can.
+      text={
+        props.value === null ? minBy([props.label, allLabel], (text) => text.length) : undefined
+      }
       isActive={props.value !== null}
       options={[{ value: null, label: allLabel }, ...options]}
     />
