@@ -38,8 +38,12 @@ export function AnswerCards({ isWet }: { isWet: boolean }): ReactNode {
       {answer.isLean && <Notice kind="lean" message={describeRemedy(answer, locale)} />}
       {isWet && <InTheWet engineId={engineId} airDensity={answer.target.airDensity} />}
       <Options advice={advice} />
+      {!fitted && advice.likely[0]?.from === 'fitted' && (
+        <WhenReached>
+          <WhichIsIn advice={advice} />
+        </WhenReached>
+      )}
       <WhenReached>
-        {!fitted && advice.likely[0]?.from === 'fitted' && <WhichIsIn advice={advice} />}
         <BeforeAndAfter advice={advice} />
       </WhenReached>
     </>
