@@ -4,6 +4,7 @@ import { type ListRenderItemInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLocale } from '../../context/locale';
 import { SPACE } from '../../context/theme';
+import { keyByPlace } from '../layout/keyByPlace';
 import { Caption, Divider, Text } from '../ui';
 import { SearchField } from './SearchField';
 
@@ -13,7 +14,6 @@ interface Props<T> {
   query: string;
   onQuery: (query: string) => void;
   items: readonly T[];
-  keyOf: (item: T) => string;
   renderItem: (item: T) => ReactElement;
 }
 
@@ -27,7 +27,6 @@ export function SearchList<T>({
   query,
   onQuery,
   items,
-  keyOf,
   renderItem,
 }: Props<T>): ReactNode {
   const { t } = useLocale();
@@ -40,7 +39,7 @@ export function SearchList<T>({
       </View>
       <BottomSheetFlatList
         data={items}
-        keyExtractor={keyOf}
+        keyExtractor={keyByPlace}
         renderItem={({ item }: ListRenderItemInfo<T>) => renderItem(item)}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={header || null}

@@ -67,7 +67,6 @@ function Choices({ part, carb, parts, onChoose, onClose }: Props): ReactNode {
         )
       }
       items={shown}
-      keyOf={(choice) => choice.carb[part]}
       renderItem={(choice) => (
         <Touchable
           style={styles.choice}

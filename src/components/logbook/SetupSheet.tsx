@@ -24,7 +24,6 @@ function Setups({ onChoose, onClose }: Props): ReactNode {
       query={query}
       onQuery={setQuery}
       items={setups}
-      keyOf={(setup) => setup.id}
       renderItem={(setup) => (
         <ListRow
           title={setup.name}

@@ -78,10 +78,8 @@ export function TrackSearch({ noneLabel, onPick, onManage }: Props): ReactNode {
       hint={t(hasFailed ? 'tracks.notLoaded' : 'tracks.searchHint')}
       query={query}
       onQuery={setQuery}
-      // Rows are keyed by their place, so that a keystroke rewrites them and mounts none.
-      items={choices().map((choice, index) => ({ choice, key: String(index) }))}
-      keyOf={({ key }) => key}
-      renderItem={({ choice }) => rowOf(choice)}
+      items={choices()}
+      renderItem={rowOf}
       header={
         name === '' && (
           <Column gap="sm" style={styles.header}>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type ListRenderItemInfo, StyleSheet } from 'react-native';
+import { keyByPlace } from '../../components/layout/keyByPlace';
 import { Text } from '../../components/ui';
 import { useAppSelector } from '../../context/store';
 import { SPACE } from '../../context/theme';
@@ -44,7 +45,7 @@ export function RunList({ runs, engineId, header, emptyMessage }: Props): ReactN
   return (
     <FlatList
       data={runs}
-      keyExtractor={({ id }) => id}
+      keyExtractor={keyByPlace}
       renderItem={renderRun}
       initialNumToRender={isWide ? 12 : 7}
       maxToRenderPerBatch={6}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Gone } from '../../components/layout/Gone';
+import { keyByPlace } from '../../components/layout/keyByPlace';
 import { PAGE_PROPS } from '../../components/layout/Page';
 import { Screen } from '../../components/layout/Screen';
 import { Button, EmptyState } from '../../components/ui';
@@ -36,7 +37,7 @@ export function NotesScreen({ navigation, route }: ScreenProps<'Notes'>): ReactN
       <FlatList
         {...PAGE_PROPS}
         data={runs}
-        keyExtractor={(run) => run.id}
+        keyExtractor={keyByPlace}
         renderItem={({ item, index }) => <NoteCard run={item} previous={runs[index + 1]} />}
         ListEmptyComponent={
           <EmptyState

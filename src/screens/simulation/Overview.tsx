@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import { FlatList } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { useLatestCallback } from '../../components/hooks/useLatestCallback';
+import { keyByPlace } from '../../components/layout/keyByPlace';
 import { PAGE_PROPS } from '../../components/layout/Page';
 import { Panes } from '../../components/layout/Panes';
 import { Column, Text } from '../../components/ui';
@@ -41,7 +42,7 @@ export function Overview(): ReactNode {
         {...PAGE_PROPS}
         ref={list}
         data={ids}
-        keyExtractor={String}
+        keyExtractor={keyByPlace}
         renderItem={({ item }) => <SetupCard id={item} onCompare={compare} />}
         initialNumToRender={3}
         maxToRenderPerBatch={4}

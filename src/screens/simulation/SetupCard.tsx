@@ -56,7 +56,8 @@ export const SetupCard = memo(function SetupCard({ id, onCompare }: Props): Reac
   const engine = useAppSelector((state) => selectEngine(state, setup?.engineId));
   const isCopy = useAppSelector((state) => setup && isOtherVersion(state.logbook.setups, setup));
   const parts = useAppSelector(selectParts);
-  const [isMenuOpen, setMenuOpen] = useState(false);
+  // The list may give this card another setup, which must not get the open menu.
+  const [menuId, setMenuId] = useState<string | null>(null);
   if (!setup || !engine || !reference) return null;
 
   const { name, carb, visible } = setup;
@@ -120,7 +121,7 @@ export const SetupCard = memo(function SetupCard({ id, onCompare }: Props): Reac
         <IconButton
           icon="dots-vertical"
           label={t('simulation.actions', { name })}
-          onPress={() => setMenuOpen(true)}
+          onPress={() => setMenuId(id)}
         />
       </Row>
       <Divider />
@@ -144,8 +145,8 @@ export const SetupCard = memo(function SetupCard({ id, onCompare }: Props): Reac
           />
         )}
       </Row>
-      {isMenuOpen && (
-        <SetupMenu setup={setup} isReference={isReference} onClose={() => setMenuOpen(false)} />
+      {menuId === id && (
+        <SetupMenu setup={setup} isReference={isReference} onClose={() => setMenuId(null)} />
       )}
     </Card>
   );
