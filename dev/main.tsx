@@ -15,7 +15,7 @@ const standIns = createStandIns(
 standIns.subscribe(() => localStorage.setItem(SWITCHES_KEY, JSON.stringify(standIns.switches())));
 
 async function replaceStore(entries: Record<string, string>): Promise<void> {
-  await device.storage.removeMany((await device.storage.readAll()).map(([key]) => key));
+  await device.storage.removeMany((await device.storage.readAll(String)).map(([key]) => key));
   await device.storage.setMany(entries);
   location.assign('/dev/');
 }

@@ -64,10 +64,10 @@ export function createStandIns(now: () => Date, initial: Partial<Switches> = {})
       locator: { locate: () => locate(switches.location) },
     },
     withFaults: (storage) => ({
-      readAll: () =>
+      readAll: (parse) =>
         switches.storage === 'readFails'
           ? Promise.reject(new Error('disk I/O error'))
-          : storage.readAll(),
+          : storage.readAll(parse),
       removeMany: (keys) => storage.removeMany(keys),
       setMany(entries) {
         if (switches.storage === 'diskFull')

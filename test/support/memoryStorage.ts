@@ -5,7 +5,7 @@ export function createMemoryStorage(initial = {}) {
     /** The keys of each write so far. */
     batches,
     contents: () => Object.fromEntries(entries),
-    readAll: async () => [...entries],
+    readAll: async (parse) => [...entries].map(([key, text]) => [key, parse(text)]),
     removeMany: async (keys) => keys.forEach((key) => entries.delete(key)),
     async setMany(batch) {
       batches.push(Object.keys(batch));

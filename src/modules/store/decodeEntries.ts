@@ -12,6 +12,15 @@ const envelopeSchema = z.compile(
   z.object({ version: z.number().int().min(1), data: z.unknown().optional() }),
 );
 
+export interface Entry {
+  text: string;
+  envelope: z.infer<typeof envelopeSchema> | undefined;
+}
+
+export function entryOf(text: string): Entry {
+  return { text, envelope: envelopeSchema.safeParse(parseJson(text)).data };
+}
+
 export interface Decoded {
   state: RootState;
   damage: Damage;
@@ -20,20 +29,19 @@ export interface Decoded {
   isUpgrade: boolean;
 }
 
-/** Turns stored text into state. Throws a `NewerVersionError` for what a later Spillo wrote. */
-export function decodeEntries(entries: Map<string, string>): Decoded {
+/** Turns stored entries into state. Throws a `NewerVersionError` for what a later Spillo wrote. */
+export function decodeEntries(entries: Map<string, Entry>): Decoded {
   const records: RawRecord[] = [];
   const unreadable = new Set<string>();
   const partlyUsed = new Set<string>();
   const copied = new Set<string>();
 
-  for (const [key, text] of entries) {
-    const envelope = envelopeSchema.safeParse(parseJson(text)).data;
+  for (const [key, { text, envelope }] of entries) {
     if (envelope && envelope.version > FORMAT_VERSION) throw new NewerVersionError();
     const [name, rest = ''] = partsOf(key);
     if (name === KEPT) {
       const [, original = ''] = partsOf(rest);
-      if (entries.get(original) === text) copied.add(original);
+      if (entries.get(original)?.text === text) copied.add(original);
     } else if (envelope) records.push({ key, version: envelope.version, data: envelope.data });
     else unreadable.add(key);
   }
@@ -44,8 +52,9 @@ export function decodeEntries(entries: Map<string, string>): Decoded {
   });
   const damaged = new Set([...unreadable, ...partlyUsed]);
   const uncopied = [...damaged].filter((key) => !copied.has(key));
+  const setAside = [...entries].filter(([key]) => damaged.has(key) || partsOf(key)[0] === KEPT);
   const damage = {
-    entries: new Map([...entries].filter(([key]) => damaged.has(key) || partsOf(key)[0] === KEPT)),
+    entries: new Map(setAside.map(([key, { text }]) => [key, text])),
     uncopied: new Set(uncopied),
     reported: new Set(uncopied),
   };

@@ -1,4 +1,4 @@
-import { decodeEntries } from './decodeEntries';
+import { decodeEntries, type Entry, entryOf } from './decodeEntries';
 import { createPersistence, type StorageServices } from './persistence';
 import { TOMBSTONE } from './records';
 import { whenSaved } from './saving';
@@ -10,11 +10,11 @@ import { type AppStore, createStore } from './store';
  */
 export async function openStore(services: StorageServices): Promise<AppStore> {
   const { storage } = services;
-  const entries = new Map<string, string>();
+  const entries = new Map<string, Entry>();
   const deletedKeys: string[] = [];
-  for (const [key, text] of await storage.readAll()) {
-    if (text === TOMBSTONE) deletedKeys.push(key);
-    else entries.set(key, text);
+  for (const [key, entry] of await storage.readAll(entryOf)) {
+    if (entry.text === TOMBSTONE) deletedKeys.push(key);
+    else entries.set(key, entry);
   }
   const decoded = decodeEntries(entries);
 

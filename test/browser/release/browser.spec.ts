@@ -124,3 +124,12 @@ test('the build holds no stand-in and no sample data', async () => {
     scripts.filter((_, index) => /Lonato baseline|Montichiari|spillo-dev/.test(texts[index])),
   ).toEqual([]);
 });
+
+test('a log of several pages of storage opens whole', async ({ launch }) => {
+  const log = sampleSeason({ until: new Date('2026-06-01'), setupCount: 200, runCount: 1000 });
+  const user = await launch(log, 'backup');
+  const { setups, runs } = JSON.parse((await user.download(() => user.tap('Back up now'))).text);
+  const byId = (records) => Object.fromEntries(records.map((record) => [record.id, record]));
+  expect(byId(setups)).toEqual(log.logbook.setups);
+  expect(byId(runs)).toEqual(log.logbook.runs);
+});

@@ -18,12 +18,13 @@ import { expectWhole } from '../../../../test/support/userActions';
 import { parseBackup } from '../../backup/readBackup';
 import { modelKey } from '../../logbook/engine';
 import { DEFAULT_PARTS_LIST } from '../../preferences/partsList';
-import { decodeEntries } from '../../store/decodeEntries';
+import { decodeEntries, entryOf } from '../../store/decodeEntries';
 import { createNativeStorage } from '../../store/live/nativeStorage';
 import { whenSaved } from '../../store/saving';
 import { airAtTrack } from '../../weather/airAtTrack';
 
-const stateOf = (entries) => decodeEntries(new Map(Object.entries(entries))).state;
+const stateOf = (entries) =>
+  decodeEntries(new Map(Object.entries(entries).map(([key, text]) => [key, entryOf(text)]))).state;
 const upgradedState = (setups, singles?) => stateOf(format1Entries(aFormat1Log(setups, singles)));
 const upgraded = (setups, singles?) => upgradedState(setups, singles).logbook;
 const versionsIn = (entries) => [
@@ -121,10 +122,10 @@ it('is all or nothing whichever storage call fails, and opens the log all the sa
           const store = await openOn(faulty).catch(() => openOn(faulty));
           hasFailed = faulty.hasFailed();
           expect(logOf(store)).toEqual(logbook);
-          expect(versionsIn(await disk.readAll())).toHaveLength(1);
+          expect(versionsIn(await disk.readAll(String))).toHaveLength(1);
 
           expect(await store.dispatch(whenSaved())).toBe(true);
-          expect(versionsIn(await disk.readAll())).toEqual([2]);
+          expect(versionsIn(await disk.readAll(String))).toEqual([2]);
           expect(logOf(await openOn(disk))).toEqual(logbook);
         }
       },

@@ -1,5 +1,8 @@
+import { chunk, zip } from 'es-toolkit';
 import { type DBSchema, type IDBPDatabase, type IDBPObjectStore, openDB } from 'idb';
 import type { KeyValueStorage } from '../keyValueStorage';
+
+const PAGE_SIZE = 500;
 
 interface Schema extends DBSchema {
   entries: { key: string; value: string };
@@ -36,10 +39,7 @@ export function createBrowserStorage(name: string): KeyValueStorage {
         terminated: disconnect,
       });
       const transaction = connection.transaction('entries', mode, { durability: 'strict' });
-      const [outcome] = await Promise.all([
-        queueWhole(transaction, () => run(transaction.store)),
-        transaction.done,
-      ]);
+      const [outcome] = await Promise.all([run(transaction.store), transaction.done]);
       return outcome;
     } catch (error) {
       disconnect();
@@ -47,21 +47,29 @@ export function createBrowserStorage(name: string): KeyValueStorage {
     }
   }
 
+  async function write(
+    queue: (entries: Entries<'readwrite'>) => Promise<unknown>[],
+  ): Promise<void> {
+    await transact('readwrite', (entries) =>
+      queueWhole(entries.transaction, () => Promise.all(queue(entries))),
+    );
+  }
+
   return {
-    async readAll() {
-      const [keys, texts] = await transact('readonly', (entries) =>
-        Promise.all([entries.getAllKeys(), entries.getAll()]),
-      );
-      return keys.map((key, index) => [key, String(texts[index])]);
-    },
-    async setMany(batch) {
-      await transact('readwrite', (entries) =>
-        Promise.all(Object.entries(batch).map(([key, text]) => entries.put(text, key))),
-      );
-    },
-    async removeMany(keys) {
-      await transact('readwrite', (entries) => Promise.all(keys.map((key) => entries.delete(key))));
-    },
+    readAll: (parse) =>
+      transact('readonly', async (entries) => {
+        const pages = chunk(await entries.getAllKeys(), PAGE_SIZE).map(async (keys) => {
+          const texts = await entries.getAll(IDBKeyRange.lowerBound(keys[0]), keys.length);
+          return zip(
+            keys,
+            texts.map((text) => parse(String(text))),
+          );
+        });
+        return (await Promise.all(pages)).flat();
+      }),
+    setMany: (batch) =>
+      write((entries) => Object.entries(batch).map(([key, text]) => entries.put(text, key))),
+    removeMany: (keys) => write((entries) => keys.map((key) => entries.delete(key))),
   };
 }
 

@@ -10,18 +10,18 @@ const [OLD, NEW] = [entriesOf(1000, 'old'), entriesOf(1900, 'new')];
 
 /** As "1000 old". */
 async function summaryOf(disk) {
-  const entries = await createNativeStorage(createSqliteStore(disk.contents())).readAll();
+  const entries = await createNativeStorage(createSqliteStore(disk.contents())).readAll(String);
   return `${entries.length} ${[...new Set(entries.map(([, text]) => text))].sort().join()}`;
 }
 
 it('reads, writes and removes a long log in queries that SQLite accepts', async () => {
   const disk = createSqliteStore(OLD);
   const storage = createNativeStorage(disk);
-  expect(await storage.readAll()).toEqual(Object.entries(OLD));
+  expect(await storage.readAll(String)).toEqual(Object.entries(OLD));
   await storage.setMany(NEW);
   expect(disk.contents()).toEqual(NEW);
   await storage.removeMany(Object.keys(NEW).slice(1));
-  expect(await storage.readAll()).toEqual([['runs/0', 'new']]);
+  expect(await storage.readAll(String)).toEqual([['runs/0', 'new']]);
 });
 
 test.each([

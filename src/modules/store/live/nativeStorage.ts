@@ -57,12 +57,12 @@ export function createNativeStorage(store: AsyncStorage): KeyValueStorage {
   }
 
   return {
-    async readAll() {
+    async readAll(parse) {
       const all = await read(await store.getAllKeys());
       const [staged, settled] = partition(all, ([key]) => isStaged(key));
       const entries = new Map(settled);
       if (entries.delete(COMMITTED)) for (const entry of staged) entries.set(...unstaged(entry));
-      return [...entries];
+      return [...entries].map(([key, text]) => [key, parse(text)]);
     },
     async setMany(batch) {
       await clearJournal();
