@@ -89,3 +89,13 @@ select {
   appearance: none;
   cursor: pointer;
 }
+
+[data-plain-button]:enabled {
+  cursor: pointer;
+  /* Quick taps must not zoom the page. */
+  touch-action: manipulation;
+}
+
+[data-plain-button]:enabled:active {
+  opacity: 0.6;
+}

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { useLocale } from '../../context/locale';
 import { makeStyles, RADIUS, TOUCH_SIZE } from '../../context/theme';
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { PlainButton } from './PlainButton';
 import { useTap } from './useTap';
 
 interface ButtonProps {
@@ -18,20 +19,14 @@ interface ButtonProps {
 function StepButton({ icon, label, disabled, onPress, style }: ButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Pressable
-      role="button"
+    <PlainButton
       aria-label={label}
       disabled={disabled}
       onPress={onPress}
-      style={({ pressed }) => [
-        styles.button,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.button, style, disabled && styles.disabled]}
     >
       <Icon name={icon} size={26} tone="primary" />
-    </Pressable>
+    </PlainButton>
   );
 }
 
@@ -81,6 +76,5 @@ const useStyles = makeStyles((palette) => ({
   },
   alone: { borderWidth: 1, borderRadius: RADIUS.md, backgroundColor: palette.card },
   inField: { width: 58, borderLeftWidth: 1 },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 }));
