@@ -1,7 +1,11 @@
+import { debounce, zip } from 'es-toolkit';
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { SPACE } from '../../context/theme';
 import type { Scroller } from '../ui/scroller';
+
+/** About a frame, so that one change of layout is measured once. */
+const SETTLING_MS = 20;
 
 interface Span {
   top: number;
@@ -48,20 +52,26 @@ export function useScroller(
       if (distance !== 0) scrollView.current?.scrollTo({ y: frame.top - content.top + distance });
     }
 
-    async function reachIfInSight(view: View): Promise<void> {
+    async function reachThoseInSight(): Promise<void> {
       const frameView = scrollView.current?.getNativeScrollRef();
       if (!frameView) return;
-      const [target, frame] = await Promise.all([measure(view), measure(frameView)]);
-      if (target.top < frame.bottom + SPACE.xl) watched.current.get(view)?.();
+      const views = [...watched.current.keys()];
+      const [frame, ...spans] = await Promise.all([measure(frameView), ...views.map(measure)]);
+      for (const [view, { top }] of zip(views, spans))
+        if (top < frame.bottom + SPACE.xl) watched.current.get(view)?.();
+    }
+
+    const lookSoon = debounce(() => void reachThoseInSight(), SETTLING_MS);
+    function lookAgain(): void {
+      if (watched.current.size > 0) lookSoon();
     }
 
     function watch(view: View, onReach: () => void): () => void {
       watched.current.set(view, onReach);
-      void reachIfInSight(view);
+      lookAgain();
       return () => watched.current.delete(view);
     }
 
-    const lookAgain = (): void => watched.current.forEach((_, view) => void reachIfInSight(view));
     const reachAll = (): void => watched.current.forEach((onReach) => onReach());
     return [
       { hasOpened: () => hasOpened.current, show: (view) => void show(view), watch },
