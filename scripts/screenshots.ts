@@ -47,6 +47,8 @@ async function main() {
       .first()
       .click();
     await user.tap('Fetch from nearest station');
+    await user.group('What to fit').waitFor();
+    await user.scroll();
     await user.tap(/Last fitted/);
     await user.page.mouse.wheel(0, -2000);
   }

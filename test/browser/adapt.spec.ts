@@ -1,3 +1,4 @@
+import { sampleSeason } from '../../dev/sampleSeason';
 import { LIGHT } from '../../src/context/theme/palette';
 import { enableOnly } from '../../src/modules/preferences/partsListSlice';
 import { addRunOn, aLog, anAir } from '../support/builders';
@@ -132,11 +133,10 @@ test('a lean run with no air is shown, and counts once it has its air', async ({
 
 test.describe('the graph below the edge of the screen', () => {
   const ways = {
-    'the page scrolls': (page) => page.mouse.move(8, 400).then(() => page.mouse.wheel(0, 40)),
-    'the window grows': (page) => page.setViewportSize({ width: 390, height: 1800 }),
-    'the tablet is turned': (page) => page.setViewportSize({ width: 1180, height: 820 }),
-    'the keyboard’s focus nears it': (page) =>
-      page.getByRole('button', { name: 'Other options' }).focus(),
+    'the page scrolls': (user) => user.scroll(),
+    'the window grows': ({ page }) => page.setViewportSize({ width: 390, height: 1800 }),
+    'the tablet is turned': ({ page }) => page.setViewportSize({ width: 1180, height: 820 }),
+    'the keyboard’s focus nears it': (user) => user.button('Other options').focus(),
   };
   for (const [way, act] of Object.entries(ways))
     test(`is drawn when ${way}`, async ({ launch, page }) => {
@@ -144,7 +144,7 @@ test.describe('the graph below the edge of the screen', () => {
       await user.typeWeather('6', '80', '1020');
       await expect(user.group('What to fit')).toBeVisible();
       await expect(user.find('slider')).toHaveCount(0);
-      await act(page);
+      await act(user);
       await expect.poll(() => lineThicknesses(page, LIGHT.edited)).not.toHaveLength(0);
     });
 });
@@ -159,3 +159,12 @@ for (const width of [320, 360, 390])
     await expect(user.find('img', 'from 180 to 182')).toBeVisible();
     expect(await user.button('Increase Main jet').boundingBox()).toEqual(before);
   });
+
+test('scrolling leads on to the runs that worked in such air', async ({ launch, page }) => {
+  await page.clock.setSystemTime('2026-06-05T10:00Z');
+  const user = await launch(sampleSeason({ until: new Date('2026-06-01') }), 'adapt');
+  await user.typeWeather('20', '50', '1000');
+  await expect(user.group('What to fit')).toBeVisible();
+  await user.scroll();
+  await expect(user.group('What worked before')).toContainText(/K98, groove \d, DP268/);
+});

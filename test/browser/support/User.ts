@@ -68,6 +68,12 @@ export class User {
     return { name: download.suggestedFilename(), text: Buffer.concat(chunks).toString() };
   }
 
+  /** A short way down, which also mounts whatever waits below the edge of the screen. */
+  async scroll() {
+    await this.page.mouse.move(8, 400);
+    await this.page.mouse.wheel(0, 40);
+  }
+
   /** The five deltas shown inside a card. */
   async expectDeltas(within: Locator, deltas: string[]) {
     const cells = within.getByRole('img', { name: /% throttle/ });

@@ -12,7 +12,7 @@ import {
 import { createJudge } from '../../../../test/support/judge';
 import { needleOf } from '../carb';
 import { withFitted } from '../choices';
-import { CATALOGUE, MAIN_JETS } from '../parts';
+import { CATALOGUE, DEFAULT_BOX, MAIN_JETS } from '../parts';
 import { createTarget } from '../target';
 import { chooseBuild } from './chooseBuild';
 import { createNeedleCircuit } from './needleCircuit';
@@ -133,4 +133,12 @@ it('never makes the top end lean by changing the needle', () => {
     { numRuns: 400 },
   );
   expect(swaps).toBeGreaterThan(200);
+});
+
+it('keeps a lean needle rather than take one that is leaner where it blends with a jet', () => {
+  const reference = aJetting({ needle: 'K23', clipPos: 4 }, 1.2);
+  const box = { ...DEFAULT_BOX, needles: ['K15'], atomisers: [] };
+  const { carb, lean } = choose({ reference, airDensity: 1.26 }, box);
+  expect(named(carb)).toBe('K23/4 DP268');
+  expect(lean).toMatchObject([{ band: 'needle', pct: expect.closeTo(4.76) }]);
 });
