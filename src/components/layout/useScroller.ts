@@ -1,4 +1,4 @@
-import { debounce, zip } from 'es-toolkit';
+import { zip } from 'es-toolkit';
 import { type RefObject, useEffect, useMemo, useRef } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 import { SPACE } from '../../context/theme';
@@ -34,6 +34,7 @@ export function useScroller(
 ): [Scroller, Handlers] {
   const hasOpened = useRef(false);
   const watched = useRef(new Map<View, () => void>());
+  const nextLook = useRef<ReturnType<typeof setTimeout>>(undefined);
   useEffect(() => {
     hasOpened.current = true;
     return () => void (hasOpened.current = false);
@@ -61,9 +62,10 @@ export function useScroller(
         if (top < frame.bottom + SPACE.xl) watched.current.get(view)?.();
     }
 
-    const lookSoon = debounce(() => void reachThoseInSight(), SETTLING_MS);
     function lookAgain(): void {
-      if (watched.current.size > 0) lookSoon();
+      if (watched.current.size === 0) return;
+      clearTimeout(nextLook.current);
+      nextLook.current = setTimeout(() => void reachThoseInSight(), SETTLING_MS);
     }
 
     function watch(view: View, onReach: () => void): () => void {
